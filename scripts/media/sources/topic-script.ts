@@ -1,0 +1,110 @@
+import { z } from "zod";
+import { faultSchema, registerSchema } from "@/src/lib/schemas/content";
+
+const textSchema = z.string().trim().min(1);
+
+/** Returns a schema that parses "a | b | c" into the fields of `shape`, in their order. */
+export function createRowSchema<Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodType<z.output<z.ZodObject<Shape>>> {
+  const fieldNames = Object.keys(shape);
+  return z
+    .string()
+    .transform((row) => row.split("|").map((value) => value.trim()))
+    .refine((values) => values.length === fieldNames.length, `Expected "${fieldNames.join(" | ")}"`)
+    .transform((values): unknown =>
+      Object.fromEntries(fieldNames.map((name, index) => [name, values[index]])),
+    )
+    .pipe(z.object(shape));
+}
+
+const translationSchema = createRowSchema({ es: textSchema, ko: textSchema });
+const spokenLineSchema = createRowSchema({ speaker: textSchema, es: textSchema, ko: textSchema });
+const questionSchema = createRowSchema({
+  ko: textSchema,
+  answerKo: textSchema,
+  answerEs: textSchema,
+});
+
+const expressionScriptSchema = z.strictObject({
+  es: textSchema,
+  ko: textSchema,
+  pattern: textSchema,
+  register: registerSchema,
+  noteKo: textSchema,
+  patternNoteKo: textSchema,
+  otherRegister: translationSchema.optional(),
+  substitutions: z
+    .array(createRowSchema({ es: textSchema, slotKo: textSchema, ko: textSchema }))
+    .length(3),
+  recallPrompt: spokenLineSchema,
+});
+
+const dialogueScriptSchema = z.strictObject({
+  titleKo: textSchema,
+  situationKo: textSchema,
+  noteKo: textSchema,
+  /** Material Design icon name, drawn on the thumbnail. */
+  icon: textSchema,
+  /** Character ids: left, right. */
+  cast: z.tuple([textSchema, textSchema]),
+  lines: z.array(spokenLineSchema).min(6).max(8),
+  question: questionSchema,
+  fast: z.strictObject({
+    titleKo: textSchema,
+    /** Replacement lines by one-based line number. */
+    changes: z.record(z.string(), translationSchema),
+    questions: z.tuple([questionSchema, questionSchema]),
+  }),
+});
+
+const missionScriptSchema = z.strictObject({
+  titleKo: textSchema,
+  goalKo: textSchema,
+  partner: textSchema,
+  partnerKo: textSchema,
+  turns: z
+    .array(
+      z.strictObject({
+        line: translationSchema,
+        intentKo: textSchema,
+        reply: translationSchema,
+        distractors: z
+          .array(createRowSchema({ es: textSchema, fault: faultSchema, explanationKo: textSchema }))
+          .length(2),
+      }),
+    )
+    .min(5)
+    .max(8),
+  registerNote: z.strictObject({
+    noteKo: textSchema,
+    casual: translationSchema,
+    polite: translationSchema,
+  }),
+});
+
+export const topicScriptSchema = z.strictObject({
+  id: z.int().positive(),
+  nameKo: textSchema,
+  register: registerSchema,
+  /** File name in media/art/scenes, without the extension. */
+  scene: textSchema,
+  sceneKo: textSchema,
+  summaryKo: textSchema,
+  lessonSkillsKo: z.strictObject({ learn: textSchema, substitute: textSchema, listen: textSchema }),
+  /** Spellings used for synthesis only, by written word. */
+  respellings: z.record(textSchema, textSchema).default({}),
+  expressions: z.array(expressionScriptSchema).length(3),
+  localReplies: z.strictObject({
+    speaker: textSchema,
+    noteKo: textSchema,
+    lines: z.array(translationSchema).length(4),
+  }),
+  dialogues: z.array(dialogueScriptSchema).length(5),
+  mission: missionScriptSchema,
+});
+
+export type TopicScript = z.infer<typeof topicScriptSchema>;
+export type ExpressionScript = z.infer<typeof expressionScriptSchema>;
+export type DialogueScript = z.infer<typeof dialogueScriptSchema>;
+export type MissionScript = z.infer<typeof missionScriptSchema>;
