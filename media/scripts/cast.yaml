@@ -1,0 +1,13 @@
+# Every voice is derived from one synthesizer voice; docs/voices.md has the measured pitches.
+- { id: mina, nameKo: 미나, pitchPercent: 138, formantRatio: 1.17 }
+- { id: junho, nameKo: 준호, pitchPercent: 85, formantRatio: 1.03 }
+- { id: lucia, nameKo: 루시아, pitchPercent: 118, formantRatio: 1.2 }
+- { id: mateo, nameKo: 마테오, pitchPercent: 100, formantRatio: 1 }
+- { id: sofia, nameKo: 소피아, pitchPercent: 150, formantRatio: 1.22 }
+- { id: diego, nameKo: 디에고, pitchPercent: 106, formantRatio: 1.06 }
+- { id: carmen, nameKo: 카르멘, pitchPercent: 116, formantRatio: 1.12 }
+- { id: ernesto, nameKo: 에르네스토, pitchPercent: 86, formantRatio: 0.91 }
+- { id: rosa, nameKo: 로사, pitchPercent: 134, formantRatio: 1.1 }
+- { id: beto, nameKo: 베토, pitchPercent: 106, formantRatio: 0.92 }
+- { id: elena, nameKo: 엘레나, pitchPercent: 118, formantRatio: 1.16 }
+- { id: raul, nameKo: 라울, pitchPercent: 76, formantRatio: 0.96 }

@@ -1,0 +1,45 @@
+- Yo = 저는 | soy (ser) = ~이에요 | de = ~ 출신 | Corea del Sur = 한국
+- Tú = 너는 | eres (ser) = ~이야 | estudiante = 학생
+- Ella = 그 사람은 (여자) | es (ser) = ~이에요 | mi = 제 | hermana menor = 여동생
+- Nosotros = 우리는 | somos (ser) = ~이에요 | amigos (amigo) = 친구
+- Ellos = 그 사람들은 | son (ser) = ~이에요 | mexicanos (mexicano) = 멕시코 사람
+- Yo = 저는 | estoy (estar) = (상태가) ~해요 | muy = 정말 | feliz = 행복한
+- Tú = 너는 | estás (estar) = 있어 | en = ~에 | el = 그 (남성 정관사) | hotel = 호텔
+- Él = 그 사람은 (남자) | está (estar) = (상태가) ~해요 | ocupado = 바쁜
+- Nosotros = 우리는 | estamos (estar) = 있어요 | en = ~에 | la = 그 (여성 정관사) | esquina = 모퉁이
+- Ellas = 그 사람들은 (모두 여자) | están (estar) = 지내요 | muy = 아주 | bien = 잘
+- Yo = 저는 | tengo (tener) = 가지고 있어요 | una (un) = 한 (건) | reservación = 예약
+- Tú = 너는 | tienes (tener) = 가지고 있어 | cambio = 잔돈
+- Él = 그 사람은 (남자) | tiene (tener) = (나이가) ~이에요 | veinte = 스물 | años (año) = 살
+- Nosotros = 우리는 | tenemos (tener) = (배고픔을) 느껴요 | mucha (mucho) = 많은 | hambre = 배고픔
+- Ellos = 그 사람들은 | tienen (tener) = (가족이) 있어요 | dos = 둘 | hijos (hijo) = 자녀
+- Yo = 저는 | hablo (hablar) = 말해요 | un poco de = 조금 | español = 스페인어
+- Tú = 너는 | hablas (hablar) = 말해 | inglés = 영어
+- Ella = 그 사람은 (여자) | habla (hablar) = 말해요 | muy = 아주 | rápido = 빠르게
+- Nosotros = 우리는 | hablamos (hablar) = 말해요 | coreano = 한국어
+- Ellos = 그 사람들은 | hablan (hablar) = 이야기해요 | con = ~와 | el = 그 (남성 정관사) | mesero = 종업원
+- Yo = 저는 | como (comer) = 먹어요 | mucha (mucho) = 많은 | fruta = 과일
+- Tú = 너는 | comes (comer) = 먹어 | carne = 고기
+- Él = 그 사람은 (남자) | come (comer) = 먹어요 | tacos (taco) = 타코 | sin = ~ 없이 | cilantro = 고수
+- Nosotros = 우리는 | comemos (comer) = 점심을 먹어요 | a las dos = 두 시에
+- Ellas = 그 사람들은 (모두 여자) | comen (comer) = 밥을 먹어요 | en = ~에서 | el = 그 (남성 정관사) | mercado = 시장
+- Yo = 저는 | vivo (vivir) = 살아요 | en = ~에 | Seúl = 서울
+- Tú = 너는 | vives (vivir) = 살아 | por aquí = 이 근처에
+- Ella = 그 사람은 (여자) | vive (vivir) = 살아요 | con = ~와 함께 | sus (su) = 자기의 | papás (papá) = 부모님
+- Nosotros = 우리는 | vivimos (vivir) = 살아요 | en = ~에 | un = 한 (채) | departamento = 아파트
+- Ellos = 그 사람들은 | viven (vivir) = 살아요 | cerca = 가까이 | del (de + el) = ~에서 | centro = 시내
+- Yo = 저는 | voy (ir) = 가요 | al (a + el) = ~에 | aeropuerto = 공항
+- Tú = 너는 | vas (ir) = 가 | a = ~에 | la = 그 (여성 정관사) | fiesta = 파티
+- Él = 그 사람은 (남자) | va (ir) = 가요 | a = ~에 | la = 그 (여성 정관사) | farmacia = 약국
+- Nosotros = 우리는 | vamos (ir) = 가요 | al (a + el) = ~에 | museo = 박물관
+- Ellas = 그 사람들은 (모두 여자) | van (ir) = 가요 | en = ~을 타고 | camión = 버스
+- Yo = 저는 | quiero (querer) = 원해요 | un = 한 (잔) | jugo = 주스 | de = ~로 만든 | naranja = 오렌지
+- Tú = 너는 | quieres (querer) = ~하고 싶어 | ir = 가다 | al (a + el) = ~에 | cine = 영화관
+- Ella = 그 사람은 (여자) | quiere (querer) = 원해요 | una (un) = 하나의 | talla = 사이즈 | más = 더 | grande = 큰
+- Nosotros = 우리는 | queremos (querer) = 원해요 | dos = 두 (장) | boletos (boleto) = 표
+- Ellos = 그 사람들은 | quieren (querer) = ~하고 싶어 해요 | aprender = 배우다 | coreano = 한국어
+- Yo = 저는 | puedo (poder) = ~할 수 있어요 | pagar = 돈을 내다 | con = ~로 | tarjeta = 카드
+- Tú = 너는 | puedes (poder) = ~할 수 있어 | venir = 오다 | mañana = 내일
+- Él = 그 사람은 (남자) | puede (poder) = ~할 수 있어요 | llevar = 들고 가다 | la = 그 (여성 정관사) | maleta = 여행 가방
+- Nosotros = 우리는 | podemos (poder) = ~할 수 있어요 | esperar = 기다리다 | aquí = 여기서
+- Ellas = 그 사람들은 (모두 여자) | pueden (poder) = ~할 수 있어요 | llegar = 도착하다 | a las siete = 일곱 시에
