@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { faultSchema, registerSchema } from "@/src/lib/schemas/content";
 
-const textSchema = z.string().trim().min(1);
+export const textSchema = z.string().trim().min(1);
 
 /** Returns a schema that parses "a | b | c" into the fields of `shape`, in their order. */
 export function createRowSchema<Shape extends z.ZodRawShape>(
@@ -18,7 +18,7 @@ export function createRowSchema<Shape extends z.ZodRawShape>(
     .pipe(z.object(shape));
 }
 
-const translationSchema = createRowSchema({ es: textSchema, ko: textSchema });
+export const translationSchema = createRowSchema({ es: textSchema, ko: textSchema });
 const spokenLineSchema = createRowSchema({ speaker: textSchema, es: textSchema, ko: textSchema });
 const questionSchema = createRowSchema({
   ko: textSchema,
@@ -108,3 +108,5 @@ export type TopicScript = z.infer<typeof topicScriptSchema>;
 export type ExpressionScript = z.infer<typeof expressionScriptSchema>;
 export type DialogueScript = z.infer<typeof dialogueScriptSchema>;
 export type MissionScript = z.infer<typeof missionScriptSchema>;
+export type SpokenLine = z.infer<typeof spokenLineSchema>;
+export type QuestionScript = z.infer<typeof questionSchema>;

@@ -1,0 +1,107 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { z } from "zod";
+import {
+  type CastMember,
+  castScriptSchema,
+  type Respellings,
+  respellingsSchema,
+} from "./cast-script";
+import { formatTopicId } from "./expressions";
+import { glossFileSchema, type GlossRow } from "./glosses";
+import {
+  type LabSetScript,
+  labSetScriptSchema,
+  type ReadingRuleScript,
+  readingRuleScriptSchema,
+  type VerbScript,
+  verbScriptSchema,
+} from "./practice-scripts";
+import { readSourceFile } from "./source-file";
+import {
+  type DialogueScript,
+  type SpokenLine,
+  type TopicScript,
+  topicScriptSchema,
+} from "./topic-script";
+
+/** Relative to the project root, which is the working directory of every npm script. */
+export const SCRIPTS_DIRECTORY = "media/scripts";
+
+/** The character with the unchanged voice, who speaks the drills, the verbs and the Lab. */
+export const MAIN_SPEAKER_ID = "mateo";
+
+/** A topic id, or the name of another gloss file. */
+export type GlossScope = number | "verbs" | "sounds";
+
+export type Course = {
+  /** Ordered by id. */
+  topics: TopicScript[];
+  cast: CastMember[];
+  /** Apply to every line. A topic adds its own. */
+  respellings: Respellings;
+  verbs: VerbScript[];
+  labSets: LabSetScript[];
+  readingRules: ReadingRuleScript[];
+  /** By file name without the extension; read it with `getGlossRows`. */
+  glosses: Map<string, GlossRow[]>;
+};
+
+/** Returns the valid source files of `directory` as `course`, and the problems of the others. */
+export function readCourse(directory = SCRIPTS_DIRECTORY): { course: Course; problems: string[] } {
+  const problems: string[] = [];
+
+  function readData<Data>(name: string, schema: z.ZodType<Data>): Data | null {
+    const result = readSourceFile(path.join(directory, `${name}.yaml`), schema);
+    problems.push(...result.problems);
+    return result.data;
+  }
+
+  function listNames(subdirectory: string): string[] {
+    return readdirSync(path.join(directory, subdirectory))
+      .filter((fileName) => fileName.endsWith(".yaml"))
+      .map((fileName) => path.basename(fileName, ".yaml"))
+      .sort();
+  }
+
+  const course = {
+    topics: listNames("topics").flatMap(
+      (name) => readData(`topics/${name}`, topicScriptSchema) ?? [],
+    ),
+    cast: readData("cast", castScriptSchema) ?? [],
+    respellings: readData("respellings", respellingsSchema) ?? {},
+    verbs: readData("verbs", z.array(verbScriptSchema)) ?? [],
+    labSets: readData("lab", z.array(labSetScriptSchema)) ?? [],
+    readingRules: readData("reading-guide", z.array(readingRuleScriptSchema)) ?? [],
+    glosses: new Map(
+      listNames("glosses").map((name) => [
+        name,
+        readData(`glosses/${name}`, glossFileSchema) ?? [],
+      ]),
+    ),
+  };
+  return { course, problems };
+}
+
+/** Returns the parsed course. Throws one error that lists every problem with its file and line. */
+export function loadCourse(directory = SCRIPTS_DIRECTORY): Course {
+  const { course, problems } = readCourse(directory);
+  if (problems.length > 0) {
+    throw new Error(problems.join("\n"));
+  }
+  return course;
+}
+
+export function getGlossFileName(scope: GlossScope): string {
+  return typeof scope === "number" ? formatTopicId(scope) : scope;
+}
+
+/** Returns the rows to pass to `getLineGlosses`; none if `scope` has no gloss file. */
+export function getGlossRows(course: Course, scope: GlossScope): GlossRow[] {
+  return course.glosses.get(getGlossFileName(scope)) ?? [];
+}
+
+/** Returns the lines of the fast variant: `dialogue.lines` with `dialogue.fast.changes` applied. */
+export function getFastLines(dialogue: DialogueScript): SpokenLine[] {
+  return dialogue.lines.map((line, index) => ({ ...line, ...dialogue.fast.changes[index + 1] }));
+}

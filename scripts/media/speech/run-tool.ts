@@ -1,0 +1,55 @@
+import { execFile } from "node:child_process";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+const DEBIAN_PACKAGES = {
+  ffmpeg: "ffmpeg",
+  "RHVoice-test": "rhvoice",
+  pico2wave: "libttspico-utils",
+};
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+type ToolOptions = { input?: string | Uint8Array; env?: Record<string, string> };
+
+/** Runs `tool` and resolves to its standard output. */
+export function runTool(
+  tool: keyof typeof DEBIAN_PACKAGES,
+  args: string[],
+  { input, env }: ToolOptions = {},
+): Promise<Buffer> {
+  const options = {
+    encoding: "buffer",
+    maxBuffer: MAX_OUTPUT_BYTES,
+    env: { ...process.env, ...env },
+  } as const;
+  return new Promise((resolve, reject) => {
+    const child = execFile(tool, args, options, (error, stdout) => {
+      if (error === null) {
+        resolve(stdout);
+      } else if (error.code === "ENOENT") {
+        reject(
+          new Error(
+            `${tool} is not on PATH. Install it (Debian package ${DEBIAN_PACKAGES[tool]}); see docs/voices.md.`,
+          ),
+        );
+      } else {
+        reject(new Error(error.message));
+      }
+    });
+    // A tool that exits early closes the pipe; the callback above reports the cause.
+    child.stdin?.on("error", () => undefined).end(input);
+  });
+}
+
+/** Calls `callback` with a new directory, and removes that directory afterwards. */
+export async function withTemporaryDirectory<Result>(
+  callback: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = await mkdtemp(path.join(tmpdir(), "orejita-"));
+  try {
+    return await callback(directory);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
