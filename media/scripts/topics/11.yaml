@@ -82,9 +82,9 @@ dialogues:
     lines:
       - junho | ¡Qué [ricos tacos]! ¿Aceptan [tarjeta]? | 타코 정말 맛있네요! 카드 되나요?
       - beto | No, joven. Solo efectivo. | 아뇨, 손님. 현금만 돼요.
-      - junho | ¿Hay [un cajero] por aquí? | 이 근처에 현금인출기가 있어요?
+      - junho | Uy, no traigo. ¿Hay [un cajero] por aquí? | 앗, 없는데. 이 근처에 현금인출기가 있어요?
       - beto | A una cuadra, al lado de la farmacia. | 한 블록 가면 약국 옆에 있어요.
-      - junho | ¿Le dejo mi mochila? | 제 배낭을 맡겨 둘까요?
+      - junho | Ahorita vengo. ¿Le dejo mi mochila? | 금방 올게요. 배낭을 맡겨 둘까요?
       - beto | No. Con mi salsa, todos regresan. | 됐어요. 내 살사를 맛보면 다들 돌아오거든요.
     question: 현금인출기는 무엇 옆에 있을까요? | 약국 | la farmacia
     fast:
@@ -102,10 +102,10 @@ dialogues:
     lines:
       - ernesto | Mina, sin lentes no veo el mapa. | 미나 씨, 안경이 없으니 지도가 안 보이네요.
       - mina | ¿Qué busca, don Ernesto? | 어디를 찾으세요, 에르네스토 할아버지?
-      - ernesto | La panadería. | 빵집이요.
+      - ernesto | La panadería nueva. | 새로 생긴 빵집이요.
       - mina | Ah, siga derecho [dos cuadras]. | 아, 두 블록 쭉 가세요.
       - ernesto | ¿Y usted cómo sabe? | 아니, 그걸 어떻게 알아요?
-      - mina | Voy todos los días. | 매일 가거든요.
+      - mina | Es que voy todos los días. | 매일 가거든요.
       - ernesto | ¡Ya es más mexicana que yo! | 이제 나보다 더 멕시코 사람이네요!
     question: 몇 블록을 쭉 가야 할까요? | 두 블록 | dos cuadras
     fast:
@@ -197,7 +197,7 @@ mission:
       reply: Siga derecho tres cuadras, señora. | 세 블록 쭉 가세요, 어르신.
       distractors:
         - Sigue derecho tres cuadras, señora. | register | sigue는 친구에게 쓰는 명령형이라 처음 보는 어르신께는 siga를 써요.
-        - Siga a la derecha tres cuadras, señora. | word_choice | a la derecha는 오른쪽으로라는 뜻이고 직진은 derecho예요.
+        - Siga a la derecha tres cuadras, señora. | word_choice | a la derecha는 오른쪽으로 가라는 말이고 직진은 derecho예요.
     - line: ¡Muy bien! ¿Necesita algo más? | 잘하시네요! 더 필요한 거 있으세요?
       intentKo: 떠나기 전에 화장실 위치도 알아 둬요.
       reply: Sí, ¿dónde está el baño? | 네, 화장실이 어디예요?
@@ -205,6 +205,6 @@ mission:
         - Sí, ¿cómo está el baño? | question_type | cómo está는 상태가 어떤지 묻는 말이고 위치는 dónde로 물어요.
         - Sí, ¿dónde está el bar? | word_choice | bar는 술집이고 화장실은 baño예요.
   registerNote:
-    noteKo: 길 안내에는 명령형을 그대로 써도 무례하지 않아요. usted에게는 siga, tú에게는 sigue로, 가세요와 가처럼 끝소리가 달라져요.
+    noteKo: 길 안내에는 명령형을 그대로 써도 무례하지 않아요. usted에게는 siga, tú에게는 sigue로 끝소리만 바꿔서 존댓말과 반말을 나눠요.
     casual: Sigue derecho tres cuadras. | 세 블록 쭉 가.
     polite: Siga derecho tres cuadras. | 세 블록 쭉 가세요.

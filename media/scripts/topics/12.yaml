@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 몇 시인지 말하기
   substitute: 하루 일정 묻기
   listen: 시각 알아듣기
-respellings:
-  Junho: Yuno
 expressions:
   - es: ¿A qué hora [abre el museo]?
     ko: 박물관은 몇 시에 열어요?
@@ -75,17 +73,17 @@ dialogues:
         - 박물관은 몇 시에 열까요? | 9시 | A las nueve
         - 미나가 소피아를 깨운 건 몇 시일까요? | 새벽 5시 | cinco de la mañana
   - titleKo: 점심은 대체 언제 먹어
-    situationKo: 점심 초대를 받은 준호가 요리하는 디에고 곁을 맴돌아요.
+    situationKo: 점심 초대를 받은 준호가 디에고의 부엌만 쳐다봐요.
     noteKo: la comida는 점심이기도 해요. 멕시코는 한국보다 점심이 늦어요.
     icon: pot-steam
     cast: [junho, diego]
     lines:
-      - diego | Oye, ¿qué hora es? | 저기, 지금 몇 시야?
+      - diego | Voy a empezar a cocinar. ¿Qué hora es? | 슬슬 요리를 시작해 볼까. 지금 몇 시야?
       - junho | Son las [dos y media]. ¿Y la comida? | 2시 반이야. 점심은?
       - diego | Tranquilo, comemos a las cuatro. | 느긋하게 있어. 4시에 먹을 거야.
       - junho | ¡En Corea comemos a las doce! | 한국에서는 12시에 먹는단 말이야!
       - diego | Pobre. ¿Quieres un plátano? | 딱해라. 바나나 하나 먹을래?
-      - junho | Ya no hay. Perdón, Diego. | 이제 없어. 미안해, 디에고.
+      - junho | Ya me comí todos. Perdón, Diego. | 벌써 내가 다 먹었어. 미안해, 디에고.
     question: 점심은 몇 시에 먹을까요? | 4시 | a las cuatro
     fast:
       titleKo: 점심은 몇 시에 먹을까?
@@ -101,21 +99,21 @@ dialogues:
     icon: washing-machine
     cast: [mina, sofia]
     lines:
-      - sofia | ¿Hoy abre la lavandería? | 오늘 빨래방 열어?
+      - sofia | Mina, ¿sabes si hoy abre la lavandería? | 미나야, 오늘 빨래방 여는지 알아?
       - mina | Sí, abre de [nueve] a [dos]. | 응, 9시부터 2시까지 열어.
       - sofia | ¡Faltan quince minutos! | 15분 남았잖아!
       - mina | ¿Por qué no vas mañana? | 내일 가지 그래?
-      - sofia | Ya no tengo ropa limpia. | 이제 깨끗한 옷이 없어.
+      - sofia | Es que ya no tengo ropa limpia. | 이제 깨끗한 옷이 없단 말이야.
       - mina | Oye, ¿esa es mi blusa? | 잠깐, 그거 내 블라우스야?
       - sofia | ¡Ya es muy tarde! ¡Adiós! | 너무 늦었다! 갔다 올게!
-    question: 빨래방은 오늘 몇 시에 닫을까요? | 2시 | dos
+    question: 빨래방은 오늘 몇 시에 닫을까요? | 2시 | de nueve a dos
     fast:
       titleKo: 빨래방은 몇 시에 닫을까?
       changes:
         2: Sí, abre de [nueve] a [seis]. | 응, 9시부터 6시까지 열어.
         3: ¡Faltan veinte minutos! | 20분 남았잖아!
       questions:
-        - 빨래방은 오늘 몇 시에 닫을까요? | 6시 | seis
+        - 빨래방은 오늘 몇 시에 닫을까요? | 6시 | de nueve a seis
         - 빨래방이 닫기까지 몇 분 남았을까요? | 20분 | veinte minutos
   - titleKo: 벽시계만 믿었더니
     situationKo: 준호와 마테오가 한국 대 멕시코 축구 중계를 기다려요.
@@ -123,13 +121,13 @@ dialogues:
     icon: soccer
     cast: [junho, mateo]
     lines:
-      - junho | ¿A qué hora [es el partido]? | 경기가 몇 시야?
+      - junho | Traje palomitas. ¿A qué hora [es el partido]? | 팝콘 가져왔어. 경기가 몇 시야?
       - mateo | A las siete. Mira, faltan dos horas. | 7시. 봐, 두 시간 남았어.
       - junho | Ese reloj no sirve. ¡Son las [ocho]! | 저 시계 고장 났어. 지금 8시야!
       - mateo | ¡No puede ser! ¡Prende la tele! | 말도 안 돼! 텔레비전 켜 봐!
       - junho | ¡Corea dos, México cero! | 한국 2, 멕시코 0!
       - mateo | Ay. Esa tele tampoco sirve. | 윽. 저 텔레비전도 고장이네.
-    question: 지금은 실제로 몇 시일까요? | 8시 | ocho
+    question: 지금은 실제로 몇 시일까요? | 8시 | Son las ocho
     fast:
       titleKo: 진짜 시각은 몇 시일까?
       changes:
@@ -177,7 +175,7 @@ mission:
       reply: Sí. ¿A qué hora abre el museo? | 그래. 박물관은 몇 시에 열어?
       distractors:
         - Sí. ¿Dónde está el museo? | question_type | dónde는 장소를 묻는 말이고 시각은 a qué hora로 물어요.
-        - Sí. ¿A qué hora cierra el museo? | word_choice | cierra는 닫는다는 뜻이고 연다는 abre예요.
+        - Sí. ¿A qué hora cierra el museo? | word_choice | cierra는 닫는다는 뜻이고 연다는 말은 abre예요.
     - line: Abre de diez a seis. ¿Lo anotas? | 10시부터 6시까지 열어. 적어 둘래?
       intentKo: 들은 운영 시간을 소리 내어 적어요.
       reply: Listo. Abre de diez a seis. | 적었어. 10시부터 6시까지.
@@ -196,7 +194,7 @@ mission:
       distractors:
         - Está bien, a las dos. | misheard_detail | dos는 2이고, 소피아는 두 음절인 doce(12)라고 했어요.
         - Está bien, son las doce. | word_choice | son las doce는 지금이 12시라는 뜻이라 약속 시각에는 a las를 써요.
-    - line: Gracias. Entonces no hay problema, ¿verdad? | 고마워. 그럼 문제없는 거지?
+    - line: Perdón por el cambio. No hay problema, ¿verdad? | 시간 바꿔서 미안해. 문제없는 거지?
       intentKo: 전혀 문제없으니 기다리겠다고 안심시켜요.
       reply: No, ninguno. Aquí te espero. | 응, 전혀 없어. 여기서 기다릴게.
       distractors:

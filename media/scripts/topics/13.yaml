@@ -62,7 +62,7 @@ dialogues:
       - beto | ¿Mande? ¡Ah, sí! ¡Súbale! | 네? 아, 가요! 타세요!
       - mina | ¿Cuánto cuesta [el pasaje]? | 차비는 얼마예요?
       - beto | Ocho pesos. La música es gratis. | 8페소요. 음악은 공짜고요.
-      - mina | ¿Y está muy lejos? | 많이 먼가요?
+      - mina | Aquí están. ¿Y queda muy lejos? | 여기요. 많이 먼가요?
       - beto | A cinco canciones. Yo le aviso. | 노래 다섯 곡 거리예요. 내가 알려 줄게요.
       - mina | ¡Me gusta [este camión]! | 이 버스 마음에 드네요!
     question: 버스 요금은 얼마일까요? | 8페소 | Ocho pesos
@@ -104,9 +104,9 @@ dialogues:
       - rosa | ¿Hasta dónde va, señorita? | 아가씨는 어디까지 가요?
       - mina | Me bajo en [el parque]. ¿Está cerca? | 공원에서 내려요. 가까워요?
       - rosa | Son cuatro paradas. Yo también voy ahí. | 네 정거장이에요. 나도 거기 가요.
-      - mina | ¿Le ayudo con la bolsa? | 봉지 들어 드릴까요?
-      - rosa | ¡Qué [amable]! Son tamales. | 친절하기도 해라! 타말이에요.
-      - mina | Uy, no sé si llegan todos. | 어머, 전부 무사히 도착할지 모르겠네요.
+      - mina | Entonces le ayudo con la canasta. | 그럼 바구니는 제가 들어 드릴게요.
+      - rosa | ¡Qué [amable]! Son tamales calientitos. | 친절하기도 해라! 따끈한 타말이에요.
+      - mina | Uy, no sé si van a llegar todos. | 어머, 전부 무사히 도착할지 모르겠네요.
     question: 미나는 어디에서 내릴까요? | 공원 | el parque
     fast:
       titleKo: 어디에서 내릴까?
@@ -149,7 +149,7 @@ dialogues:
       - lucia | Te llevo, pero soy muy cara. | 태워 줄게. 근데 나 되게 비싸.
       - mina | ¿Cuánto cuesta [el viaje]? | 요금이 얼만데?
       - lucia | Dos tacos al pastor. | 파스토르 타코 두 개.
-      - mina | ¡Qué [barato]! Vámonos. | 싸다! 가자.
+      - mina | ¡Qué [barato]! Y de propina, un churro. | 싸다! 팁으로 추로스도 하나 줄게.
     question: 루시아가 부른 요금은 뭘까요? | 파스토르 타코 두 개 | Dos tacos al pastor
     fast:
       titleKo: 차비 대신 뭘 달라고 할까?

@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 호텔 체크인
   substitute: 포함된 것 묻기
   listen: 프런트 안내 듣기
-respellings:
-  Oaxaca: Guajaca
 expressions:
   - es: Tengo una reservación a nombre de [Kim].
     ko: 김이라는 이름으로 예약했어요.
@@ -142,8 +140,8 @@ dialogues:
     icon: van-passenger
     cast: [mina, lucia]
     lines:
-      - lucia | Mira, hay un paseo a Monte Albán. | 봐, 몬테 알반 투어가 있어.
-      - mina | ¿A qué hora [sale]? | 몇 시에 출발해?
+      - lucia | Mira, Mina, mañana hay un paseo a Monte Albán. | 미나야, 봐. 내일 몬테 알반 투어가 있어.
+      - mina | ¿A qué hora [sale del hotel]? | 호텔에서 몇 시에 출발해?
       - lucia | A las diez. Son [seiscientos] pesos. | 10시에. 600페소야.
       - mina | ¿Incluye [comida]? | 점심 포함이야?
       - lucia | Sí, mole negro. Y un guía, y el museo. | 응, 몰레 네그로. 가이드도 있고 박물관도 가.
@@ -167,7 +165,7 @@ mission:
       reply: Tengo una reservación a nombre de Kim. | 김이라는 이름으로 예약했어요.
       distractors:
         - Tienes una reservación a nombre de Kim. | person | tienes는 네가 가지고 있다는 뜻이라 내 예약은 tengo로 말해요.
-        - Tengo una reservación a número de Kim. | word_choice | número는 번호이고 누구 이름으로는 a nombre de예요.
+        - Tengo una reservación a número de Kim. | word_choice | número는 번호이고 예약자 이름 앞에는 a nombre de를 써요.
     - line: Aquí está. Son dos noches, ¿verdad? | 여기 있네요. 2박 맞으시죠?
       intentKo: 직원이 말한 기간이 맞아요. 되풀이해 확인해요.
       reply: Sí, dos noches. | 네, 2박이요.
@@ -199,6 +197,6 @@ mission:
         - Oye, dame otro cuarto. | register | oye와 dame는 tú에게 하는 명령이라 존대하던 직원에게는 거칠게 들려요.
         - ¿Le doy otro cuarto? | person | le doy는 내가 직원에게 방을 준다는 뜻이에요.
   registerNote:
-    noteKo: 직원이 말하는 su cuarto는 손님의 방이에요. usted에게는 su, tú에게는 tu를 써요. su는 그 사람의라는 뜻도 있어 문맥으로 가려요.
+    noteKo: 직원이 말하는 su cuarto는 손님의 방이에요. usted에게는 su, tú에게는 tu를 써요. su는 제삼자의 것도 가리켜서 문맥으로 가려요.
     casual: Tu cuarto ya está listo. | 네 방 준비 다 됐어.
     polite: Su cuarto ya está listo. | 손님 방이 준비됐어요.

@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 입국 심사 통과
   substitute: 내 일정 말하기
   listen: 심사관 질문 듣기
-respellings:
-  Oaxaca: Guajaca
 expressions:
   - es: Vengo de [vacaciones].
     ko: 휴가차 왔어요.
@@ -60,7 +58,7 @@ dialogues:
     icon: airplane-landing
     cast: [mina, raul]
     lines:
-      - raul | ¿Motivo de su viaje? | 여행 목적은요?
+      - raul | Siguiente, por favor. ¿Motivo de su viaje? | 다음 분 오세요. 여행 목적은요?
       - mina | Vengo de [vacaciones]. Voy a Puebla. | 휴가차 왔어요. 푸에블라에 가요.
       - raul | ¿Por cuánto tiempo? | 얼마 동안요?
       - mina | Tres días. | 사흘이요.
@@ -184,7 +182,7 @@ mission:
       reply: Me voy a quedar diez días. | 열흘 머물 거예요.
       distractors:
         - Me voy a quedar en un hotel. | question_type | cuánto tiempo는 기간을 묻는 말인데 묵을 곳으로 답했어요.
-        - Se va a quedar diez días. | person | 질문의 se va를 그대로 쓰면 심사관이 머문다는 뜻이 돼요.
+        - Usted se va a quedar diez días. | person | 질문의 se va를 그대로 쓰면 심사관이 머문다는 뜻이 돼요.
     - line: Perdón, hay mucho ruido. ¿Dijo seis días? | 죄송해요, 너무 시끄러워서요. 엿새라고 하셨나요?
       intentKo: 심사관이 말한 기간이 내 열흘 일정과 같은지 듣고 답해요.
       reply: No, oficial, son diez días. | 아뇨, 열흘이에요.
@@ -195,7 +193,7 @@ mission:
       intentKo: 심사관 말대로 일할 계획은 없어요.
       reply: No, no vengo a trabajar. | 네, 일하러 온 게 아니에요.
       distractors:
-        - Sí, sí vengo a trabajar. | korean_transfer | 한국어로는 네라고 하지만, 일하지 않는다면 스페인어로는 no라고 답해요.
+        - Sí, oficial, vengo a trabajar. | korean_transfer | 한국어로는 네라고 하지만, 일하지 않는다면 스페인어로는 no라고 답해요.
         - No, no vienes a trabajar. | person | vienes는 네가 온다는 뜻이라 내 얘기는 vengo로 해요.
     - line: Listo. Su maleta sale en la banda trece. | 다 됐습니다. 짐은 13번 벨트에서 나와요.
       intentKo: 짐이 나오는 벨트 번호를 되짚고 인사해요.

@@ -30,7 +30,7 @@ expressions:
     substitutions:
       - ¿Tiene una talla más [chica]? | 작은 | 더 작은 사이즈 있으세요?
       - ¿Tiene una talla más [amplia]? | 넉넉한 | 더 넉넉한 사이즈 있으세요?
-      - ¿Tiene una talla más [grande en azul]? | 파란색으로 큰 | 파란색으로 더 큰 사이즈 있으세요?
+      - ¿Tiene una talla más [ajustada]? | 몸에 붙는 | 더 붙는 사이즈 있으세요?
     recallPrompt: rosa | Le queda un poco apretada, ¿no? | 조금 끼시죠?
   - es: Me llevo [esta].
     ko: 이걸로 살게요.
@@ -103,7 +103,7 @@ dialogues:
     lines:
       - mina | ¡Qué [bonita blusa]! ¿Cuánto es? | 블라우스 정말 예쁘네요! 얼마예요?
       - rosa | Seiscientos. Está bordada a mano. | 600페소요. 손으로 수놓은 거예요.
-      - mina | ¿Es lo menos? | 더 싸게는 안 되나요?
+      - mina | Está un poquito cara. ¿Es lo menos? | 조금 비싸네요. 더 싸게는 안 되나요?
       - rosa | La hizo mi mamá. Tardó dos semanas. | 우리 어머니가 만드셨어요. 2주 걸렸죠.
       - mina | Entonces, sin descuento. Me llevo [esta]. | 그럼 안 깎을게요. 이걸로 살게요.
       - rosa | ¡Le va a dar mucho gusto! | 들으면 정말 기뻐하실 거예요!
@@ -125,7 +125,7 @@ dialogues:
       - beto | Uy, ya se acabaron. Pero tengo un suéter. | 이런, 다 나갔어요. 대신 스웨터가 있어요.
       - mina | ¿Me lo puedo probar? | 입어 봐도 돼요?
       - beto | Claro. Se lo dejo en trescientos. | 그럼요. 300페소에 드릴게요.
-      - mina | Ay, qué [calientito]. | 아, 따뜻해라.
+      - mina | ¡Qué [calientito]! | 아, 따뜻해라.
       - beto | ¿Quiere bolsa? | 봉투 드릴까요?
       - mina | No, ¡ya no me lo quito! | 아뇨, 이제 안 벗을래요!
     question: 베토는 점퍼 대신 뭘 권했을까요? | 스웨터 | un suéter

@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 내 기분 말하기
   substitute: 여러 감정 말하기
   listen: 친구의 위로 듣기
-respellings:
-  Junho: Yuno
 expressions:
   - es: Estoy muy [feliz].
     ko: 정말 행복해요.
@@ -63,8 +61,8 @@ dialogues:
       - mina | Estoy muy [feliz]. ¡Hoy pedí sin traductor! | 정말 행복해. 오늘 번역기 없이 주문했어!
       - lucia | ¡Qué [bueno]! ¿Y qué pediste? | 잘했다! 뭐 시켰는데?
       - mina | Dos tamales. Pero me dieron doce. | 타말 두 개. 근데 열두 개를 주더라.
-      - lucia | ¿Y ahora qué hacemos? | 그럼 이제 어떡해?
-      - mina | Pues, celebrar. ¿Quieres uno? | 뭐, 파티해야지. 하나 먹을래?
+      - lucia | ¿Y qué vas a hacer con tanta comida? | 그 많은 걸 다 어쩌려고?
+      - mina | Pues, celebrar contigo. ¿Quieres uno? | 너랑 파티해야지. 하나 먹을래?
     question: 미나는 실제로 몇 개를 받았을까요? | 열두 개 | me dieron doce
     fast:
       titleKo: 몇 개를 받았을까?

@@ -58,7 +58,7 @@ dialogues:
     cast: [junho, elena]
     lines:
       - junho | Ay, señorita. Me duele [el estómago]. | 아이고, 약사님. 배가 아파요.
-      - elena | ¿Desde cuándo? | 언제부터요?
+      - elena | ¿Desde cuándo se siente así? | 언제부터 그러셨어요?
       - junho | Desde anoche. Comí tacos con habanero. | 어젯밤부터요. 아바네로 고추 넣은 타코를 먹었어요.
       - elena | ¿Y le dijeron que no pica? | 안 맵다고 하던가요?
       - junho | ¡Sí! ¿Cómo sabe? | 네! 어떻게 아세요?
@@ -77,7 +77,7 @@ dialogues:
     icon: microphone-variant
     cast: [mina, diego]
     lines:
-      - mina | Necesito algo para [la tos]. | 기침약이 필요해요.
+      - mina | Hola, joven. Necesito algo para [la tos]. | 안녕하세요. 기침약이 필요해요.
       - diego | ¿También tiene fiebre? | 열도 있으세요?
       - mina | No. Ayer canté tres horas con un mariachi. | 아뇨. 어제 마리아치랑 세 시간 노래했거든요.
       - diego | ¡Con razón! Hay pastillas de miel o de limón. | 어쩐지! 목캔디가 꿀맛하고 라임맛이 있어요.
@@ -114,15 +114,15 @@ dialogues:
         - 카르멘은 과자 대신 뭘 줬을까요? | 바나나 | un plátano
         - 준호는 카르멘이 누구 같다고 했을까요? | 엄마 | mi mamá
   - titleKo: 의사 선생님은 식사 중
-    situationKo: 피라미드에 다녀온 미나가 절뚝이며 진료실을 찾아요.
+    situationKo: 피라미드에 다녀온 미나가 끙끙대며 진료실을 찾아요.
     noteKo: salió a comer는 점심 먹으러 나갔다는 뜻이에요.
     icon: doctor
     cast: [mina, elena]
     lines:
       - mina | Me duele [el pie]. ¿Está el doctor? | 발이 아파요. 의사 선생님 계세요?
-      - elena | Salió a comer. Regresa a las cuatro. | 식사하러 가셨어요. 4시에 오세요.
+      - elena | Salió a comer. Regresa a las cuatro. | 식사하러 가셨어요. 4시에 돌아오실 거예요.
       - mina | Lo espero. Ayer subí una pirámide. | 기다릴게요. 어제 피라미드에 올라갔거든요.
-      - elena | Hay una doctora en el quinto piso. | 6층에 다른 선생님도 계세요.
+      - elena | Hay una doctora en el último piso. | 맨 위층에 다른 선생님도 계세요.
       - mina | ¿Hay elevador? | 엘리베이터 있어요?
       - elena | Solo escaleras. | 계단뿐이에요.
       - mina | Gracias. Aquí estoy muy [bien]. | 고맙지만 저는 여기가 딱 좋아요.
@@ -131,7 +131,7 @@ dialogues:
       titleKo: 미나는 어디가 아플까?
       changes:
         1: Me duele [la espalda]. ¿Está el doctor? | 등이 아파요. 의사 선생님 계세요?
-        2: Salió a comer. Regresa a las tres. | 식사하러 가셨어요. 3시에 오세요.
+        2: Salió a comer. Regresa a las tres. | 식사하러 가셨어요. 3시에 돌아오실 거예요.
       questions:
         - 미나는 어디가 아플까요? | 등 | la espalda
         - 의사는 몇 시에 돌아올까요? | 3시 | a las tres
@@ -187,7 +187,7 @@ mission:
       distractors:
         - Tengo alergia al aguacate. | word_choice | aguacate는 아보카도이고 땅콩은 cacahuate예요.
         - Soy alergia al cacahuate. | word_choice | alergia는 명사라서 soy가 아니라 tengo와 함께 써요.
-    - line: Mejor vea al doctor, pero no está. Llega a las seis. | 진료를 받는 게 좋겠는데, 선생님이 안 계세요. 6시에 오세요.
+    - line: Mejor vea al doctor, pero no está. Llega a las seis. | 진료를 받는 게 좋겠는데, 선생님이 안 계세요. 6시에 오실 거예요.
       intentKo: 의사가 온다는 시각에 맞춰 다시 오겠다고 해요.
       reply: Entonces regreso a las seis. | 그럼 6시에 다시 올게요.
       distractors:

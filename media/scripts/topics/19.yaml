@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 급할 때 한마디
   substitute: 잃은 물건 말하기
   listen: 경찰의 질문 듣기
-respellings:
-  Junho: Yuno
 expressions:
   - es: Perdí [mi cartera].
     ko: 지갑을 잃어버렸어요.

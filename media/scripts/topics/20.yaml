@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 인터넷 연결하기
   substitute: 필요한 것 묻기
   listen: 충전 안내 듣기
-respellings:
-  wifi: wáifai
 expressions:
   - es: ¿Cuál es [la contraseña]?
     ko: 비밀번호가 뭐예요?
@@ -206,6 +204,6 @@ mission:
         - Oye, ¿puedes escribirla aquí? | register | oye와 puedes는 tú 형태라서 처음 보는 어른께는 puede로 부탁해요.
         - ¿Puede decirla más rápido? | word_choice | más rápido는 더 빨리라는 뜻이라 받아 적기가 더 어려워져요.
   registerNote:
-    noteKo: 너를은 te 하나지만 usted는 성별에 따라 lo나 la가 돼요. 점원이 lo atiendo라고 하면 다른 사람이 아니라 손님인 나를 가리키는 거예요.
+    noteKo: 목적어일 때 tú는 te, usted는 성별에 따라 lo나 la가 돼요. 점원이 lo atiendo라고 하면 남자 손님에게 존대하는 말이에요.
     casual: Ahorita te atiendo. | 금방 봐 줄게.
     polite: Ahorita lo atiendo. | 금방 도와드릴게요.
