@@ -50,7 +50,7 @@ localReplies:
     - Oye, ¿y tú tienes hermanos? | 그런데 넌 형제가 있어?
     - ¡Te pareces mucho a tu mamá! | 너 엄마랑 많이 닮았다!
     - A ver, ¿quién es el de lentes? | 어디 봐, 안경 쓴 사람은 누구야?
-    - Yo soy la más chica de la casa. | 나는 우리 집 막내야.
+    - Somos cuatro y yo soy la mayor. | 우린 사 남매고 내가 맏이야.
 dialogues:
   - titleKo: 사진 속 닮은 얼굴
     situationKo: 루시아가 미나의 휴대폰에서 사진 한 장을 발견해요.
@@ -135,24 +135,24 @@ dialogues:
       questions:
         - 준호의 이모는 실제로 몇 살일까요? | 80세 | Ochenta
         - 준호의 이모가 매일 하는 건 뭘까요? | 춤추기 | baila
-  - titleKo: 카르멘의 수다쟁이 식구
+  - titleKo: 카르멘의 오랜 식구
     situationKo: 미나가 카르멘 아주머니의 가족 앨범을 함께 봐요.
     noteKo: mija는 mi hija를 줄인 말로, 어른이 젊은 여자를 정답게 부를 때 써요.
     icon: image-album
     cast: [mina, carmen]
     lines:
       - mina | ¡Qué [bonita familia]! ¿Viven con usted? | 가족이 참 보기 좋네요! 같이 사세요?
-      - carmen | Ya no, mija. Vivo con [Pancho]. | 이젠 아니에요. 판초하고 살아요.
+      - carmen | Ya no, mija. Vivo con [mi gato] y con Pancho. | 이젠 아니에요. 고양이랑 판초하고 살아요.
       - mina | Disculpe, [¿Pancho es su esposo?] | 실례지만, 판초가 남편분이세요?
       - carmen | ¡No, es mi perico! Tiene veinte años. | 아뇨, 우리 앵무새예요! 스무 살이죠.
       - mina | ¿Y habla español? | 스페인어도 해요?
-      - carmen | Solo dice hola. Tú ya le ganas. | 올라밖에 못 해요. 미나가 벌써 이겼네요.
+      - carmen | Solo dice hola. Usted ya le gana. | 올라밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
     question: 카르멘과 같이 사는 판초는 누구일까요? | 앵무새 | mi perico
     fast:
       titleKo: 판초는 몇 살일까?
       changes:
         4: ¡No, es mi perico! Tiene treinta años. | 아뇨, 우리 앵무새예요! 서른 살이죠.
-        6: Solo dice gracias. Tú ya le ganas. | 그라시아스밖에 못 해요. 미나가 벌써 이겼네요.
+        6: Solo dice gracias. Usted ya le gana. | 그라시아스밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
       questions:
         - 앵무새 판초는 몇 살일까요? | 30살 | treinta años
         - 앵무새 판초가 할 줄 아는 말은 뭘까요? | 고마워요 | gracias
@@ -194,10 +194,10 @@ mission:
         - No, es tu mamá. | person | tu mamá는 너희 엄마라는 뜻이라서 mi mamá라고 해야 해요.
     - line: ¡Ay, perdón! Oye, ven a comer con mi familia el domingo. | 앗, 미안! 참, 일요일에 우리 가족이랑 밥 먹으러 와.
       intentKo: 들은 요일을 확인하며 가겠다고 해요.
-      reply: ¿El domingo? Claro que voy. | 일요일? 당연히 가지.
+      reply: ¿El domingo? Claro que sí voy. | 일요일? 당연히 가지.
       distractors:
-        - ¿El sábado? Claro que voy. | misheard_detail | sábado는 토요일이고, 친구는 일요일인 domingo라고 했어요.
-        - ¿El domingo? Claro que tú vas. | person | tú vas는 네가 간다는 뜻이라서 내가 갈 때는 voy를 써요.
+        - ¿El sábado? Claro que sí voy. | misheard_detail | sábado는 토요일이고, 친구는 일요일인 domingo라고 했어요.
+        - ¿El domingo? Claro que vas. | person | vas는 네가 간다는 뜻이라서 내가 갈 때는 voy를 써요.
   registerNote:
     noteKo: 멕시코에서는 대부분 부모님과 손위 형제에게도 tú를 써요. 버릇없는 게 아니라 가깝다는 뜻이에요. 형이나 언니도 그냥 이름으로 불러요.
     casual: Mamá, ¿quieres ver la foto? | 엄마, 사진 볼래요?

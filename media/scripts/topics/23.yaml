@@ -195,10 +195,10 @@ mission:
         - No, estudias con una aplicación. | person | estudias는 네가 공부한다는 뜻이라서 estudio라고 해요.
     - line: Pues yo te ayudo. Vengo los jueves a las seis. | 그럼 내가 도와줄게. 난 목요일마다 여섯 시에 와.
       intentKo: 짝이 오는 요일과 시각을 확인하며 약속해요.
-      reply: Va, el jueves a las seis. | 좋아, 목요일 여섯 시.
+      reply: ¡Qué bien! El jueves a las seis. | 잘됐다! 목요일 여섯 시.
       distractors:
-        - Va, el jueves a las siete. | misheard_detail | siete는 7시이고, 짝은 6시인 seis라고 했어요.
-        - Va, el lunes a las seis. | misheard_detail | lunes는 월요일이고, 짝은 목요일인 jueves에 와요.
+        - ¡Qué bien! El jueves a las siete. | misheard_detail | siete는 7시이고, 짝은 6시인 seis라고 했어요.
+        - ¡Qué bien! El lunes a las seis. | misheard_detail | lunes는 월요일이고, 짝은 목요일인 jueves에 와요.
   registerNote:
     noteKo: Háblame de tú는 말 놓으라는 뜻이에요. 한국에서는 윗사람만 놓기도 하지만, 멕시코에서는 이 말이 나오면 보통 둘 다 tú로 바꿔요.
     casual: ¿Te puedo hablar de tú? | 말 놓아도 돼?

@@ -60,7 +60,7 @@ dialogues:
     cast: [mina, lucia]
     lines:
       - mina | Lucía, ¿qué haces [los fines de semana]? | 루시아, 주말에는 보통 뭐 해?
-      - lucia | Vengo al lago a dibujar patos. | 호수에 와서 오리를 그려.
+      - lucia | Vengo temprano al lago a dibujar patos. | 아침 일찍 호수에 와서 오리를 그려.
       - mina | ¿Y nunca dibujas personas? | 사람은 안 그려?
       - lucia | Solo a mi familia. Oye, no te muevas. | 우리 가족만 그려. 잠깐, 움직이지 마.
       - mina | ¿Me vas a dibujar a mí? | 나를 그리려고?
@@ -69,7 +69,7 @@ dialogues:
     fast:
       titleKo: 루시아는 뭘 그릴까?
       changes:
-        2: Vengo al lago a dibujar flores. | 호수에 와서 꽃을 그려.
+        2: Vengo temprano al lago a dibujar flores. | 아침 일찍 호수에 와서 꽃을 그려.
         6: Claro, hermana. Dame media hora. | 당연하지, 언니. 삼십 분만 줘.
       questions:
         - 루시아는 호수에서 주로 뭘 그릴까요? | 꽃 | flores
@@ -80,12 +80,12 @@ dialogues:
     icon: television-classic
     cast: [junho, sofia]
     lines:
-      - junho | ¡Corre, Sofía! ¿No dormiste? | 뛰어, 소피아! 잠 못 잤어?
+      - junho | ¡Más rápido, Sofía! ¿No dormiste anoche? | 더 빨리, 소피아! 어젯밤에 안 잤어?
       - sofia | Es que me encanta [ver series]. | 내가 드라마를 너무 좋아하잖아.
       - junho | ¿La coreana? ¿Cuántos capítulos viste? | 그 한국 드라마? 몇 편 봤는데?
       - sofia | Ocho. Solo me faltan dos. | 여덟 편. 이제 두 편 남았어.
       - junho | Si no corres, te cuento el final. | 안 뛰면 결말 말해 버린다.
-      - sofia | ¡No, no, no! ¡Ya voy! | 안 돼, 안 돼! 뛸게!
+      - sofia | ¡Eso no! ¡Te espero en el castillo! | 그건 안 돼! 먼저 가서 성 앞에서 기다릴게!
     question: 소피아는 밤새 몇 편을 봤을까요? | 8편 | Ocho
     fast:
       titleKo: 밤새 몇 편을 봤을까?
@@ -178,10 +178,10 @@ mission:
         - Me aburre ver series. | word_choice | me aburre는 지루하다는 뜻이라 정반대 말이 돼요.
     - line: Yo ayer vi siete capítulos seguidos. | 난 어제 일곱 편을 연달아 봤어.
       intentKo: 친구가 본 편수를 되물으며 놀라요.
-      reply: ¿Siete capítulos? ¡Son muchos! | 일곱 편? 많이 봤다!
+      reply: ¿Siete capítulos? ¡Qué bárbaro! | 일곱 편? 대단하다!
       distractors:
-        - ¿Seis capítulos? ¡Son muchos! | misheard_detail | seis는 6이고, 친구는 7인 siete라고 했어요.
-        - ¿Siete libros? ¡Son muchos! | misheard_detail | 친구가 본 건 책(libros)이 아니라 드라마 회차(capítulos)예요.
+        - ¿Seis capítulos? ¡Qué bárbaro! | misheard_detail | seis는 6이고, 친구는 7인 siete라고 했어요.
+        - ¿Siete libros? ¡Qué bárbaro! | misheard_detail | 친구가 본 건 책(libros)이 아니라 드라마 회차(capítulos)예요.
     - line: ¿Oyes esa música? ¡Es salsa! | 저 음악 들려? 살사야!
       intentKo: 친구가 춤을 배운 적이 있는지 궁금해요.
       reply: ¿Sabes bailar? | 춤출 줄 알아?
@@ -196,9 +196,9 @@ mission:
         - No, pero quiero enseñar. | word_choice | enseñar는 가르치다이고, 배우다는 aprender예요.
     - line: Hay una clase gratis a las cuatro, junto al lago. | 네 시에 호수 옆에서 무료 수업이 있어.
       intentKo: 수업 시각과 장소를 확인하며 같이 가자고 해요.
-      reply: ¿A las cuatro, en el lago? ¡Vamos! | 네 시에 호수에서? 가자!
+      reply: ¿A las cuatro, junto al lago? ¡Vamos! | 네 시에 호수 옆에서? 가자!
       distractors:
-        - ¿A las cinco, en el lago? ¡Vamos! | misheard_detail | cinco는 5시이고, 수업은 4시인 cuatro에 있어요.
+        - ¿A las cinco, junto al lago? ¡Vamos! | misheard_detail | cinco는 5시이고, 수업은 4시인 cuatro에 있어요.
         - ¿A las cuatro, en el museo? ¡Vamos! | misheard_detail | 수업 장소는 박물관(museo)이 아니라 호수(lago) 옆이에요.
   registerNote:
     noteKo: 집안과 지역에 따라 조부모나 부모에게 usted를 쓰기도 해요. 친구가 할머니께 usted를 써도 서먹해서가 아니라 그 집의 공경 방식이에요.

@@ -105,17 +105,17 @@ dialogues:
       - mateo | Ya casi. Llego en [diez minutos]. | 거의 다 왔어. 십 분 뒤에 도착해.
       - mina | Oigo agua. ¿Es la regadera? | 물소리가 나는데. 그거 샤워기야?
       - mateo | Bueno, llego en [cuarenta]. | 알았어, 사십 분 뒤에 도착해.
-      - mina | Te espero, pero me debes un helado. | 기다릴게, 대신 아이스크림 사.
-      - mateo | ¡Y doble! Eres la mejor. | 두 배로 살게! 네가 최고야.
+      - mina | Te espero, pero tú pagas los boletos. | 기다릴게, 대신 표는 네가 사.
+      - mateo | ¡Y la comida! Eres la mejor. | 점심도 살게! 네가 최고야.
     question: 마테오는 실제로 몇 분 뒤에 올까요? | 40분 | cuarenta
     fast:
       titleKo: 실제로는 얼마나 걸릴까?
       changes:
-        1: Mateo, ya estoy en el mercado. ¿Y tú? | 마테오, 나 시장에 왔어. 너는?
+        1: Mateo, ya estoy en el teatro. ¿Y tú? | 마테오, 나 극장에 왔어. 너는?
         4: Bueno, llego en [una hora]. | 알았어, 한 시간 뒤에 도착해.
       questions:
         - 마테오는 실제로 얼마 뒤에 올까요? | 1시간 | una hora
-        - 미나는 어디에서 마테오를 기다릴까요? | 시장 | en el mercado
+        - 미나는 어디에서 마테오를 기다릴까요? | 극장 | en el teatro
   - titleKo: 용기 내서 건 전화
     situationKo: 준호가 용기를 내어 루시아에게 전화를 걸어요.
     noteKo: Híjole는 난처하거나 놀랐을 때 나오는 멕시코식 감탄사예요.
@@ -193,7 +193,7 @@ mission:
       reply: Perdón, llego en diez minutos. | 미안, 십 분 뒤에 도착해.
       distractors:
         - Perdón, llego en diez horas. | word_choice | horas는 시간이라서 열 시간 뒤에 간다는 말이 돼요.
-        - Perdón, llega en diez minutos. | person | llega는 다른 사람이 도착한다는 뜻이라서 내 얘기는 llego예요.
+        - Llega en diez minutos. | person | llega는 다른 사람이 도착한다는 뜻이라서 내 얘기는 llego예요.
     - line: No hay problema. Te espero en el café de enfrente. | 괜찮아. 맞은편 카페에서 기다릴게.
       intentKo: 친구가 기다리겠다고 한 곳으로 가겠다고 해요.
       reply: Gracias, te veo en el café. | 고마워, 카페에서 봐.

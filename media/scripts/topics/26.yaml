@@ -145,7 +145,7 @@ dialogues:
       - carmen | ¿Sale así, mija? Parece que [va a llover]. | 그러고 나가요? 비가 올 것 같은데.
       - mina | Mi celular dice que no. | 제 휴대폰은 안 온다는데요.
       - carmen | Me duele [la rodilla], y nunca falla. | 내 무릎이 쑤셔요. 틀린 적이 없죠.
-      - mina | ¡Ay, una gota! ¡Qué [exacta]! | 앗, 빗방울! 정말 정확하네요!
+      - mina | ¡Ay, una gota! ¡Qué [increíble]! | 앗, 빗방울! 정말 용하네요!
       - carmen | Le presto mi paraguas amarillo. | 내 노란 우산 빌려줄게요.
       - mina | Gracias. Mañana se lo devuelvo. | 감사해요. 내일 돌려드릴게요.
     question: 카르멘은 어디가 아프면 비를 예감할까요? | 무릎 | la rodilla
@@ -197,7 +197,7 @@ mission:
       intentKo: 친구가 새로 제안한 곳에 가자고 맞장구쳐요.
       reply: Sí, mejor vamos al museo. | 그래, 박물관에 가는 게 낫겠다.
       distractors:
-        - Sí, mejor vamos al parque. | misheard_detail | 공원은 otro día, 다음에 가자고 했어요.
+        - Sí, vamos al parque. | misheard_detail | 공원은 otro día, 다음에 가자고 했어요.
         - Sí, mejor vamos al cine. | misheard_detail | 친구가 제안한 곳은 영화관(cine)이 아니라 museo예요.
   registerNote:
     noteKo: 너와 함께는 con tú가 아니라 contigo라는 한 단어예요. usted는 모양이 바뀌지 않아 con usted이고, 나와 함께는 conmigo예요.

@@ -161,8 +161,8 @@ dialogues:
 mission:
   titleKo: 피라미드 입장하기
   goalKo: 표를 사고, 가방 규칙과 투어 시간을 확인해요.
-  partner: elena
-  partnerKo: 처음 보는 40대 매표소 직원
+  partner: carmen
+  partnerKo: 처음 보는 60대 매표소 직원
   turns:
     - line: El que sigue, por favor. ¿Cuántos van a ser? | 다음 분이요. 몇 장 드릴까요?
       intentKo: 친구와 둘이 지금 바로 들어가려고 해요.
@@ -195,10 +195,10 @@ mission:
         - A las dos, en la puerta tres. | misheard_detail | dos는 걸리는 시간이고, 출발은 11시인 once예요.
         - A las once, en la puerta dos. | misheard_detail | 입구는 2번(dos)이 아니라 3번(tres)이에요.
     - line: Así es. ¿Le puedo ayudar en algo más? | 맞아요. 더 도와드릴 게 있을까요?
-      intentKo: 나를 usted로 대하는 직원에게 똑같이 정중하게 지도를 부탁해요.
+      intentKo: 나이 지긋한 직원에게 정중하게 지도를 부탁해요.
       reply: Disculpe, ¿me da un mapa? | 죄송하지만 지도 한 장 주시겠어요?
       distractors:
-        - Oye, ¿me das un mapa? | register | oye와 das는 tú에게 쓰는 말이라서 격식을 갖출 때는 disculpe와 da를 써요.
+        - Oye, ¿me das un mapa? | register | oye와 das는 tú에게 쓰는 말이라서 처음 보는 어른께는 disculpe와 da를 써요.
         - Disculpe, ¿le doy un mapa? | person | le doy는 내가 직원에게 지도를 준다는 뜻이에요.
   registerNote:
     noteKo: 관광지에서 사진을 부탁할 때는 상대를 보고 골라요. 또래 여행객에게는 Oye와 tomas, 나이 지긋한 분이나 직원에게는 Oiga와 toma가 한 짝이에요.

@@ -105,14 +105,14 @@ dialogues:
       - mina | ¡Soy yo, comiendo un churro! | 나잖아, 추로 먹고 있는!
       - lucia | ¡Mina! ¡Te salió la erre! | 미나! 방금 rr 발음 됐어!
       - mina | ¿Justo hoy? Ay, te voy a [extrañar]. | 하필 오늘? 아, 네가 보고 싶을 거야.
-      - lucia | No tanto. Ya tengo boleto para diciembre. | 잠깐만 참아. 나 십이월 비행기표 샀어.
+      - lucia | No por mucho. Ya tengo boleto para diciembre. | 잠깐만 참아. 나 십이월 비행기표 샀어.
       - mina | Allá tienes tu casa, hermana. | 거기가 네 집이야, 내 동생.
     question: 루시아는 몇 월에 한국에 갈까요? | 12월 | diciembre
     fast:
       titleKo: 둘은 언제 다시 만날까?
       changes:
         1: Terminé tu dibujo. Me tomó un mes. | 네 그림 다 그렸어. 한 달 걸렸어.
-        5: No tanto. Ya tengo boleto para octubre. | 잠깐만 참아. 나 시월 비행기표 샀어.
+        5: No por mucho. Ya tengo boleto para octubre. | 잠깐만 참아. 나 시월 비행기표 샀어.
       questions:
         - 루시아는 몇 월에 한국에 갈까요? | 10월 | octubre
         - 루시아가 그림을 끝내는 데 얼마나 걸렸을까요? | 한 달 | un mes
@@ -143,7 +143,7 @@ dialogues:
     icon: umbrella-closed
     cast: [mina, carmen]
     lines:
-      - mina | Doña Carmen, páseme [su receta de sopa]. | 아주머니, 수프 만드는 법 좀 알려 주세요.
+      - mina | Doña Carmen, páseme su receta de sopa. | 아주머니, 수프 만드는 법 좀 알려 주세요.
       - carmen | Ya está en su maleta, mija. | 벌써 여행 가방에 넣어 뒀어요.
       - mina | Muchas gracias por [todo]. ¡Ay, su paraguas! | 그동안 정말 감사했어요. 아, 우산이요!
       - carmen | Lléveselo. Pero es prestado, ¿eh? | 가져가요. 대신 빌려주는 거예요.
@@ -153,7 +153,7 @@ dialogues:
     fast:
       titleKo: 어떤 요리법을 부탁할까?
       changes:
-        1: Doña Carmen, páseme [su receta de tamales]. | 아주머니, 타말 만드는 법 좀 알려 주세요.
+        1: Doña Carmen, páseme su receta de tamales. | 아주머니, 타말 만드는 법 좀 알려 주세요.
         2: Ya está en su mochila, mija. | 벌써 배낭에 넣어 뒀어요.
       questions:
         - 미나는 어떤 음식의 요리법을 부탁했을까요? | 타말 | tamales
