@@ -1,13 +1,34 @@
+// Date tests also run in a zone with daylight saving; see the test:time-zones script.
+process.env.TZ = process.env.TEST_TIME_ZONE ?? "Asia/Seoul";
+
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const assetTransform = { "\\.(m4a|mp4|webp)$": "<rootDir>/test/support/asset-path-transformer.js" };
+const modulePathIgnorePatterns = ["<rootDir>/.cache/"];
+
+/** Screen tests (.test.tsx) run once under each platform's preset. */
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+    moduleNameMapper: { "\\.svg$": "<rootDir>/test/fakes/fake-svg.ts", ...moduleNameMapper },
+    transform: assetTransform,
+    modulePathIgnorePatterns,
+  };
+}
+
+/** Tests that need no React Native (.test.ts) run once, in Node. */
+const unitProject = {
+  displayName: "scripts",
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/{src,dev,scripts,test}/**/*.test.ts"],
+  moduleNameMapper,
+  transform: { ...assetTransform, "\\.[jt]s$": "babel-jest" },
+  modulePathIgnorePatterns,
+};
 
 module.exports = {
-  testTimeout: 60_000,
-  projects: [
-    {
-      displayName: "scripts",
-      testEnvironment: "node",
-      testMatch: ["<rootDir>/scripts/**/*.test.ts"],
-      moduleNameMapper,
-    },
-  ],
+  testTimeout: 120_000,
+  projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

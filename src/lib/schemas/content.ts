@@ -8,13 +8,32 @@ export const contrastSchema = z.enum(["r_rr", "stress", "number", "other"]);
 export const subjectSchema = z.enum(["yo", "tu", "el", "nosotros", "ellos"]);
 export const episodeTypeSchema = z.enum(["short", "speed", "nine"]);
 export const verbIdSchema = z.enum([
-  "ser", "estar", "tener", "hablar", "comer", "vivir", "ir", "querer", "poder",
+  "ser",
+  "estar",
+  "tener",
+  "hablar",
+  "comer",
+  "vivir",
+  "ir",
+  "querer",
+  "poder",
 ]);
 export const blueprintSchema = z.enum([
-  "short", "speed", "learn", "substitute", "listen", "unitReview", "rehearsal",
+  "short",
+  "speed",
+  "learn",
+  "substitute",
+  "listen",
+  "unitReview",
+  "rehearsal",
 ]);
 export const faultSchema = z.enum([
-  "register", "person", "question_type", "misheard_detail", "word_choice", "korean_transfer",
+  "register",
+  "person",
+  "question_type",
+  "misheard_detail",
+  "word_choice",
+  "korean_transfer",
 ]);
 
 const translationSchema = z.object({ es: z.string(), ko: z.string() });
@@ -81,7 +100,9 @@ export const contrastSetSchema = z.object({
   id: z.string(),
   noteKo: z.string(),
   /** Quiz choices that have no card in the lab. */
-  distractors: z.array(pronWordSchema.pick({ id: true, spelling: true, meaningKo: true, audioMx: true })),
+  distractors: z.array(
+    pronWordSchema.pick({ id: true, spelling: true, meaningKo: true, audioMx: true }),
+  ),
 });
 
 export const readingRuleSchema = z.object({

@@ -1,0 +1,4 @@
+const path = require("node:path");
+const createMetroConfig = require("../scripts/create-metro-config");
+
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.resolve(__dirname, "..")] };

@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/**
+ * Returns Expo's Metro configuration with SVG files compiled to components.
+ * @param {string} projectRoot
+ */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
+  config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
+  config.resolver.sourceExts.push("svg");
+  return config;
+};

@@ -1,0 +1,91 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADII } from "@/src/lib/theme";
+import AppText from "./app-text";
+import Button from "./button";
+import { useCardStyle } from "./card";
+import FadeIn from "./fade-in";
+import Mascot, { type MascotPose } from "./mascot";
+import Overlay from "./overlay";
+
+type Props = PropsWithChildren<{
+  title: string;
+  message?: string;
+  pose?: MascotPose;
+  dismissTitle: string;
+  onDismiss: () => void;
+  action?: { title: string; onPress: () => void; isDestructive?: boolean };
+  /** Shows a spinner on the action and blocks dismissal. */
+  isPending?: boolean;
+}>;
+
+/** Open for as long as it is mounted. */
+export default function Dialog({
+  title,
+  message,
+  pose,
+  dismissTitle,
+  onDismiss,
+  action,
+  isPending = false,
+  children,
+}: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const cardStyle = useCardStyle();
+  const insetStyle = { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 };
+
+  function handleDismiss(): void {
+    if (!isPending) onDismiss();
+  }
+
+  return (
+    <Overlay onDismiss={handleDismiss} style={[styles.overlay, insetStyle]}>
+      <FadeIn offsetY={12} style={[cardStyle, styles.dialog]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {pose !== undefined && (
+            <View style={styles.mascot}>
+              <Mascot pose={pose} size={112} />
+            </View>
+          )}
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            title={dismissTitle}
+            variant={action === undefined ? "primary" : "neutral"}
+            isDisabled={isPending}
+            onPress={onDismiss}
+            style={styles.button}
+          />
+          {action !== undefined && (
+            <Button
+              title={action.title}
+              variant={action.isDestructive === true ? "destructive" : "primary"}
+              isLoading={isPending}
+              onPress={action.onPress}
+              style={styles.button}
+            />
+          )}
+        </View>
+      </FadeIn>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: 20 },
+  dialog: { width: "100%", maxWidth: 380, flexShrink: 1, gap: 20, borderRadius: RADII.panel },
+  content: { gap: 8, paddingHorizontal: 4, paddingTop: 8 },
+  mascot: { alignItems: "center" },
+  buttons: { flexDirection: "row", gap: 8 },
+  button: { flex: 1, paddingHorizontal: 8 },
+});

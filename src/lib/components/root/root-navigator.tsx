@@ -1,0 +1,22 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { useColors } from "@/src/lib/contexts/colors-context";
+import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
+
+export default function RootNavigator(): ReactNode {
+  const { background } = useColors();
+  const isMotionReduced = useIsMotionReduced();
+  const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,10 @@
+import { createContext } from "react";
+import { useRequiredContext } from "./use-required-context";
+
+export type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
+  return useRequiredContext(ToastContext);
+}

@@ -1,0 +1,18 @@
+import { randomUUID } from "expo-crypto";
+import type { RecordsStore } from "@/src/lib/data/records-store";
+import { createCard } from "@/src/lib/rules/review";
+import type { ReviewCard } from "@/src/lib/schemas/records";
+
+/** Adds a card for each of `refIds` that has none, and returns the number of cards added. */
+export function addReviewCards(
+  store: RecordsStore,
+  sourceKind: ReviewCard["sourceKind"],
+  refIds: string[],
+): number {
+  const { reviewCards } = store.getState();
+  const newCards = refIds
+    .filter((refId) => !reviewCards.some((card) => card.refId === refId))
+    .map((refId) => createCard(randomUUID(), { sourceKind, refId }, new Date()));
+  if (newCards.length > 0) store.setState({ reviewCards: [...reviewCards, ...newCards] });
+  return newCards.length;
+}

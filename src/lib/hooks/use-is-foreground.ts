@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => subscription.remove();
+}
+
+function isForeground(): boolean {
+  return AppState.currentState !== "background";
+}
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, isForeground);
+}

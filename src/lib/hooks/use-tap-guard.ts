@@ -1,0 +1,18 @@
+import { useRef } from "react";
+
+const GUARD_INTERVAL_MS = 350;
+
+/**
+ * Returns a function that runs `action` unless another action ran within the guard interval.
+ * An ignored tap does not extend the interval.
+ */
+export function useTapGuard(): (action: () => void) => void {
+  const lastRunTimeMsRef = useRef(-Infinity);
+
+  return function runGuarded(action) {
+    // The absolute difference keeps taps working after the clock is set back.
+    if (Math.abs(Date.now() - lastRunTimeMsRef.current) < GUARD_INTERVAL_MS) return;
+    lastRunTimeMsRef.current = Date.now();
+    action();
+  };
+}

@@ -1,0 +1,17 @@
+import { afterEach, beforeEach, jest } from "@jest/globals";
+import { resetFakeAppState } from "@/test/fakes/fake-app-state";
+import { resetFakeAudio } from "@/test/fakes/fake-expo-audio";
+
+jest.mock("expo-audio", () => require("@/test/fakes/fake-expo-audio"));
+jest.mock("expo-video", () => require("@/test/fakes/fake-expo-video"));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-01-09T09:00:00") });
+  resetFakeAppState();
+  resetFakeAudio();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
