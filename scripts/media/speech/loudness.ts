@@ -1,7 +1,7 @@
 import { convertDbToGain } from "./signal";
 import { getSampleIndex } from "./speech";
 
-export const TARGET_LOUDNESS_DB = -19;
+export const TARGET_LOUDNESS_DB = -17;
 
 const FRAME_SEC = 0.02;
 /** Frames this far below the loudest one count as pauses or closures. */

@@ -21,6 +21,10 @@ export function getWordPhones(phones: PhoneTiming[], wordIndex: number): PhoneTi
   return phones.filter((phone) => phone.wordIndex === wordIndex);
 }
 
+export function countSpokenWords(phones: PhoneTiming[]): number {
+  return new Set(phones.map((phone) => phone.wordIndex)).size;
+}
+
 /** Formats the phones of one word: café gives "k a . ˈf e". */
 export function formatPhones(wordPhones: PhoneTiming[]): string {
   return wordPhones
@@ -46,10 +50,13 @@ function hasSpelledStress(word: string, wordPhones: PhoneTiming[]): boolean {
 /** Throws unless `phones` has the words of `sentence`, each stressed as it is spelled. */
 export function assertPronunciation(sentence: string, phones: PhoneTiming[]): void {
   const words = splitWords(sentence).map(removePunctuation);
-  const spokenWordCount = new Set(phones.map((phone) => phone.wordIndex)).size;
+  const spokenWordCount = countSpokenWords(phones);
   if (spokenWordCount !== words.length) {
+    const spokenWords = Array.from({ length: spokenWordCount }, (_, wordIndex) =>
+      formatPhones(getWordPhones(phones, wordIndex)),
+    );
     throw new Error(
-      `"${sentence}" has ${words.length} words but was synthesized as ${spokenWordCount}. Add a respelling.`,
+      `"${sentence}" has ${words.length} words but was synthesized as ${spokenWordCount}: [${spokenWords.join("] [")}]. Add a respelling.`,
     );
   }
   const mismatches = words.flatMap((word, wordIndex) => {

@@ -4,9 +4,8 @@ import { createSlug, normalizeWord, splitWords } from "@/scripts/media/sources/s
 import { decodeAudioFile } from "./decode-audio";
 import { hashJson } from "./hash";
 import { normalizeLoudness } from "./loudness";
-import type { Utterance } from "./rhvoice";
 import { getSampleIndex, type SpeechRequest, type TimeRange } from "./speech";
-import { trimPauses } from "./synthesize-sentence";
+import { trimPauses, type Utterance } from "./utterance";
 
 export const RECORDINGS_DIRECTORY = "media/recordings";
 
@@ -80,6 +79,6 @@ export async function loadRecording(recordingPath: string, text: string): Promis
     syllableIndex: 0,
     isStressed: false,
   }));
-  const trimmed = trimPauses({ signal, phones });
+  const trimmed = trimPauses({ signal, phones }, Infinity);
   return { ...trimmed, signal: normalizeLoudness(trimmed.signal) };
 }

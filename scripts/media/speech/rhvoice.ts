@@ -6,6 +6,7 @@ import { hashJson } from "./hash";
 import { runTool, withTemporaryDirectory } from "./run-tool";
 import { decodePcm } from "./signal";
 import type { PhoneTiming } from "./speech";
+import type { Utterance } from "./utterance";
 
 const CACHE_DIRECTORY = ".cache/speech";
 const WAV_HEADER_BYTES = 44;
@@ -16,9 +17,6 @@ const LABEL_PATTERN = /^(\d+) (\d+) [^-]+-(\w+)\+[^@]+@(\d+)_.*?\/B:(\d)-\d+@(\d
 
 /** RHVoice labels only the last sentence of its input, so `sentence` must be one. */
 export type RhvoiceInput = { sentence: string; ratePercent: number; pitchPercent: number };
-
-/** `signal` is mono at `SAMPLE_RATE`, from -1 to 1. */
-export type Utterance = { signal: Float32Array; phones: PhoneTiming[] };
 
 /** Parses an HTS label file. Pauses have no syllable, so `LABEL_PATTERN` skips them. */
 export function parsePhoneLabels(labels: string): PhoneTiming[] {

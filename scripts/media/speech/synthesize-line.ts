@@ -1,53 +1,35 @@
 import { splitSentences, splitWords } from "@/scripts/media/sources/spanish-text";
 import { hashJson } from "./hash";
-import { applyRespellings, getWordPhones } from "./pronunciation";
+import { applyRespellings, countSpokenWords, getWordPhones } from "./pronunciation";
 import { getRecordingPath, hashRecording, hasRecording, loadRecording } from "./recording";
-import type { Utterance } from "./rhvoice";
-import { concatenateSignals, quantizeSignal } from "./signal";
-import {
-  getSampleIndex,
-  type Pace,
-  SAMPLE_RATE,
-  shiftTimeRange,
-  type Speech,
-  type SpeechRequest,
-} from "./speech";
-import { synthesizeSentence } from "./synthesize-sentence";
+import { quantizeSignal } from "./signal";
+import type { Speech, SpeechRequest } from "./speech";
+import { PACE_SETTINGS, synthesizeSentence } from "./synthesize-sentence";
+import { appendUtterance, createEmptyUtterance, type Utterance } from "./utterance";
 
-/** Increment after a change to rates or signal processing, so that all speech is encoded again. */
+/** Increment after a change to the signal processing, so that all speech is encoded again. */
 const PROCESSING_VERSION = 1;
 
-const SENTENCE_PAUSE_SEC_BY_PACE: Record<Pace, number> = { slow: 0.45, normal: 0.28, fast: 0.14 };
-
-function appendUtterance(first: Utterance, second: Utterance, pauseSec: number): Utterance {
-  const pause = new Float32Array(getSampleIndex(pauseSec));
-  const offsetSec = (first.signal.length + pause.length) / SAMPLE_RATE;
-  const wordOffset = first.phones[first.phones.length - 1].wordIndex + 1;
-  const shiftedPhones = second.phones.map((phone) => ({
-    ...shiftTimeRange(phone, offsetSec),
-    wordIndex: phone.wordIndex + wordOffset,
-  }));
-  return {
-    signal: concatenateSignals([first.signal, pause, second.signal]),
-    phones: [...first.phones, ...shiftedPhones],
-  };
+function listSpokenSentences({ text, respellings }: SpeechRequest): string[] {
+  return splitSentences(text).map((sentence) => applyRespellings(sentence, respellings));
 }
 
 async function createUtterance(request: SpeechRequest): Promise<Utterance> {
-  const { text, voice, pace, respellings } = request;
+  const { text, voice, pace } = request;
   const recordingPath = getRecordingPath(request);
   if (hasRecording(recordingPath)) {
     return loadRecording(recordingPath, text);
   }
-  const utterances: Utterance[] = [];
-  for (const sentence of splitSentences(
-    applyRespellings(splitWords(text).join(" "), respellings),
-  )) {
-    utterances.push(await synthesizeSentence(sentence, voice, pace));
+  let line = createEmptyUtterance();
+  for (const sentence of listSpokenSentences(request)) {
+    const { signal, phones } = await synthesizeSentence(sentence, voice, pace);
+    const wordOffset = countSpokenWords(line.phones);
+    line = appendUtterance(line, PACE_SETTINGS[pace].sentencePauseSec, {
+      signal,
+      phones: phones.map((phone) => ({ ...phone, wordIndex: phone.wordIndex + wordOffset })),
+    });
   }
-  return utterances.reduce((line, sentence) =>
-    appendUtterance(line, sentence, SENTENCE_PAUSE_SEC_BY_PACE[pace]),
-  );
+  return line;
 }
 
 /**
@@ -72,10 +54,10 @@ export async function synthesizeLine(request: SpeechRequest): Promise<Speech> {
 
 /** Returns a hash that changes whenever `synthesizeLine(request)` would. Needs no voice or tool. */
 export function hashSpeechRequest(request: SpeechRequest): string {
-  const { text, voice, pace, respellings } = request;
+  const { text, voice, pace } = request;
   const recordingPath = getRecordingPath(request);
   const source = hasRecording(recordingPath)
     ? hashRecording(recordingPath)
-    : [applyRespellings(splitWords(text).join(" "), respellings), voice, pace];
+    : [listSpokenSentences(request), voice, PACE_SETTINGS[pace]];
   return hashJson([PROCESSING_VERSION, splitWords(text), source]);
 }

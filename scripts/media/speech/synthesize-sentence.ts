@@ -2,45 +2,18 @@ import type { Voice } from "@/scripts/media/sources/cast-script";
 import { normalizeLoudness } from "./loudness";
 import { assertPronunciation } from "./pronunciation";
 import { resampleSignal } from "./resample";
-import { runRhvoice, type Utterance } from "./rhvoice";
-import { fadeEdges, getSignalRange } from "./signal";
-import { type Pace, type PhoneTiming, shiftTimeRange, type TimeRange } from "./speech";
+import { runRhvoice } from "./rhvoice";
+import type { Pace } from "./speech";
 import { applyTrill } from "./trill";
+import { trimPauses, type Utterance } from "./utterance";
 
-const RATE_PERCENT_BY_PACE: Record<Pace, number> = { slow: 50, normal: 70, fast: 100 };
-/** Audio kept on each side of a phrase, for the onset and decay of its outer phones. */
-const PHRASE_MARGIN_SEC = 0.025;
+type PaceSettings = { ratePercent: number; commaPauseSec: number; sentencePauseSec: number };
 
-/** Returns the ranges between pauses, each widened by `PHRASE_MARGIN_SEC`. */
-function getPhraseRanges(phones: PhoneTiming[]): TimeRange[] {
-  const ranges: TimeRange[] = [];
-  for (const phone of phones) {
-    const startSec = Math.max(0, phone.startSec - PHRASE_MARGIN_SEC);
-    const endSec = phone.endSec + PHRASE_MARGIN_SEC;
-    const lastRange = ranges.at(-1);
-    if (lastRange !== undefined && startSec <= lastRange.endSec) {
-      lastRange.endSec = endSec;
-    } else {
-      ranges.push({ startSec, endSec });
-    }
-  }
-  return ranges;
-}
-
-/** Removes the leading and trailing pause, and fades the inner pauses to digital zero. */
-export function trimPauses({ signal, phones }: Utterance): Utterance {
-  const ranges = getPhraseRanges(phones);
-  const gatedSignal = new Float32Array(signal.length);
-  for (const range of ranges) {
-    getSignalRange(gatedSignal, range).set(fadeEdges(getSignalRange(signal, range)));
-  }
-  const { startSec } = ranges[0];
-  const { endSec } = ranges[ranges.length - 1];
-  return {
-    signal: getSignalRange(gatedSignal, { startSec, endSec }),
-    phones: phones.map((phone) => shiftTimeRange(phone, -startSec)),
-  };
-}
+export const PACE_SETTINGS: Record<Pace, PaceSettings> = {
+  slow: { ratePercent: 50, commaPauseSec: 0.3, sentencePauseSec: 0.45 },
+  normal: { ratePercent: 76, commaPauseSec: 0.12, sentencePauseSec: 0.25 },
+  fast: { ratePercent: 108, commaPauseSec: 0.02, sentencePauseSec: 0.1 },
+};
 
 /** Returns the processed speech of one `sentence`, which is already respelled. */
 export async function synthesizeSentence(
@@ -50,7 +23,7 @@ export async function synthesizeSentence(
 ): Promise<Utterance> {
   const { pitchPercent, formantRatio } = voice;
   // Resampling multiplies the speed by formantRatio, so the synthesizer's rate is divided by it.
-  const ratePercent = Math.round(RATE_PERCENT_BY_PACE[pace] / formantRatio);
+  const ratePercent = Math.round(PACE_SETTINGS[pace].ratePercent / formantRatio);
   const unprocessed = await runRhvoice({ sentence, ratePercent, pitchPercent });
   assertPronunciation(sentence, unprocessed.phones);
 
@@ -61,6 +34,6 @@ export async function synthesizeSentence(
     endSec: phone.endSec / formantRatio,
   }));
   phones.filter((phone) => phone.symbol === "rr").forEach((phone) => applyTrill(signal, phone));
-  const trimmed = trimPauses({ signal, phones });
+  const trimmed = trimPauses({ signal, phones }, PACE_SETTINGS[pace].commaPauseSec);
   return { ...trimmed, signal: normalizeLoudness(trimmed.signal) };
 }

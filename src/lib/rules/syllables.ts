@@ -1,5 +1,5 @@
-/** One sound's letters: a digraph (the u of que, qui, gue and gui is silent) or one character. */
-const GRAPHEME_PATTERN = /ch|ll|rr|[qg]u(?=[eiéí])|./giu;
+/** A pair of letters that acts as one consonant, as in queso, guía and cacahuate, or one character. */
+const GRAPHEME_PATTERN = /ch|ll|rr|[qg]u(?=[eiéí])|h[iu](?=[aeiáéí])|./giu;
 const VOWEL_PATTERN = /^[aeiouáéíóúü]$/i;
 /** Vowels that never share a syllable with each other. An accent makes i and u strong. */
 const STRONG_VOWEL_PATTERN = /[aeoáéíóú]/i;
@@ -23,7 +23,7 @@ function countOnsetConsonants(consonants: string[]): number {
 
 function isDiphthong(syllable: string, consonants: string[], vowel: string): boolean {
   const isHiatus = STRONG_VOWEL_PATTERN.test(syllable) && STRONG_VOWEL_PATTERN.test(vowel);
-  return consonants.length === 0 && !isHiatus;
+  return !isHiatus && consonants.every((consonant) => consonant === "h");
 }
 
 /** Splits a Spanish `word` by its spelling. The syllables, joined, equal `word` with its punctuation. */
