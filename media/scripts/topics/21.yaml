@@ -142,20 +142,20 @@ dialogues:
     cast: [mina, carmen]
     lines:
       - mina | ¡Qué [bonita familia]! ¿Viven con usted? | 가족이 참 보기 좋네요! 같이 사세요?
-      - carmen | Ya no, mija. Vivo con [mi gato] y con Pancho. | 이젠 아니에요. 고양이랑 판초하고 살아요.
-      - mina | Disculpe, [¿Pancho es su esposo?] | 실례지만, 판초가 남편분이세요?
+      - carmen | Ya no, mija. Vivo con [mi gato] y con Lorenzo. | 이젠 아니에요. 고양이랑 로렌소하고 살아요.
+      - mina | Disculpe, [¿Lorenzo es su esposo?] | 실례지만, 로렌소가 남편분이세요?
       - carmen | ¡No, es mi perico! Tiene veinte años. | 아뇨, 우리 앵무새예요! 스무 살이죠.
       - mina | ¿Y habla español? | 스페인어도 해요?
       - carmen | Solo dice hola. Usted ya le gana. | 올라밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
-    question: 카르멘과 같이 사는 판초는 누구일까요? | 앵무새 | mi perico
+    question: 카르멘과 같이 사는 로렌소는 누구일까요? | 앵무새 | mi perico
     fast:
-      titleKo: 판초는 몇 살일까?
+      titleKo: 로렌소는 몇 살일까?
       changes:
         4: ¡No, es mi perico! Tiene treinta años. | 아뇨, 우리 앵무새예요! 서른 살이죠.
         6: Solo dice gracias. Usted ya le gana. | 그라시아스밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
       questions:
-        - 앵무새 판초는 몇 살일까요? | 30살 | treinta años
-        - 앵무새 판초가 할 줄 아는 말은 뭘까요? | 고마워요 | gracias
+        - 앵무새 로렌소는 몇 살일까요? | 30살 | treinta años
+        - 앵무새 로렌소가 할 줄 아는 말은 뭘까요? | 고마워요 | gracias
 mission:
   titleKo: 가족사진 보여 주기
   goalKo: 친구에게 가족을 소개하고 친구의 가족도 물어봐요.

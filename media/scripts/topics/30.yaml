@@ -138,26 +138,26 @@ dialogues:
         - 준호의 비행기는 무슨 요일로 바뀌었을까요? | 월요일 | al lunes
         - 디에고가 준 작별 선물은 뭘까요? | 몰레 | mole
   - titleKo: 돌려주지 못한 우산
-    situationKo: 미나가 첫날 아침을 차려 준 카르멘에게 마지막 인사를 해요.
-    noteKo: 어른께는 páseme라고 해요. Hasta pronto는 곧 다시 보자는 인사예요.
+    situationKo: 첫날 아침을 차려 준 카르멘 아주머니와 마지막 인사를 해요.
+    noteKo: 어른이 정이 들어 tú로 바꿔도, 젊은 쪽은 usted를 계속 쓰곤 해요.
     icon: umbrella-closed
     cast: [mina, carmen]
     lines:
-      - mina | Doña Carmen, páseme su receta de sopa. | 아주머니, 수프 만드는 법 좀 알려 주세요.
-      - carmen | Ya está en su maleta, mija. | 벌써 여행 가방에 넣어 뒀어요.
-      - mina | Muchas gracias por [todo]. ¡Ay, su paraguas! | 그동안 정말 감사했어요. 아, 우산이요!
-      - carmen | Lléveselo. Pero es prestado, ¿eh? | 가져가요. 대신 빌려주는 거예요.
+      - carmen | Ven, mija. Pásame [tu dirección]. | 이리 와, 우리 딸. 네 주소 좀 알려 주렴.
+      - mina | ¿Qué me va a mandar? | 뭘 보내 주시려고요?
+      - carmen | Chocolate, en Navidad. | 초콜릿. 크리스마스에.
+      - mina | Muchas gracias por [todo]. ¡Ay, su paraguas! | 그동안 정말 감사했어요. 아, 아주머니 우산이요!
+      - carmen | Llévatelo. Pero es prestado, ¿eh? | 가져가렴. 대신 빌려주는 거다?
       - mina | Entonces tengo que [regresar]. | 그럼 꼭 다시 와야겠네요.
-      - carmen | Ya me entiende todo. Hasta [pronto]. | 이제 내 말을 다 알아듣네요. 곧 또 봐요.
-    question: 카르멘은 요리법을 어디에 넣어 뒀을까요? | 여행 가방 | en su maleta
+      - carmen | Ya me entiendes todo. Hasta [pronto]. | 이제 내 말을 다 알아듣는구나. 곧 또 보자.
+    question: 카르멘은 선물을 언제 보낼까요? | 크리스마스 | en Navidad
     fast:
-      titleKo: 어떤 요리법을 부탁할까?
+      titleKo: 한국으로 뭘 보내 줄까?
       changes:
-        1: Doña Carmen, páseme su receta de tamales. | 아주머니, 타말 만드는 법 좀 알려 주세요.
-        2: Ya está en su mochila, mija. | 벌써 배낭에 넣어 뒀어요.
+        3: Un suéter, en enero. | 스웨터. 일월에.
       questions:
-        - 미나는 어떤 음식의 요리법을 부탁했을까요? | 타말 | tamales
-        - 카르멘은 요리법을 어디에 넣어 뒀을까요? | 배낭 | en su mochila
+        - 카르멘은 미나에게 뭘 보내 줄까요? | 스웨터 | Un suéter
+        - 카르멘은 선물을 언제 보낼까요? | 1월 | en enero
 mission:
   titleKo: 다시 만날 약속 하기
   goalKo: 친구와 연락처를 나누고 마지막 인사를 해요.
