@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 첫 아침 인사
   substitute: 때에 맞는 인사
   listen: 안부 묻는 말 듣기
-respellings:
-  Junho: Yuno
 expressions:
   - es: "[Buenos días], ¿cómo está?"
     ko: 좋은 아침이에요. 잘 지내세요?
@@ -112,6 +110,7 @@ dialogues:
       - carmen | ¿Y su celular? | 휴대폰은요?
       - mina | ¡Ay, no! Gracias. Hasta [la noche]. | 아, 이런! 고맙습니다. 저녁에 봬요.
       - carmen | Mina, ¿y va en pijama? | 미나 씨, 그런데 잠옷 바람으로 가요?
+      - mina | Ay, mejor voy mañana. | 아, 그냥 내일 갈래요.
     question: 미나는 어디에 가려고 할까요? | 박물관 | al museo
     fast:
       titleKo: 미나는 어디로 나설까?
@@ -133,6 +132,7 @@ dialogues:
       - ernesto | ¿Los tamales? Deliciosos, gracias. | 타말 말이에요? 맛있던데요. 고마워요.
       - junho | ¡Ay, no! ¿No hay nada? | 아, 안 돼! 아무것도 없어요?
       - ernesto | Hay un yogur. ¡Buen provecho! | 요구르트가 하나 있어요. 맛있게 들어요!
+      - junho | Mañana pongo tres alarmas. | 내일은 알람을 세 개 맞출래요.
     question: 준호에게 남은 음식은 뭘까요? | 요구르트 | un yogur
     fast:
       titleKo: 남은 음식은 뭘까?
@@ -204,7 +204,7 @@ mission:
       reply: Sí, hasta el lunes. | 네, 월요일에 봬요.
       distractors:
         - Sí, hasta el viernes. | misheard_detail | 주인은 viernes(금요일)가 아니라 lunes(월요일)에 보자고 했어요.
-        - Sí, gracias el lunes. | word_choice | 다시 만날 날 앞에는 gracias가 아니라 hasta를 붙여요.
+        - Sí, desde el lunes. | word_choice | desde는 "~부터"이고, 다시 만날 날 앞에는 hasta를 붙여요.
   registerNote:
     noteKo: tú는 반말, usted는 존댓말과 비슷하지만 똑같지는 않아요. 나이보다 친한 정도가 중요해서 부모님께도 대개 tú를 써요.
     casual: Muy bien, ¿y tú? | 아주 잘 지내. 너는?

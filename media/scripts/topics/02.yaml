@@ -9,10 +9,7 @@ lessonSkillsKo:
   substitute: 내 소개로 바꾸기
   listen: 첫 만남의 질문 듣기
 respellings:
-  Junho: Yuno
-  Busan: Busán
   Yumin: Yumín
-  pizza: pitsa
 expressions:
   - es: Me llamo [Mina].
     ko: 제 이름은 미나예요.

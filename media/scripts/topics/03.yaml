@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 고마움 전하기
   substitute: 고마운 이유 말하기
   listen: 이웃의 호의 듣기
-respellings:
-  Junho: Yuno
 expressions:
   - es: Muchas gracias por [su ayuda].
     ko: 도와주셔서 정말 감사합니다.

@@ -8,8 +8,6 @@ lessonSkillsKo:
   learn: 속도 늦춰 달라는 부탁
   substitute: 모르는 말 물어보기
   listen: 빠른 안내 듣기
-respellings:
-  Taxco: Tasco
 expressions:
   - es: ¿Puede [hablar más despacio]?
     ko: 좀 더 천천히 말씀해 주시겠어요?

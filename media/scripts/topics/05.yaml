@@ -176,9 +176,9 @@ mission:
         - Disculpe, ¿estoy ocupado? | person | estoy를 쓰면 자리가 아니라 내가 바쁜지 묻는 말이 돼요.
     - line: No, ahorita quito mi bolsa. Siéntese. | 아니요, 가방 바로 치울게요. 앉아요.
       intentKo: 자리를 내준 마음씨에 고마움을 표해요.
-      reply: Muchas gracias. ¡Qué amable! | 정말 감사합니다. 친절하시네요!
+      reply: Gracias. ¡Qué amable! | 고맙습니다. 정말 친절하시네요!
       distractors:
-        - De nada. ¡Qué amable! | word_choice | de nada는 감사를 받았을 때 하는 대답이에요.
+        - No hay de qué. ¡Qué amable! | word_choice | no hay de qué는 감사를 받았을 때 하는 대답이에요.
         - Gracias. ¡Qué molestia! | word_choice | qué molestia는 "정말 귀찮네요"라는 불평이에요.
     - line: ¡Ay! Su mochila está en mi pie. | 아야! 배낭이 내 발 위에 있어요.
       intentKo: 무슨 일이 생겼는지 듣고 알맞게 반응해요.
@@ -190,11 +190,11 @@ mission:
       intentKo: 질문에 맞게 내 목적지를 알려 드려요.
       reply: Bajo en Reforma. | 레포르마에서 내려요.
       distractors:
-        - Bajo a las dos. | question_type | dónde는 장소를 묻는데 a las dos(두 시에)는 시각이에요.
+        - Bajo a las cuatro. | question_type | dónde는 장소를 묻는데 a las cuatro(네 시에)는 시각이에요.
         - Bajan en Reforma. | person | bajan은 여러 사람이 내린다는 뜻이고, 내 얘기는 bajo예요.
     - line: Ah, faltan dos estaciones. | 아, 두 정거장 남았어요.
       intentKo: 얼마나 남았는지 들은 대로 확인해요.
-      reply: ¿Dos estaciones? Gracias. | 두 정거장이요? 고맙습니다.
+      reply: ¿Dos estaciones? Muchas gracias. | 두 정거장이요? 정말 고맙습니다.
       distractors:
         - ¿Doce estaciones? Gracias. | misheard_detail | doce(12)가 아니라 한 음절인 dos(2)라고 했어요.
         - ¿Dos kilómetros? Gracias. | misheard_detail | 남은 것은 2킬로미터가 아니라 두 estaciones(정거장)예요.
@@ -202,7 +202,7 @@ mission:
       intentKo: 창가 자리에서 나가야 해요. 양해를 구해요.
       reply: Con permiso, ¿puedo pasar? | 잠시만요, 지나가도 될까요?
       distractors:
-        - Permiso, ¿puede pasar? | person | puede를 쓰면 내가 아니라 상대에게 지나가 달라는 말이 돼요.
+        - Perdón, ¿puedo pagar? | word_choice | pagar는 "돈을 내다"이고, "지나가다"는 pasar예요.
         - De nada, ¿puedo pasar? | word_choice | de nada는 감사에 답하는 말이고, 지나갈 때는 con permiso예요.
   registerNote:
     noteKo: 말을 걸 때 또래에게는 disculpa, 어른께는 disculpe예요. perdón과 con permiso는 누구에게나 그대로 써요.

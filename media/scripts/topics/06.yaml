@@ -9,7 +9,6 @@ lessonSkillsKo:
   substitute: 메뉴 바꿔 주문
   listen: 점원의 질문 듣기
 respellings:
-  Junho: Yuno
   Yumin: Yumín
 expressions:
   - es: ¿Me da [un café], por favor?

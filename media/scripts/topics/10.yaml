@@ -8,9 +8,6 @@ lessonSkillsKo:
   learn: 좋아하는 것 말하기
   substitute: 내 취향으로 바꾸기
   listen: 친구의 권유 듣기
-respellings:
-  Junho: Yuno
-  Oaxaca: Guajaca
 expressions:
   - es: Me gusta [la comida mexicana].
     ko: 멕시코 음식을 좋아해요.
