@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+
+export default function NotFoundRoute(): ReactNode {
+  return <NotFoundScreen />;
+}
