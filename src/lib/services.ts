@@ -5,14 +5,19 @@ export type KeyValueStorage = {
   removeItem: (key: string) => Promise<void>;
 };
 
+/** Every function that asks the store rejects with a `StoreError`, and then changes nothing. */
 export type Entitlements = {
+  /** Resolves to the stored unlock flag, without asking the store. */
   isUnlocked: () => Promise<boolean>;
-  /** Rejects if the learner cancels or the store is unreachable. */
+  /** Updates the unlock flag from the store, without a prompt, and resolves to it. */
+  refresh: () => Promise<boolean>;
   purchase: () => Promise<"purchased" | "pending">;
-  /** Resolves to true if the store account owns the course. */
+  /** Resolves to true if the store account owns the course. It may prompt for a sign-in. */
   restore: () => Promise<boolean>;
   /** Resolves to the price as the store formats it. */
   getPrice: () => Promise<string>;
+  /** Reports an approved payment or a refund. Returns the function that unsubscribes. */
+  subscribe: (onStoreUpdate: () => void) => () => void;
 };
 
 export type Reminder = { date: Date; title: string; body: string };
