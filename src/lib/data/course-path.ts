@@ -1,0 +1,73 @@
+import type { Href } from "expo-router";
+import { i18n } from "@/src/lib/i18n";
+import { isTopicLocked } from "@/src/lib/rules/access";
+import {
+  buildCourseOutline,
+  isStepLocked,
+  type CourseOutline,
+  type PathStep,
+} from "@/src/lib/rules/course-outline";
+import type { Episode } from "@/src/lib/schemas/content";
+import { catalog } from "./catalog";
+
+let courseOutline: CourseOutline | undefined;
+
+export function getCourseOutline(): CourseOutline {
+  courseOutline ??= buildCourseOutline(
+    catalog.units.getAll(),
+    catalog.topics.getAll(),
+    catalog.episodes.getAll(),
+  );
+  return courseOutline;
+}
+
+/** Returns every step in the suggested order. Unless `isUnlocked`, the free steps come first. */
+export function getPathSteps(isUnlocked: boolean): PathStep[] {
+  const { steps } = getCourseOutline();
+  return [
+    ...steps.filter((step) => !isTopicLocked(step.topicId, isUnlocked)),
+    ...steps.filter((step) => isTopicLocked(step.topicId, isUnlocked)),
+  ];
+}
+
+function getStepsAfter(stepId: string, isUnlocked: boolean): PathStep[] {
+  const steps = getPathSteps(isUnlocked);
+  const index = steps.findIndex((step) => step.id === stepId);
+  return index === -1 ? [] : steps.slice(index + 1);
+}
+
+/** Returns the step that follows `stepId` (an episode id or a mission id). It may be locked. */
+export function findStepAfter(stepId: string, isUnlocked: boolean): PathStep | undefined {
+  return getStepsAfter(stepId, isUnlocked).at(0);
+}
+
+/** Returns the first unlocked episode after `episodeId` in course order. */
+export function findNextEpisode(episodeId: string, isUnlocked: boolean): Episode | undefined {
+  return getStepsAfter(episodeId, isUnlocked)
+    .filter((step) => step.kind === "episode")
+    .find((step) => !isStepLocked(step, isUnlocked))?.episode;
+}
+
+/** Returns the route that opens `step`, or the Unlock screen if `step` is locked. */
+export function getStepRoute(step: PathStep, isUnlocked: boolean): Href {
+  if (isStepLocked(step, isUnlocked)) return "/unlock";
+  switch (step.kind) {
+    case "episode":
+      return `/player/${step.id}`;
+    case "mission":
+      return `/missions/${step.id}`;
+    case "quiz":
+      return step.quizKind === "lab" ? "/lab/quiz" : "/verbs/quiz";
+  }
+}
+
+export function getStepTitle(step: PathStep): string {
+  switch (step.kind) {
+    case "episode":
+      return step.episode.titleKo;
+    case "mission":
+      return catalog.missions.getById(step.id).titleKo;
+    case "quiz":
+      return i18n.t(`course.quizTitles.${step.quizKind}`);
+  }
+}
