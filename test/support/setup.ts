@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, jest } from "@jest/globals";
 import { resetFakeAppState } from "@/test/fakes/fake-app-state";
 import { resetFakeAudio } from "@/test/fakes/fake-expo-audio";
+import { resetFakeVideo } from "@/test/fakes/fake-expo-video";
 
 jest.mock("expo-audio", () => require("@/test/fakes/fake-expo-audio"));
 jest.mock("expo-video", () => require("@/test/fakes/fake-expo-video"));
@@ -10,6 +11,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-09T09:00:00") });
   resetFakeAppState();
   resetFakeAudio();
+  resetFakeVideo();
 });
 
 afterEach(() => {
