@@ -26,3 +26,19 @@ pizza: pítsa
 selfie: sélfi
 WhatsApp: guatsáp
 wifi: wáifai
+
+# Stressed words that the voice leaves unstressed
+bajo: bájo
+cincuenta: sincuénta
+esa: ésa
+esas: ésas
+ese: ése
+esos: ésos
+esta: ésta
+estas: éstas
+este: éste
+estos: éstos
+ti: tí
+una: úna
+unas: únas
+unos: únos

@@ -5,8 +5,8 @@ import type { PhoneTiming } from "./speech";
 
 /** Function words of several syllables, which may be unstressed inside a sentence. */
 const FUNCTION_WORDS = new Set(
-  `ante aunque bajo como contra cuando cuanto desde donde durante entre hacia hasta mientras
-  nuestra nuestras nuestro nuestros para pero porque sino sobre una unas unos`.split(/\s+/),
+  `ante aunque como contra cuando cuanto desde donde durante entre hacia hasta mientras
+  nuestra nuestras nuestro nuestros para pero porque sino sobre`.split(/\s+/),
 );
 
 /** Replaces each word of `text` that is a key of `respellings`, ignoring case. Later keys win. */
