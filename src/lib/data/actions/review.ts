@@ -10,9 +10,22 @@ export function addReviewCards(
   refIds: string[],
 ): number {
   const { reviewCards } = store.getState();
-  const newCards = refIds
+  const newCards = [...new Set(refIds)]
     .filter((refId) => !reviewCards.some((card) => card.refId === refId))
     .map((refId) => createCard(randomUUID(), { sourceKind, refId }, new Date()));
   if (newCards.length > 0) store.setState({ reviewCards: [...reviewCards, ...newCards] });
   return newCards.length;
+}
+
+/** Replaces the stored card that has the id of `nextCard`. */
+export function updateReviewCard(store: RecordsStore, nextCard: ReviewCard): void {
+  store.setState(({ reviewCards }) => ({
+    reviewCards: reviewCards.map((card) => (card.id === nextCard.id ? nextCard : card)),
+  }));
+}
+
+export function removeReviewCard(store: RecordsStore, cardId: string): void {
+  store.setState(({ reviewCards }) => ({
+    reviewCards: reviewCards.filter((card) => card.id !== cardId),
+  }));
 }

@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import ClipIconButton from "@/src/lib/components/clip-icon-button";
+import PatternText from "@/src/lib/components/pattern-text";
+import Touchable from "@/src/lib/components/touchable";
+import type { Expression } from "@/src/lib/schemas/content";
+import { SPACING } from "@/src/lib/theme";
+
+type Props = PropsWithChildren<{
+  sentence: Pick<Expression, "es" | "ko" | "parts" | "audio">;
+  onPress: () => void;
+}>;
+
+/** A Spanish sentence above its meaning, followed by `children` and a play button. */
+export default function SentenceRow({ sentence, onPress, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { es, ko, parts, audio } = sentence;
+  return (
+    <View style={styles.row}>
+      <Touchable label={`${es}, ${ko}`} onPress={onPress} style={styles.link}>
+        <PatternText parts={parts} variant="subtitle" />
+        <AppText color="textSecondary">{ko}</AppText>
+      </Touchable>
+      {children}
+      <ClipIconButton path={audio} variant="neutral" label={t("common.listenTo", { text: es })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: SPACING.cardPadding,
+  },
+  link: { flex: 1, paddingRight: 4, paddingVertical: 11 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import type { Episode } from "@/src/lib/schemas/content";
+import EpisodeRow from "./episode-row";
+
+function renderEpisode({ item }: { item: Episode }): ReactElement {
+  return <EpisodeRow episode={item} />;
+}
+
+type Props = { episodes: Episode[] };
+
+export default function EpisodeList({ episodes }: Props): ReactNode {
+  return (
+    <FlatList
+      data={episodes}
+      renderItem={renderEpisode}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 2, paddingBottom: 8 },
+});

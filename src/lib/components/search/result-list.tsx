@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet, View } from "react-native";
+import Button from "@/src/lib/components/button";
+import SectionHeader from "@/src/lib/components/section-header";
+import type { SearchResult } from "@/src/lib/data/search-index";
+import { SPACING } from "@/src/lib/theme";
+import ResultRow from "./result-row";
+
+type Kind = SearchResult["kind"];
+type Section = { key: Kind; resultCount: number };
+
+const KINDS: Kind[] = ["expression", "verbSentence", "episode"];
+const PREVIEW_RESULT_COUNT = 5;
+
+type Props = { query: string; results: SearchResult[] };
+
+/** The best few `results` of each kind, with the rest on request. */
+export default function ResultList({ query, results }: Props): ReactNode {
+  const { t } = useTranslation();
+  const listRef = useRef<SectionList<SearchResult, Section>>(null);
+  const [expansion, setExpansion] = useState<{ query: string; kinds: Kind[] } | null>(null);
+  const expandedKinds = expansion?.query === query ? expansion.kinds : [];
+  const sections = KINDS.map((key) => {
+    const kindResults = results.filter(({ kind }) => kind === key);
+    const data = expandedKinds.includes(key)
+      ? kindResults
+      : kindResults.slice(0, PREVIEW_RESULT_COUNT);
+    return { key, resultCount: kindResults.length, data };
+  }).filter(({ resultCount }) => resultCount > 0);
+
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [query]);
+
+  return (
+    <SectionList<SearchResult, Section>
+      ref={listRef}
+      sections={sections}
+      renderSectionHeader={({ section: { key, resultCount } }) => (
+        <View style={styles.header}>
+          <SectionHeader
+            title={t(`search.kinds.${key}`)}
+            caption={t("search.resultCount", { resultCount })}
+          />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ResultRow result={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
+      )}
+      renderSectionFooter={({ section: { key, resultCount, data } }) =>
+        data.length === resultCount ? null : (
+          <Button
+            title={t("search.showMore", {
+              kind: t(`search.kinds.${key}`),
+              resultCount: resultCount - data.length,
+            })}
+            variant="neutral"
+            icon="chevron-down"
+            isSmall
+            onPress={() => setExpansion({ query, kinds: [...expandedKinds, key] })}
+            style={styles.showMore}
+          />
+        )
+      }
+      stickySectionHeadersEnabled={false}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screenMargin, paddingBottom: SPACING.screenMargin },
+  header: { paddingTop: 6, paddingBottom: SPACING.cardGap },
+  showMore: { marginTop: 8 },
+});

@@ -1,0 +1,58 @@
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import HeaderRow from "@/src/lib/components/header-row";
+import IconButton from "@/src/lib/components/icon-button";
+import Screen from "@/src/lib/components/screen";
+import { getSearchIndex } from "@/src/lib/data/search-index";
+import { navigateBack } from "@/src/lib/navigation";
+import { isBlankQuery, searchEntries } from "@/src/lib/rules/search";
+import NoResults from "./no-results";
+import Phrasebook from "./phrasebook";
+import ResultList from "./result-list";
+import SearchField from "./search-field";
+
+/** The index is built after the screen's transition and before the first keystroke. */
+const INDEX_BUILD_DELAY_MS = 400;
+
+type BodyProps = { query: string; onSearch: (query: string) => void };
+
+const SearchBody = memo(function SearchBody({ query, onSearch }: BodyProps): ReactNode {
+  if (isBlankQuery(query)) return <Phrasebook />;
+  const results = searchEntries(getSearchIndex(), query);
+  if (results.length === 0) return <NoResults onSearch={onSearch} />;
+  return <ResultList query={query} results={results} />;
+});
+
+export default function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  // The field renders each keystroke at once; the results follow in an interruptible render.
+  const deferredQuery = useDeferredValue(query);
+
+  useEffect(() => {
+    const timer = setTimeout(getSearchIndex, INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Screen>
+      <HeaderRow>
+        <IconButton
+          icon="arrow-left"
+          color="text"
+          label={t("common.back")}
+          onPress={navigateBack}
+        />
+        <SearchField query={query} onChange={setQuery} />
+      </HeaderRow>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <SearchBody query={deferredQuery} onSearch={setQuery} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, paddingTop: 4 },
+});

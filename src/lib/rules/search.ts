@@ -1,0 +1,125 @@
+import { getSpellings, joinSpellings, type Spellings } from "./hangul-spelling";
+
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+/** The dots that Cheonjiin keypads show while a vowel is incomplete. */
+const KEYPAD_DOT_PATTERN = /[\u318d\u119e\u11a2\u00b7\u2025]/g;
+const WORD_SEPARATOR_PATTERN = /[\s¿?¡!.,:;…~'"‘’“”]+/;
+const LATIN_START_PATTERN = /^[a-z]/;
+
+/** A match's rank is the sum of its penalties. Each one outweighs all that follow it. */
+const PENALTIES = {
+  approximate: 32,
+  partialSyllable: 16,
+  keyword: 8,
+  insideWord: 4,
+  partialWord: 2,
+  laterWord: 1,
+};
+
+type SearchText = {
+  /** Without case and accents. */
+  foldedText: string;
+  /** Without case, accents, spacing and sentence punctuation. */
+  characters: Spellings[];
+  spellings: Spellings;
+  /** The index in `characters` at which each word starts. */
+  wordsByStartIndex: Map<number, string>;
+};
+
+export type SearchEntry<Item> = {
+  item: Item;
+  /** The texts that the item's row shows. */
+  texts: SearchText[];
+  /** Related texts. A match in one ranks below the same match in `texts`. */
+  keywords: SearchText[];
+};
+
+function foldText(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(ACCENT_PATTERN, "")
+    .normalize("NFC")
+    .replace(KEYPAD_DOT_PATTERN, "")
+    .toLowerCase()
+    .trim();
+}
+
+export function isBlankQuery(query: string): boolean {
+  return foldText(query) === "";
+}
+
+export function createSearchText(text: string): SearchText {
+  const foldedText = foldText(text);
+  const characters: Spellings[] = [];
+  const wordsByStartIndex = new Map<number, string>();
+  for (const word of foldedText.split(WORD_SEPARATOR_PATTERN)) {
+    wordsByStartIndex.set(characters.length, word);
+    for (const character of word) characters.push(getSpellings(character));
+  }
+  return { foldedText, characters, spellings: joinSpellings(characters), wordsByStartIndex };
+}
+
+/** Returns the index of each character of `text` at which `spelling` continues with `needle`. */
+function findStartIndices(text: SearchText, spelling: keyof Spellings, needle: string): number[] {
+  const haystack = text.spellings[spelling];
+  if (!haystack.includes(needle)) return [];
+  const startIndices: number[] = [];
+  let offset = 0;
+  text.characters.forEach((character, index) => {
+    if (haystack.startsWith(needle, offset)) startIndices.push(index);
+    offset += character[spelling].length;
+  });
+  return startIndices;
+}
+
+function getPositionPenalty(text: SearchText, startIndex: number, literalQuery: string): number {
+  const word = text.wordsByStartIndex.get(startIndex);
+  if (word === undefined) {
+    // Korean compounds contain words (아이스커피); the middle of a Spanish word rarely is one.
+    return LATIN_START_PATTERN.test(literalQuery) ? PENALTIES.approximate : PENALTIES.insideWord;
+  }
+  const wordPenalty = literalQuery.startsWith(word) ? 0 : PENALTIES.partialWord;
+  return wordPenalty + (startIndex === 0 ? 0 : PENALTIES.laterWord);
+}
+
+/** Returns the rank of the best match of `query` in `text`, or `Infinity` if there is none. */
+function rankText(text: SearchText, query: SearchText): number {
+  const { literal, jamo, keypad } = query.spellings;
+  if (literal === "") return text.foldedText.includes(query.foldedText) ? 0 : Infinity;
+
+  function rankSpelling(spelling: keyof Spellings, needle: string): number {
+    const startIndices = findStartIndices(text, spelling, needle);
+    return Math.min(...startIndices.map((index) => getPositionPenalty(text, index, literal)));
+  }
+
+  return Math.min(
+    rankSpelling("literal", literal),
+    // The jamo of a half-typed word are a prefix of the word's jamo: 캎 and 카페.
+    rankSpelling("jamo", jamo) + PENALTIES.partialSyllable,
+    // The query's jamo separate initials that the keyboard has merged: ㄳ and 감사.
+    rankSpelling("initials", jamo) + PENALTIES.partialSyllable,
+    // A keypad passes through other syllables on its way: 감시 and 감사.
+    rankSpelling("keypad", keypad) + PENALTIES.approximate,
+  );
+}
+
+function rankEntry({ texts, keywords }: SearchEntry<unknown>, query: SearchText): number {
+  return Math.min(
+    ...texts.map((text) => rankText(text, query)),
+    ...keywords.map((keyword) => rankText(keyword, query) + PENALTIES.keyword),
+  );
+}
+
+/**
+ * Returns the items that match `query`, best first; equal matches keep the order of `entries`.
+ * Approximate matches are returned only if there is no other match.
+ */
+export function searchEntries<Item>(entries: SearchEntry<Item>[], query: string): Item[] {
+  const queryText = createSearchText(query);
+  const matches = entries
+    .map((entry) => ({ item: entry.item, rank: rankEntry(entry, queryText) }))
+    .filter(({ rank }) => rank < Infinity)
+    .sort((first, second) => first.rank - second.rank);
+  const closeMatches = matches.filter(({ rank }) => rank < PENALTIES.approximate);
+  return (closeMatches.length > 0 ? closeMatches : matches).map(({ item }) => item);
+}
