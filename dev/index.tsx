@@ -1,17 +1,32 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import AppRoot from "@/src/app-root";
+import { deviceBackupFiles } from "@/src/lib/adapters/device-backup-files";
+import { notificationReminders } from "@/src/lib/adapters/notification-reminders";
 import type { Services } from "@/src/lib/services";
 import { browserBackupFiles } from "./browser-backup-files";
-import { createFakeEntitlements } from "./fake-entitlements";
+import {
+  createFakeEntitlements,
+  fakeStoreModeSchema,
+  type FakeStoreMode,
+} from "./fake-entitlements";
 import { createFakeReminders } from "./fake-reminders";
+
+const isBrowser = Platform.OS === "web";
+
+/** Returns the mode that the preview's `?store=` parameter or EXPO_PUBLIC_FAKE_STORE names. */
+function getFakeStoreMode(): FakeStoreMode {
+  const urlMode = isBrowser ? new URLSearchParams(window.location.search).get("store") : null;
+  return fakeStoreModeSchema.parse(urlMode ?? process.env.EXPO_PUBLIC_FAKE_STORE ?? "normal");
+}
 
 const services: Services = {
   storage: AsyncStorage,
-  entitlements: createFakeEntitlements(AsyncStorage),
-  reminders: createFakeReminders(),
-  backupFiles: browserBackupFiles,
+  entitlements: createFakeEntitlements(AsyncStorage, getFakeStoreMode()),
+  reminders: isBrowser ? createFakeReminders() : notificationReminders,
+  backupFiles: isBrowser ? browserBackupFiles : deviceBackupFiles,
 };
 
 function DevApp(): ReactNode {

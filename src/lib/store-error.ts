@@ -1,4 +1,4 @@
-export type StoreErrorReason = "unreachable" | "cancelled" | "failed";
+export type StoreErrorReason = "unreachable" | "cancelled" | "alreadyOwned" | "failed";
 
 /** The rejection value of an `Entitlements` function that asks the app store. */
 export class StoreError extends Error {
