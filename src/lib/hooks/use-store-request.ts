@@ -8,11 +8,7 @@ import { StoreError, type StoreErrorReason } from "@/src/lib/store-error";
 
 export type StoreRequest = "purchase" | "restore";
 export type StoreOutcome =
-  | "purchased"
-  | "pending"
-  | "restored"
-  | "nothingToRestore"
-  | StoreErrorReason;
+  "purchased" | "pending" | "restored" | "nothingToRestore" | StoreErrorReason;
 
 async function requestOutcome(
   entitlements: Entitlements,
