@@ -1,10 +1,9 @@
 import { z } from "zod";
-import { appendErrorLog } from "@/src/lib/logger";
+import { appendErrorLog, appendLog } from "@/src/lib/logger";
 import {
   COLLECTION_NAMES,
   EMPTY_RECORDS,
   recordsSchema,
-  SCHEMA_VERSION,
   type CollectionName,
   type Records,
 } from "@/src/lib/schemas/records";
@@ -15,62 +14,86 @@ export type LoadedRecords = {
   records: Records;
   /** True if `records` come from the journal of an unfinished restore or reset. */
   hasJournal: boolean;
-  /** Keys whose read was rejected. */
-  unreadableKeys: string[];
+  /** Collections whose stored state is unknown, because a read was rejected. */
+  unreadableCollections: CollectionName[];
+  /** Collections of which `records` hold only the valid part. */
+  invalidCollections: CollectionName[];
   /** Stored values that are wholly or partly invalid, by key. */
   invalidValues: Map<string, string>;
 };
 
-export class NewerSchemaError extends Error {}
+type Entry<Value> =
+  | { status: "absent" | "unreadable" }
+  | { status: "valid"; data: Value }
+  | { status: "invalid"; data: unknown; key: string; storedValue: string };
 
-/** Returns the valid part of `data`: its valid rows, or the empty collection. */
-function salvageCollection(name: CollectionName, data: unknown): unknown {
+async function readEntry<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Entry<Value>> {
+  let storedValue: string | null;
+  try {
+    storedValue = await storage.getItem(key);
+  } catch (error) {
+    appendErrorLog(error);
+    return { status: "unreadable" };
+  }
+  if (storedValue === null) return { status: "absent" };
+  const data = parseEnvelope(storedValue);
+  const result = schema.safeParse(data);
+  if (result.success) return { status: "valid", data: result.data };
+  appendLog(`Invalid stored value of ${key}: ${result.error.issues[0].message}`);
+  return { status: "invalid", data, key, storedValue };
+}
+
+/** Returns the valid part of `entry`: all of it, its valid rows, or the empty collection. */
+function getValidData(name: CollectionName, entry: Entry<unknown>): unknown {
+  if (entry.status === "valid") return entry.data;
   const schema = recordsSchema.shape[name];
-  if (!(schema instanceof z.ZodArray) || !Array.isArray(data)) return EMPTY_RECORDS[name];
-  return data
-    .map((row) => schema.element.safeParse(row))
-    .filter((result) => result.success)
-    .map((result) => result.data);
+  if (entry.status === "invalid" && schema instanceof z.ZodArray && Array.isArray(entry.data)) {
+    return entry.data.flatMap((row) => schema.element.safeParse(row).data ?? []);
+  }
+  return EMPTY_RECORDS[name];
 }
 
 /** Reads the records and writes nothing. Rejects with `NewerSchemaError` for a newer format. */
 export async function loadRecords(storage: KeyValueStorage): Promise<LoadedRecords> {
-  const unreadableKeys: string[] = [];
-  const invalidValues = new Map<string, string>();
+  // One getItem per key: a single unreadable key would reject a whole multiGet.
+  const [journal, ...entries] = await Promise.all([
+    readEntry(storage, JOURNAL_KEY, recordsSchema),
+    ...COLLECTION_NAMES.map((name) =>
+      readEntry<unknown>(storage, getCollectionKey(name), recordsSchema.shape[name]),
+    ),
+  ]);
+  const invalidValues = new Map(
+    [journal, ...entries]
+      .filter((entry) => entry.status === "invalid")
+      .map(({ key, storedValue }) => [key, storedValue]),
+  );
 
-  /** Resolves to `null` if `key` is absent or unreadable. */
-  async function readKey<Value>(
-    key: string,
-    schema: z.ZodType<Value>,
-  ): Promise<{ isValid: true; data: Value } | { isValid: false; data: unknown } | null> {
-    // One getItem per key: a single unreadable key would reject a whole multiGet.
-    const storedValue = await storage.getItem(key).catch((error: unknown) => {
-      appendErrorLog(error);
-      unreadableKeys.push(key);
-      return null;
-    });
-    if (storedValue === null) return null;
-    const envelope = parseEnvelope(storedValue);
-    if (envelope !== null && envelope.schemaVersion > SCHEMA_VERSION) {
-      throw new NewerSchemaError(`${key} has schemaVersion ${envelope.schemaVersion}`);
-    }
-    const result = schema.safeParse(envelope?.data);
-    if (result.success) return { isValid: true, data: result.data };
-    invalidValues.set(key, storedValue);
-    return { isValid: false, data: envelope?.data };
+  function getNamesByStatus(status: Entry<unknown>["status"]): CollectionName[] {
+    return COLLECTION_NAMES.filter((_, index) => entries[index].status === status);
   }
 
-  async function readCollection(name: CollectionName): Promise<[CollectionName, unknown]> {
-    const entry = await readKey<unknown>(getCollectionKey(name), recordsSchema.shape[name]);
-    if (entry === null) return [name, EMPTY_RECORDS[name]];
-    return [name, entry.isValid ? entry.data : salvageCollection(name, entry.data)];
+  if (journal.status === "valid") {
+    return {
+      records: journal.data,
+      hasJournal: true,
+      unreadableCollections: [],
+      invalidCollections: [],
+      invalidValues,
+    };
   }
-
-  const journal = await readKey(JOURNAL_KEY, recordsSchema);
-  if (journal?.isValid === true) {
-    return { records: journal.data, hasJournal: true, unreadableKeys, invalidValues };
-  }
-  const entries = await Promise.all(COLLECTION_NAMES.map(readCollection));
-  const records = Object.fromEntries(entries) as Records;
-  return { records, hasJournal: false, unreadableKeys, invalidValues };
+  return {
+    records: Object.fromEntries(
+      COLLECTION_NAMES.map((name, index) => [name, getValidData(name, entries[index])]),
+    ) as Records,
+    hasJournal: false,
+    // An unreadable journal may supersede every collection.
+    unreadableCollections:
+      journal.status === "unreadable" ? COLLECTION_NAMES : getNamesByStatus("unreadable"),
+    invalidCollections: getNamesByStatus("invalid"),
+    invalidValues,
+  };
 }

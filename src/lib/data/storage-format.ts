@@ -1,12 +1,13 @@
 import { z } from "zod";
-import { SCHEMA_VERSION, type CollectionName } from "@/src/lib/schemas/records";
+import { parseJson } from "@/src/lib/rules/json";
+import { newerVersionSchema, SCHEMA_VERSION, type CollectionName } from "@/src/lib/schemas/records";
 
 /** Holds all eight collections while a restore or a reset is being written. */
 export const JOURNAL_KEY = "records.journal";
 
-const envelopeSchema = z.object({ schemaVersion: z.int().positive(), data: z.unknown() });
+const envelopeSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), data: z.unknown() });
 
-export type Envelope = z.infer<typeof envelopeSchema>;
+export class NewerSchemaError extends Error {}
 
 export function getCollectionKey(name: CollectionName): string {
   return `records.${name}`;
@@ -21,11 +22,15 @@ export function serializeEnvelope(data: unknown): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
 }
 
-/** Returns `null` if `storedValue` is not the JSON of an envelope. */
-export function parseEnvelope(storedValue: string): Envelope | null {
-  try {
-    return envelopeSchema.parse(JSON.parse(storedValue));
-  } catch {
-    return null;
+/**
+ * Returns the unvalidated data of `storedValue`, or `undefined` if it is not an envelope.
+ * Throws `NewerSchemaError` if a later release wrote it.
+ */
+export function parseEnvelope(storedValue: string): unknown {
+  const json = parseJson(storedValue);
+  const data = envelopeSchema.safeParse(json).data?.data;
+  if ([json, data].some((value) => z.validate(newerVersionSchema, value))) {
+    throw new NewerSchemaError(`Stored schemaVersion exceeds ${SCHEMA_VERSION}`);
   }
+  return data;
 }

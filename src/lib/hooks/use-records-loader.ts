@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import type { RecordsContextValue } from "@/src/lib/contexts/records-context";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { loadRecords, NewerSchemaError } from "@/src/lib/data/load-records";
+import { loadRecords } from "@/src/lib/data/load-records";
 import { startPersistence } from "@/src/lib/data/persistence";
 import { createRecordsStore } from "@/src/lib/data/records-store";
+import { NewerSchemaError } from "@/src/lib/data/storage-format";
 import type { KeyValueStorage } from "@/src/lib/services";
 
 type LoaderState =
@@ -32,6 +34,17 @@ export function useRecordsLoader(): LoaderState {
   useEffect(() => {
     void openRecords(storage).then(setState);
   }, [storage]);
+
+  useEffect(() => {
+    if (state.status !== "ready") return undefined;
+    const { flushChanges, stopRetries } = state.contextValue.persistence;
+    // Timers stop in the background, so a failed write gets one more attempt on the way there.
+    const subscription = AppState.addEventListener("change", () => void flushChanges());
+    return () => {
+      subscription.remove();
+      stopRetries();
+    };
+  }, [state]);
 
   return state;
 }

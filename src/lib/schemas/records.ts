@@ -6,6 +6,14 @@ export const MAX_GOAL_MINUTES = 60;
 export const GOAL_STEP_MINUTES = 5;
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
 
+/** The settings that a stored value or a backup may omit. */
+const DEFAULT_PREFERENCES = {
+  playbackRate: 1,
+  recallOn: true,
+  autoSubtitlesOn: true,
+  screenOffListeningOn: false,
+} as const;
+
 const idSchema = z.string().min(1);
 const dateKeySchema = z.iso.date();
 const timestampSchema = z.iso.datetime({ offset: true });
@@ -66,10 +74,10 @@ const settingsSchema = z.object({
   reminderTime: z.iso.time({ precision: -1 }),
   lastEpisodeId: idSchema.nullable(),
   schemaVersion: z.literal(SCHEMA_VERSION),
-  playbackRate: z.literal(PLAYBACK_RATES).default(1),
-  recallOn: z.boolean().default(true),
-  autoSubtitlesOn: z.boolean().default(true),
-  screenOffListeningOn: z.boolean().default(false),
+  playbackRate: z.literal(PLAYBACK_RATES).default(DEFAULT_PREFERENCES.playbackRate),
+  recallOn: z.boolean().default(DEFAULT_PREFERENCES.recallOn),
+  autoSubtitlesOn: z.boolean().default(DEFAULT_PREFERENCES.autoSubtitlesOn),
+  screenOffListeningOn: z.boolean().default(DEFAULT_PREFERENCES.screenOffListeningOn),
 });
 
 export const recordsSchema = z.object({
@@ -82,6 +90,9 @@ export const recordsSchema = z.object({
   dayLogs: z.array(dayLogSchema),
   settings: settingsSchema,
 });
+
+/** Matches any object that a later release wrote, whatever its other fields. */
+export const newerVersionSchema = z.object({ schemaVersion: z.int().gt(SCHEMA_VERSION) });
 
 export type WatchedSegment = z.infer<typeof watchedSegmentSchema>;
 export type EpisodeProgress = z.infer<typeof episodeProgressSchema>;
@@ -105,11 +116,12 @@ export const EMPTY_RECORDS: Records = {
   labStats: { bestScore: 0, practiceCount: 0 },
   verbResults: [],
   dayLogs: [],
-  settings: settingsSchema.parse({
+  settings: {
     goalMinutes: 10,
     reminderOn: false,
     reminderTime: "20:00",
     lastEpisodeId: null,
     schemaVersion: SCHEMA_VERSION,
-  }),
+    ...DEFAULT_PREFERENCES,
+  },
 };

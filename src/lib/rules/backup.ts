@@ -1,0 +1,110 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { z } from "zod";
+import { backupSchema, type Backup } from "@/src/lib/schemas/backup";
+import {
+  COLLECTION_NAMES,
+  newerVersionSchema,
+  SCHEMA_VERSION,
+  type CollectionName,
+  type Records,
+} from "@/src/lib/schemas/records";
+import { parseJson } from "./json";
+import { normalizeRecords } from "./normalize-records";
+import { isWithinStorageLimit } from "./storage-limit";
+
+export const MAX_BACKUP_BYTES = 10 * 1024 * 1024;
+
+/** Another app's file may share a name or two, such as `settings` and `favorites`. */
+const MIN_KNOWN_COLLECTION_COUNT = 3;
+
+type FileFailureReason =
+  | "fileTooLarge"
+  | "unreadable"
+  | "notUtf8"
+  | "empty"
+  | "truncated"
+  | "notJson"
+  | "foreign"
+  | "newerVersion"
+  | "invalidHeader"
+  | "recordsTooLarge";
+
+export type BackupFailure =
+  | { success: false; reason: FileFailureReason }
+  | { success: false; reason: "invalidCollection"; collectionName: CollectionName };
+
+export type BackupResult = { success: true; backup: Backup } | BackupFailure;
+
+export function getBackupFileName(now: Date): string {
+  return `orejita-backup-${lightFormat(now, "yyyy-MM-dd-HHmm")}.json`;
+}
+
+export function serializeBackup(records: Records, now: Date): string {
+  const header = { schemaVersion: SCHEMA_VERSION, exportedAt: now.toISOString() };
+  return JSON.stringify({ ...header, ...records });
+}
+
+export function getBackupRecords(backup: Backup): Records {
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, backup[name]])) as Records;
+}
+
+function createFailure(reason: FileFailureReason): BackupFailure {
+  return { success: false, reason };
+}
+
+/** Returns `null` if `bytes` are not UTF-8. The decoder drops a byte order mark. */
+function decodeText(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function getSyntaxFailureReason(text: string): FileFailureReason {
+  const trimmedText = text.trim();
+  if (trimmedText === "") return "empty";
+  const isUnclosedObject =
+    trimmedText.startsWith("{") && text.split("{").length > text.split("}").length;
+  return isUnclosedObject ? "truncated" : "notJson";
+}
+
+function validateBackup(json: unknown): BackupResult {
+  const fields = z.looseObject({}).safeParse(json).data ?? {};
+  const hasKnownCollections =
+    COLLECTION_NAMES.filter((name) => name in fields).length >= MIN_KNOWN_COLLECTION_COUNT;
+  const isNewer = [fields, fields.settings].some((value) => z.validate(newerVersionSchema, value));
+  // A later format may rename every collection, but it keeps `schemaVersion` and `exportedAt`.
+  if (isNewer && (hasKnownCollections || "exportedAt" in fields)) {
+    return createFailure("newerVersion");
+  }
+  if (!hasKnownCollections) return createFailure("foreign");
+
+  // `validate` stops early, whereas `safeParse` would describe each of a million invalid rows.
+  const collectionName = COLLECTION_NAMES.find(
+    (name) => !z.validate(backupSchema.shape[name], fields[name]),
+  );
+  if (collectionName !== undefined) {
+    return { success: false, reason: "invalidCollection", collectionName };
+  }
+  const result = backupSchema.safeParse(fields);
+  if (!result.success) return createFailure("invalidHeader");
+
+  const backup = { ...result.data, ...normalizeRecords(result.data) };
+  // Cards are graded and removed by id, so two different cards must not share one.
+  if (new Set(backup.reviewCards.map((card) => card.id)).size < backup.reviewCards.length) {
+    return { success: false, reason: "invalidCollection", collectionName: "reviewCards" };
+  }
+  // The journal is the largest stored value. It holds the same records under a shorter header.
+  if (!isWithinStorageLimit(JSON.stringify(backup))) return createFailure("recordsTooLarge");
+  return { success: true, backup };
+}
+
+/** Returns the normalized backup that `bytes` hold, or the reason why they cannot be restored. */
+export function parseBackup(bytes: Uint8Array): BackupResult {
+  if (bytes.length > MAX_BACKUP_BYTES) return createFailure("fileTooLarge");
+  const text = decodeText(bytes);
+  if (text === null) return createFailure("notUtf8");
+  const json = parseJson(text);
+  return json === undefined ? createFailure(getSyntaxFailureReason(text)) : validateBackup(json);
+}
