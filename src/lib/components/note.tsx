@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import Icon, { type IconName } from "@/src/lib/components/icon";
+import { useColors } from "@/src/lib/contexts/colors-context";
+import { RADII, type ColorName } from "@/src/lib/theme";
+
+type NoteVariant = "success" | "warning" | "error";
+
+const NOTE_STYLES: Record<NoteVariant, { icon: IconName; fill: ColorName; content: ColorName }> = {
+  success: { icon: "shield-check-outline", fill: "successContainer", content: "success" },
+  warning: { icon: "alert-outline", fill: "accentContainer", content: "accentText" },
+  error: { icon: "alert-circle-outline", fill: "errorContainer", content: "error" },
+};
+
+type Props = { variant: NoteVariant; title?: string; message: string };
+
+export default function Note({ variant, title, message }: Props): ReactNode {
+  const colors = useColors();
+  const { icon, fill, content } = NOTE_STYLES[variant];
+  return (
+    <View style={[styles.note, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} size={18} color={content} />
+      <View style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="caption" color={content} isBold>
+            {title}
+          </AppText>
+        )}
+        <AppText variant="caption" color={title === undefined ? content : "textSecondary"}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: "row", gap: 8, padding: 12, borderRadius: RADII.thumbnail },
+  text: { flex: 1, gap: 2 },
+});
