@@ -7,6 +7,8 @@ import { RecordsContext } from "@/src/lib/contexts/records-context";
 import { useAppFonts } from "@/src/lib/hooks/use-app-fonts";
 import { useRecordsLoader } from "@/src/lib/hooks/use-records-loader";
 import { useSharedClipPlayer } from "@/src/lib/hooks/use-shared-clip-player";
+import NoticeFrame from "./notice-frame";
+import UpdateRequiredScreen from "./update-required-screen";
 
 function ClipPlayerProvider({ children }: PropsWithChildren): ReactNode {
   const clipPlayer = useSharedClipPlayer();
@@ -25,12 +27,14 @@ export default function AppProviders({ children }: PropsWithChildren): ReactNode
 
   if (isLoading) return null;
   if (loader.status === "failed") throw loader.error;
-  if (loader.status === "newerSchema") return null;
+  if (loader.status === "newerSchema") return <UpdateRequiredScreen />;
   return (
     <RecordsContext value={loader.contextValue}>
       <EntitlementProvider>
         <ToastProvider>
-          <ClipPlayerProvider>{children}</ClipPlayerProvider>
+          <ClipPlayerProvider>
+            <NoticeFrame>{children}</NoticeFrame>
+          </ClipPlayerProvider>
         </ToastProvider>
       </EntitlementProvider>
     </RecordsContext>
