@@ -1,5 +1,5 @@
 import type { CardSource } from "@/src/lib/rules/review";
-import { getVerbSentenceParts } from "@/src/lib/rules/verb-sentence-parts";
+import { splitAroundForm } from "@/src/lib/rules/verb-sentence";
 import type { Expression } from "@/src/lib/schemas/content";
 import { catalog } from "./catalog";
 
@@ -16,10 +16,15 @@ export function getCardContent({ sourceKind, refId }: CardSource): CardContent {
     return { ...expression, topicNameKo: catalog.topics.getById(expression.topicId).nameKo };
   }
   const sentence = catalog.verbSentences.getById(refId);
+  const { prefix, suffix } = splitAroundForm(sentence);
   return {
     es: sentence.sentenceEs,
     ko: sentence.meaningKo,
-    parts: getVerbSentenceParts(sentence),
+    parts: [
+      { text: prefix, isPattern: false },
+      { text: sentence.form, isPattern: true },
+      { text: suffix, isPattern: false },
+    ],
     pattern: `${sentence.verb} → ${sentence.form}`,
     register: "neutral",
     audio: sentence.audio,
