@@ -43,6 +43,8 @@
   meaningKo: 먹다
   isRegular: true
   noteKo: 규칙 동사예요. -er를 떼고 -o, -es, -e, -emos, -en을 붙여요. 멕시코에서는 ‘점심을 먹다’라는 뜻도 돼요.
+  respellings:
+    como: kómo # The voice takes como for the unstressed conjunction.
   sentences:
     - yo | com[o] | Yo como mucha fruta. | 저는 과일을 많이 먹어요.
     - tu | com[es] | ¿Tú comes carne? | 너는 고기 먹어?

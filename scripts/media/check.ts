@@ -4,6 +4,7 @@ import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { listDistinctSentences } from "./checks/check-glosses";
 import { checkPractice } from "./checks/check-practice";
+import { checkRecordings } from "./checks/check-recordings";
 import { checkTopic } from "./checks/check-topic";
 import { type Course, readCourse, SCRIPTS_DIRECTORY } from "./sources/course";
 import { formatTopicId } from "./sources/expressions";
@@ -63,7 +64,7 @@ function runCheck(): void {
   const allProblems = [
     ...fileProblems,
     ...topics.flatMap((topic) => checkTopic(course, topic)),
-    ...(isWholeCourse ? checkPractice(course) : []),
+    ...(isWholeCourse ? [...checkPractice(course), ...checkRecordings(course)] : []),
   ];
   printProblems(allProblems);
   warnOfMissingTopics(course, topics.at(-1)?.id ?? 0);

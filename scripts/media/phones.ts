@@ -6,6 +6,7 @@ import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 import pLimit from "p-limit";
 import { z } from "zod";
+import { runCommand } from "./assembly/run-command";
 import { type Course, readCourse } from "./sources/course";
 import { removePunctuation } from "./sources/spanish-text";
 import type { TopicScript } from "./sources/topic-script";
@@ -104,4 +105,4 @@ async function printPhones(): Promise<void> {
   console.log(`A studio recording of this line belongs at ${getRecordingPath(request)}.wav`);
 }
 
-printPhones().catch(printError);
+runCommand(printPhones);

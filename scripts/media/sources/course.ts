@@ -10,6 +10,8 @@ import {
 import { formatTopicId } from "./expressions";
 import { glossFileSchema, type GlossRow } from "./glosses";
 import {
+  type LabAnnotation,
+  labAnnotationsSchema,
   type LabSetScript,
   labSetScriptSchema,
   type ReadingRuleScript,
@@ -42,6 +44,7 @@ export type Course = {
   respellings: Respellings;
   verbs: VerbScript[];
   labSets: LabSetScript[];
+  labAnnotations: Partial<Record<string, LabAnnotation>>;
   readingRules: ReadingRuleScript[];
   /** By file name without the extension; read it with `getGlossRows`. */
   glosses: Map<string, GlossRow[]>;
@@ -72,6 +75,7 @@ export function readCourse(directory = SCRIPTS_DIRECTORY): { course: Course; pro
     respellings: readData("respellings", respellingsSchema) ?? {},
     verbs: readData("verbs", z.array(verbScriptSchema)) ?? [],
     labSets: readData("lab", z.array(labSetScriptSchema)) ?? [],
+    labAnnotations: readData("lab-annotations", labAnnotationsSchema) ?? {},
     readingRules: readData("reading-guide", z.array(readingRuleScriptSchema)) ?? [],
     glosses: new Map(
       listNames("glosses").map((name) => [

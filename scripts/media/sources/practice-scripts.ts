@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { contrastSchema, subjectSchema, verbSchema } from "@/src/lib/schemas/content";
+import { respellingsSchema } from "./cast-script";
 import { removeBrackets } from "./spanish-text";
 import { createRowSchema, textSchema, translationSchema } from "./topic-script";
 
@@ -14,10 +15,16 @@ const verbSentenceScriptSchema = createRowSchema({
   ko: textSchema,
 }).transform((sentence) => ({ ...sentence, form: removeBrackets(sentence.markedForm) }));
 
-export const verbScriptSchema = z.strictObject({
-  ...verbSchema.shape,
-  sentences: z.array(verbSentenceScriptSchema).length(subjectSchema.options.length),
-});
+export const verbScriptSchema = z
+  .strictObject({
+    ...verbSchema.shape,
+    respellings: respellingsSchema.default({}),
+    sentences: z.array(verbSentenceScriptSchema).length(subjectSchema.options.length),
+  })
+  .transform(({ respellings, sentences, ...verb }) => ({
+    ...verb,
+    sentences: sentences.map((sentence) => ({ ...sentence, respellings })),
+  }));
 
 const labWordShape = { id: idSchema, es: textSchema, ko: textSchema };
 
@@ -28,6 +35,23 @@ export const labSetScriptSchema = z.strictObject({
   words: z.array(createRowSchema({ ...labWordShape, noteKo: textSchema })).min(2),
   distractors: z.array(createRowSchema(labWordShape)).default([]),
 });
+
+/** Parses [start, end] in milliseconds. */
+const timeRangeSchema = z
+  .tuple([z.int().nonnegative(), z.int()])
+  .refine(([startMs, endMs]) => startMs < endMs, "Expected the start before the end")
+  .transform(([startMs, endMs]) => ({ startSec: startMs / 1000, endSec: endMs / 1000 }));
+
+const labAnnotationSchema = z.strictObject({
+  /** Input to the Spain voice, in place of the word. */
+  markup: textSchema.optional(),
+  rhotic: timeRangeSchema.optional(),
+  theta: timeRangeSchema.optional(),
+  vowels: z.array(timeRangeSchema).optional(),
+});
+
+/** By clip name, such as `perro_es`. */
+export const labAnnotationsSchema = z.record(idSchema, labAnnotationSchema);
 
 export const readingRuleScriptSchema = z.strictObject({
   id: idSchema,
@@ -43,3 +67,4 @@ export type VerbSentenceScript = VerbScript["sentences"][number];
 export type LabSetScript = z.infer<typeof labSetScriptSchema>;
 export type LabWordScript = LabSetScript["words"][number];
 export type ReadingRuleScript = z.infer<typeof readingRuleScriptSchema>;
+export type LabAnnotation = z.infer<typeof labAnnotationSchema>;

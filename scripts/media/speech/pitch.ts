@@ -22,9 +22,9 @@ export function measurePitchHz(frame: Float32Array): number {
   const correlations = Array.from({ length: maxLag - minLag }, (_, index) =>
     computeAutocorrelation(frame, minLag + index),
   );
-  const threshold = Math.max(...correlations) * CORRELATION_TOLERANCE;
-  const peakIndex = correlations.findIndex(
-    (value, index) => value >= threshold && value >= (correlations[index + 1] ?? 0),
+  const peaks = correlations.map((value, index) =>
+    value > correlations[index - 1] && value >= correlations[index + 1] ? value : 0,
   );
-  return SAMPLE_RATE / (minLag + peakIndex);
+  const threshold = Math.max(...peaks) * CORRELATION_TOLERANCE;
+  return SAMPLE_RATE / (minLag + peaks.findIndex((value) => value >= threshold));
 }

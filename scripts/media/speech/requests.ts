@@ -1,3 +1,4 @@
+import type { Respellings } from "@/scripts/media/sources/cast-script";
 import { type Course, getFastLines, MAIN_SPEAKER_ID } from "@/scripts/media/sources/course";
 import { createSourceError, getLocation } from "@/scripts/media/sources/source-file";
 import { getSlotText, type SpanishLine } from "@/scripts/media/sources/spanish-text";
@@ -8,7 +9,7 @@ import type { Pace, SpeechRequest } from "./speech";
 const ALTERNATE_SPEAKER_ID = "junho";
 
 /** A script row, or a spread copy of one. Without `speaker`, the main speaker says it. */
-export type VoicedLine = SpanishLine & { speaker?: string };
+export type VoicedLine = SpanishLine & { speaker?: string; respellings?: Respellings };
 
 /** Returns the argument of `synthesizeLine` for `line`, with the respellings of its `topic`. */
 export function createSpeechRequest(
@@ -26,7 +27,7 @@ export function createSpeechRequest(
     text: line.es,
     voice: speaker.voice,
     pace,
-    respellings: { ...course.respellings, ...topic?.respellings },
+    respellings: { ...course.respellings, ...topic?.respellings, ...line.respellings },
     location: getLocation(line),
   };
 }
@@ -36,9 +37,9 @@ export function createSpeechRequest(
  * because a statement gives a stressed final syllable a low pitch.
  */
 export function createLabWordRequest(course: Course, word: SpanishLine): SpeechRequest {
-  const request = createSpeechRequest(course, { ...word, es: `¡${word.es}!` }, "normal");
   // The conjunction is unstressed in a sentence, and needs an accent to be stressed alone.
-  return { ...request, respellings: { ...request.respellings, pero: "péro" } };
+  const respellings = { pero: "péro" };
+  return createSpeechRequest(course, { ...word, es: `¡${word.es}!`, respellings }, "normal");
 }
 
 export function getReplySpeakerId(mission: MissionScript): string {
@@ -66,5 +67,19 @@ export function listTopicRequests(course: Course, topic: TopicScript): SpeechReq
     ...dialogues
       .flatMap(getFastLines)
       .map((line) => createSpeechRequest(course, line, "fast", topic)),
+  ];
+}
+
+/** Returns a request for every line of `course`, except the Lab's Spain words. */
+export function listCourseRequests(course: Course): SpeechRequest[] {
+  const verbSentences = course.verbs.flatMap((verb) => verb.sentences);
+  const words = [
+    ...course.labSets.flatMap((labSet) => [...labSet.words, ...labSet.distractors]),
+    ...course.readingRules.flatMap((rule) => rule.examples),
+  ];
+  return [
+    ...course.topics.flatMap((topic) => listTopicRequests(course, topic)),
+    ...verbSentences.map((sentence) => createSpeechRequest(course, sentence, "normal")),
+    ...words.map((word) => createLabWordRequest(course, word)),
   ];
 }

@@ -4,12 +4,11 @@ import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { hashJson } from "./hash";
 import { runTool, withTemporaryDirectory } from "./run-tool";
-import { decodePcm } from "./signal";
+import { decodeWav } from "./signal";
 import type { PhoneTiming } from "./speech";
 import type { Utterance } from "./utterance";
 
 const CACHE_DIRECTORY = ".cache/speech";
-const WAV_HEADER_BYTES = 44;
 const LABEL_UNITS_PER_SEC = 10_000_000;
 
 /** Captures start, end, phone, index in the syllable, stress and the syllable's index in the word. */
@@ -82,5 +81,5 @@ export async function runRhvoice(input: RhvoiceInput): Promise<Utterance> {
   }
   const wav = await readFile(`${cachePath}.wav`);
   const labels = await readFile(`${cachePath}.lab`, "utf8");
-  return { signal: decodePcm(wav.subarray(WAV_HEADER_BYTES)), phones: parsePhoneLabels(labels) };
+  return { signal: decodeWav(wav), phones: parsePhoneLabels(labels) };
 }

@@ -1,6 +1,7 @@
 import { getSampleIndex, type TimeRange } from "./speech";
 
 const PCM_FULL_SCALE = 32_767;
+const WAV_HEADER_BYTES = 44;
 const FADE_SEC = 0.01;
 
 /** Converts signed 16-bit little-endian PCM to a signal from -1 to 1. */
@@ -8,6 +9,11 @@ export function decodePcm(pcm: Buffer): Float32Array {
   return new Float32Array(pcm.length / 2).map(
     (_, index) => pcm.readInt16LE(index * 2) / PCM_FULL_SCALE,
   );
+}
+
+/** Decodes a WAV file as RHVoice writes it. `decodeAudioFile` reads any other audio. */
+export function decodeWav(wav: Buffer): Float32Array {
+  return decodePcm(wav.subarray(WAV_HEADER_BYTES));
 }
 
 /** Rounds without dither, so that silence stays digital zero. */

@@ -23,8 +23,8 @@ export type WordTiming = TimeRange & { text: string };
 
 export type PhoneTiming = TimeRange & {
   /**
-   * Vowels: a e i o u. Glides: j w. Consonants: b bh ch d dh f g gh k l ll m n ni p r rr s sh t
-   * v x y. A pause has no phone.
+   * Vowels: a e i o u. Glides: j w. Consonants: b bh c ch d dh f g gh k l ll m n ni p r rr s sh t
+   * v x y; c sounds as s. A pause has no phone.
    */
   symbol: string;
   wordIndex: number;

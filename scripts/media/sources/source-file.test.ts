@@ -1,0 +1,30 @@
+import { expect, test } from "@jest/globals";
+import { z } from "zod";
+import { getLocation, parseSource } from "./source-file";
+import { translationSchema } from "./topic-script";
+
+const schema = z.strictObject({ id: z.int(), lines: z.array(translationSchema) });
+const SOURCE = "id: 1\nlines:\n  - Hola. | 안녕.\n  - Adiós. | 잘 가.\n";
+
+test("a copy of a row keeps its file and line", () => {
+  const { data } = parseSource("a.yaml", SOURCE, schema);
+  expect(getLocation({ ...data.lines[1] })).toBe("a.yaml:4");
+});
+
+test("every schema violation is reported with its line", () => {
+  const { problems } = parseSource("a.yaml", "id: one\nlines:\n  - Hola.\n", schema);
+  expect(problems).toEqual([
+    expect.stringMatching(/^a.yaml:1: id: /),
+    'a.yaml:3: lines.0: Expected "es | ko"',
+  ]);
+});
+
+test("a syntax error is reported with its line", () => {
+  const { problems } = parseSource("a.yaml", "id: 1\nlines:\n  - [Hola], Mina. | 안녕.\n", schema);
+  expect(problems).toEqual([expect.stringMatching(/^a.yaml:3: /)]);
+});
+
+test("a BOM, CRLF and decomposed accents do not change the result", () => {
+  const savedSource = `\uFEFF${SOURCE.replaceAll("\n", "\r\n").normalize("NFD")}`;
+  expect(parseSource("a.yaml", savedSource, schema)).toEqual(parseSource("a.yaml", SOURCE, schema));
+});
