@@ -1,6 +1,7 @@
 import { subDays } from "date-fns/subDays";
 import { catalog } from "@/src/lib/data/catalog";
 import { getCourseOutline } from "@/src/lib/data/course-path";
+import type { PathStep } from "@/src/lib/rules/course-outline";
 import { addDaysToDateKey, formatDateKey } from "@/src/lib/rules/dates";
 import type { CardSource } from "@/src/lib/rules/review";
 import { roundPosition } from "@/src/lib/rules/watched-segments";
@@ -21,6 +22,7 @@ const DAILY_MINUTES = [8, 12, 10, 0, 5, 14, 0, 11, 13, 7, 18, 12, 15, 6];
 /** A free episode, so that the sample is valid with or without the purchase. */
 const RESUME_EPISODE_ID = "short_014";
 const RESUME_POSITION_SEC = 42;
+const LAB_BEST_SCORE = 8;
 const BOXES = [1, 2, 3, 4, 5] as const;
 const TEN_YEAR_DAY_COUNT = 3650;
 const TEN_YEAR_ATTEMPT_COUNT = 5000;
@@ -83,7 +85,7 @@ function buildFavorites(episodes: Episode[], expressions: Expression[], now: Dat
   const createdAt = now.toISOString();
   return [
     ...episodes
-      .filter((_, index) => index % 9 === 1)
+      .filter((_, index) => index % 5 === 1)
       .map(({ id }): Favorite => ({ kind: "episode", refId: id, createdAt })),
     ...expressions
       .filter((_, index) => index % 3 === 0)
@@ -116,35 +118,50 @@ function buildAttempts(scores: QuizScore[], dayCount: number, now: Date): QuizAt
   }));
 }
 
+function buildStepScores(step: PathStep, index: number): QuizScore[] {
+  if (step.kind === "episode") return [];
+  if (step.kind === "quiz") return [buildQuizScore(step.quizKind, LAB_BEST_SCORE)];
+  return [buildMissionScore(catalog.missions.getById(step.id), index % 2)];
+}
+
+/** Returns records in which `steps` are completed and nothing else has happened. */
+export function buildCompletedRecords(steps: PathStep[], now: Date): Records {
+  const scores = steps.flatMap(buildStepScores);
+  const practiceCount = scores.filter(({ kind }) => kind === "lab").length;
+  return {
+    ...EMPTY_RECORDS,
+    episodeProgress: steps
+      .filter((step) => step.kind === "episode")
+      .map(({ episode }) => buildProgress(episode, episode.durationSec, subDays(now, 1))),
+    quizAttempts: buildAttempts(scores, DAILY_MINUTES.length, now),
+    labStats: { bestScore: practiceCount > 0 ? LAB_BEST_SCORE : 0, practiceCount },
+  };
+}
+
+/** Returns the steps that precede `stepId` in the order of the syllabus. */
+export function getStepsBefore(stepId: string): PathStep[] {
+  const { steps } = getCourseOutline();
+  const stepIndex = steps.findIndex((step) => step.id === stepId);
+  return steps.slice(0, stepIndex);
+}
+
 /** Returns the records of a learner who is two weeks in, part-way through topic 3. */
 export function buildSampleRecords(now: Date): Records {
-  const { steps } = getCourseOutline();
-  const completedSteps = steps.slice(
-    0,
-    steps.findIndex((step) => step.id === RESUME_EPISODE_ID),
-  );
-  const episodes = completedSteps.flatMap((step) => (step.kind === "episode" ? step.episode : []));
-  const missions = completedSteps.flatMap((step) => catalog.missions.findById(step.id) ?? []);
+  const quizSteps = getCourseOutline().units[0].closingSteps.filter(({ kind }) => kind === "quiz");
+  const records = buildCompletedRecords([...getStepsBefore(RESUME_EPISODE_ID), ...quizSteps], now);
   const expressions = catalog.expressions.getAll().slice(0, 9);
   const sentences = catalog.verbSentences.getAll().slice(0, 18);
-  const scores = [
-    buildQuizScore("lab", 6),
-    ...missions.map(buildMissionScore),
-    buildQuizScore("verb", 7),
-    buildQuizScore("lab", 8),
-  ];
   return {
+    ...records,
     episodeProgress: [
-      ...episodes.map((episode) => buildProgress(episode, episode.durationSec, subDays(now, 1))),
+      ...records.episodeProgress,
       buildProgress(catalog.episodes.getById(RESUME_EPISODE_ID), RESUME_POSITION_SEC, now),
     ],
-    favorites: buildFavorites(episodes, expressions, now),
+    favorites: buildFavorites(catalog.episodes.getAll().slice(0, 14), expressions, now),
     reviewCards: buildCards(expressions, sentences.slice(0, 6), now),
-    quizAttempts: buildAttempts(scores, DAILY_MINUTES.length, now),
-    labStats: { bestScore: 8, practiceCount: 2 },
     verbResults: buildVerbResults(sentences, now),
     dayLogs: buildDayLogs(DAILY_MINUTES, now),
-    settings: { ...EMPTY_RECORDS.settings, lastEpisodeId: RESUME_EPISODE_ID },
+    settings: { ...records.settings, lastEpisodeId: RESUME_EPISODE_ID },
   };
 }
 

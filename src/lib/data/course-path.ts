@@ -7,7 +7,7 @@ import {
   type CourseOutline,
   type PathStep,
 } from "@/src/lib/rules/course-outline";
-import type { Episode } from "@/src/lib/schemas/content";
+import type { Episode, Expression } from "@/src/lib/schemas/content";
 import { catalog } from "./catalog";
 
 let courseOutline: CourseOutline | undefined;
@@ -70,4 +70,8 @@ export function getStepTitle(step: PathStep): string {
     case "quiz":
       return i18n.t(`course.quizTitles.${step.quizKind}`);
   }
+}
+
+export function getTopicExpressions(topicId: number): Expression[] {
+  return catalog.expressions.getAll().filter((expression) => expression.topicId === topicId);
 }

@@ -23,7 +23,7 @@ export type CourseOutline = {
   steps: PathStep[];
 };
 
-export function createEpisodeStep(episode: Episode): PathStep {
+function createEpisodeStep(episode: Episode): PathStep {
   return { kind: "episode", id: episode.id, topicId: episode.topicId, episode };
 }
 

@@ -1,0 +1,68 @@
+import { useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { LayoutChangeEvent, ScrollView } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import Card from "@/src/lib/components/card";
+import Screen from "@/src/lib/components/screen";
+import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
+import StackHeader from "@/src/lib/components/stack-header";
+import { catalog } from "@/src/lib/data/catalog";
+import { getCourseOutline } from "@/src/lib/data/course-path";
+import { useCourseProgress } from "@/src/lib/hooks/use-course-progress";
+import { SPACING } from "@/src/lib/theme";
+import CourseSummaryCard from "./course-summary-card";
+import NextStepFooter from "./next-step-footer";
+import SectionBanner from "./section-banner";
+import StepList from "./step-list";
+import { summarizeSteps } from "./summarize-steps";
+import UnitSection from "./unit-section";
+
+export default function CourseMapScreen(): ReactNode {
+  const { t } = useTranslation();
+  const progress = useCourseProgress();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
+  const { units, rehearsalSteps } = getCourseOutline();
+  const { nextStep, completedStepIds } = progress;
+  const currentUnitId =
+    nextStep === undefined ? null : catalog.topics.getById(nextStep.topicId).unitId;
+
+  function scrollToUnitOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.cardGap, animated: false });
+  }
+
+  return (
+    <Screen hasBottomInset={nextStep === undefined}>
+      <StackHeader title={t("course.title")} />
+      <ScreenScrollView ref={scrollViewRef}>
+        <CourseSummaryCard progress={progress} />
+        <AppText variant="caption" color="textTertiary" isCentered>
+          {t("course.map.advice")}
+        </AppText>
+        {units.map((outline, index) => (
+          <UnitSection
+            key={outline.unit.id}
+            outline={outline}
+            progress={progress}
+            isInitiallyExpanded={outline.unit.id === currentUnitId}
+            onLayout={index > 0 && outline.unit.id === currentUnitId ? scrollToUnitOnce : undefined}
+          />
+        ))}
+        <Card hasPadding={false}>
+          <SectionBanner
+            sectionIndex={units.length}
+            overline={t("course.map.rehearsalOverline")}
+            title={t("course.map.rehearsalTitle")}
+            summary={summarizeSteps(rehearsalSteps, progress)}
+          />
+          <StepList steps={rehearsalSteps} progress={progress} />
+        </Card>
+      </ScreenScrollView>
+      {nextStep !== undefined && (
+        <NextStepFooter step={nextStep} isFirstStep={completedStepIds.size === 0} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { usePathname } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Overlay from "@/src/lib/components/overlay";
+import { usePendingMilestone, type PendingMilestone } from "@/src/lib/hooks/use-pending-milestone";
+import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
+import CourseMilestone from "./course-milestone";
+import GoalMilestone from "./goal-milestone";
+import TopicMilestone from "./topic-milestone";
+
+/** Home, Stats, the course pages and the two lists: nothing is in progress on these routes. */
+const IDLE_ROUTE_PATTERN = /^\/(|stats|episodes|missions|course|course\/\d+)$/;
+/** Lets the previous screen and any dialog of its own close: iOS presents one modal at a time. */
+const TRANSITION_DELAY_MS = 500;
+
+function DelayedMilestone({ milestone, dismissMilestone }: PendingMilestone): ReactNode {
+  const insets = useSafeAreaInsets();
+  const runGuarded = useTapGuard();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), TRANSITION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function handleDismiss(): void {
+    runGuarded(dismissMilestone);
+  }
+
+  if (!hasDelayElapsed) return null;
+  const insetStyle = { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 };
+  return (
+    <Overlay onDismiss={handleDismiss} style={[styles.overlay, insetStyle]}>
+      {milestone.kind === "goal" && (
+        <GoalMilestone today={milestone.date} onDismiss={handleDismiss} />
+      )}
+      {milestone.kind === "topic" && (
+        <TopicMilestone key={milestone.id} topicId={milestone.topicId} onDismiss={handleDismiss} />
+      )}
+      {milestone.kind === "course" && <CourseMilestone onDismiss={handleDismiss} />}
+    </Overlay>
+  );
+}
+
+/** Celebrates each milestone in turn, once the learner has left the activity that reached it. */
+export default function MilestoneOverlay(): ReactNode {
+  const pendingMilestone = usePendingMilestone();
+  const pathname = usePathname();
+  if (pendingMilestone === null || !IDLE_ROUTE_PATTERN.test(pathname)) return null;
+  return <DelayedMilestone {...pendingMilestone} />;
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: 20 },
+});

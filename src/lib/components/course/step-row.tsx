@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import type { TFunction } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import Icon, { type IconName } from "@/src/lib/components/icon";
+import Touchable from "@/src/lib/components/touchable";
+import { useColors } from "@/src/lib/contexts/colors-context";
+import { getStepRoute, getStepTitle } from "@/src/lib/data/course-path";
+import { findEpisodeProgress } from "@/src/lib/data/selectors";
+import type { CourseProgress } from "@/src/lib/hooks/use-course-progress";
+import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import { getProgressPercent } from "@/src/lib/rules/watched-segments";
+import { RADII, type ColorName } from "@/src/lib/theme";
+import { formatStepCaption } from "./format-step-caption";
+import StepThumbnail from "./step-thumbnail";
+
+/** `text` is read by a screen reader, and displayed if there is no `icon`. */
+type StepStatus = { text: string; color: ColorName; icon?: IconName };
+
+function getStepStatus(step: PathStep, progress: CourseProgress, t: TFunction): StepStatus | null {
+  if (isStepLocked(step, progress.isUnlocked)) {
+    return { text: t("common.locked"), color: "outline", icon: "lock" };
+  }
+  if (progress.completedStepIds.has(step.id)) {
+    return { text: t("common.completed"), color: "success", icon: "check-circle" };
+  }
+  const episodeProgress = findEpisodeProgress(progress.records, step.id);
+  const percent =
+    step.kind === "episode" ? getProgressPercent(episodeProgress, step.episode.durationSec) : 0;
+  if (percent > 0) return { text: t("course.step.percent", { percent }), color: "primaryText" };
+  return step === progress.nextStep ? { text: t("course.step.next"), color: "primaryText" } : null;
+}
+
+type Props = { step: PathStep; progress: CourseProgress };
+
+export default function StepRow({ step, progress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const title = getStepTitle(step);
+  const caption = formatStepCaption(step);
+  const status = getStepStatus(step, progress, t);
+  return (
+    <Touchable
+      label={[title, caption, status?.text ?? []].flat().join(", ")}
+      onPress={() => router.navigate(getStepRoute(step, progress.isUnlocked))}
+      style={[
+        styles.row,
+        step === progress.nextStep && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <StepThumbnail step={step} />
+      <View style={styles.text}>
+        <AppText isBold>{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+      {status === null || status.icon !== undefined ? (
+        <Icon name={status?.icon ?? "chevron-right"} size={22} color={status?.color ?? "outline"} />
+      ) : (
+        <AppText variant="caption" color={status.color} isBold>
+          {status.text}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    padding: 8,
+    borderRadius: RADII.button,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import Button from "@/src/lib/components/button";
+import { useCardStyle } from "@/src/lib/components/card";
+import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
+import Touchable from "@/src/lib/components/touchable";
+import type { PlanItem } from "@/src/lib/rules/daily-plan";
+import { SPACING } from "@/src/lib/theme";
+import PlanItemCaption from "./plan-item-caption";
+import { getPlanItemText } from "./plan-item-text";
+
+type Props = { title: string; items: PlanItem[]; onOpenItem: (item: PlanItem) => void };
+
+/** The rest of today's plan. It scrolls sideways, so that a long plan does not push the tiles down. */
+export default function PlanList({ title, items, onOpenItem }: Props): ReactNode {
+  const { t } = useTranslation();
+  const cardStyle = useCardStyle();
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="subtitle">
+          {title}
+        </AppText>
+        <Button
+          title={t("course.title")}
+          icon="map-outline"
+          variant="outlined"
+          isSmall
+          onPress={() => router.navigate("/course")}
+        />
+      </View>
+      <ScrollView
+        // Returns to the start when the plan advances.
+        key={items[0].step.id}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      >
+        {items.map((item) => {
+          const text = getPlanItemText(item);
+          return (
+            <Touchable
+              key={item.step.id}
+              label={`${text.title}, ${text.action}, ${text.detail}`}
+              onPress={() => onOpenItem(item)}
+              style={[cardStyle, styles.item]}
+            >
+              <StepThumbnail step={item.step} />
+              <View style={styles.text}>
+                <PlanItemCaption action={text.action} detail={text.detail} />
+                <AppText isBold numberOfLines={1}>
+                  {text.title}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginBottom: -2,
+    paddingLeft: 4,
+  },
+  list: { flexGrow: 0, marginHorizontal: -SPACING.screenMargin },
+  listContent: { gap: 8, paddingHorizontal: SPACING.screenMargin },
+  item: { width: 264, flexDirection: "row", alignItems: "center", gap: 10, padding: 8 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { expect, test } from "@jest/globals";
+import { getRecentDayLogs, getTotalMinutes } from "./study-history";
+
+test("recent logs have 0 s for a day without study", () => {
+  expect(getRecentDayLogs([{ date: "2026-12-31", studySeconds: 90 }], "2027-01-01", 2)).toEqual([
+    { date: "2026-12-31", studySeconds: 90 },
+    { date: "2027-01-01", studySeconds: 0 },
+  ]);
+});
+
+test.each([
+  ["2027-04-02", "2027-04-03", "2027-04-04"],
+  ["2027-09-04", "2027-09-05", "2027-09-06"],
+])("recent logs list %s, %s and %s once each across a daylight saving change", (...dates) => {
+  expect(getRecentDayLogs([], dates[2], 3).map(({ date }) => date)).toEqual(dates);
+});
+
+test("the total adds the seconds before rounding down to minutes", () => {
+  const dayLogs = ["2027-01-08", "2027-01-09"].map((date) => ({ date, studySeconds: 110 }));
+  expect(getTotalMinutes(dayLogs)).toBe(3);
+});
