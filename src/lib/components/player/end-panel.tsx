@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import BottomPanel from "@/src/lib/components/bottom-panel";
+import Button from "@/src/lib/components/button";
+import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
+import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
+import { usePlayback, usePlaybackController } from "@/src/lib/contexts/playback-context";
+import { useRecords } from "@/src/lib/contexts/records-context";
+import { findStepAfter, getStepRoute } from "@/src/lib/data/course-path";
+import { findEpisodeProgress } from "@/src/lib/data/selectors";
+import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
+import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import { getFirstUnwatchedPosition } from "@/src/lib/rules/episode-progress";
+import EpisodeExpressionsCard from "./episode-expressions-card";
+import NextStepCard from "./next-step-card";
+import SeekBar from "./seek-bar";
+
+/** Replays a completed episode, or else plays what the learner skipped. */
+function ReplayButton({ episodeId }: { episodeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const controller = usePlaybackController();
+  const progress = useRecords((records) => findEpisodeProgress(records, episodeId));
+  const isIncomplete = progress?.completed === false;
+  const startSec = isIncomplete ? getFirstUnwatchedPosition(progress.watchedSegments) : 0;
+  return (
+    <Button
+      title={t(isIncomplete ? "player.end.playUnwatched" : "player.end.replay")}
+      icon={isIncomplete ? undefined : "replay"}
+      variant="neutral"
+      onPress={() => controller.seek(startSec)}
+      style={styles.button}
+    />
+  );
+}
+
+function NextStepButton({ step }: { step: PathStep | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const isUnlocked = useIsUnlocked();
+  const runGuarded = useTapGuard();
+  if (step === undefined) {
+    return (
+      <Button
+        title={t("player.end.openHome")}
+        onPress={() => router.dismissTo("/")}
+        style={styles.button}
+      />
+    );
+  }
+  if (isStepLocked(step, isUnlocked)) {
+    // The Player stays below the Unlock screen, and offers the step after a purchase.
+    return (
+      <Button
+        title={t("player.end.unlock")}
+        onPress={() => router.navigate("/unlock")}
+        style={styles.button}
+      />
+    );
+  }
+  return (
+    <Button
+      title={t(`player.end.next.${step.kind}`)}
+      onPress={() => runGuarded(() => router.replace(getStepRoute(step, isUnlocked)))}
+      style={styles.button}
+    />
+  );
+}
+
+export default function EndPanel(): ReactNode {
+  const episode = usePlayback((state) => state.episode);
+  const nextStep = findStepAfter(episode.id, useIsUnlocked());
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <NextStepCard step={nextStep} />
+        <EpisodeExpressionsCard expressionIds={episode.expressionIds} />
+      </ScreenScrollView>
+      <BottomPanel style={styles.panel}>
+        <SeekBar />
+        <View style={styles.buttons}>
+          <ReplayButton episodeId={episode.id} />
+          <NextStepButton step={nextStep} />
+        </View>
+      </BottomPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 10 },
+  panel: { gap: 0, paddingTop: 0 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+
+const MAX_COMPACT_HEIGHT = 740;
+
+export function useIsCompactHeight(): boolean {
+  return useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
+}
