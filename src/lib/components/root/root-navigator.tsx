@@ -17,6 +17,8 @@ export default function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
       >
         <Stack.Screen name="(tabs)" />
+        {/* Since iOS 26, a swipe anywhere goes back, which would cancel a drag of the seek bar. */}
+        <Stack.Screen name="player/[id]" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
       <MilestoneOverlay />
     </ThemeProvider>
