@@ -20,10 +20,10 @@ export default function RemoveCardButton({ card, label }: Props): ReactNode {
   // Holding the card keeps a second tap on the confirmation from removing the next one.
   const [pendingCard, setPendingCard] = useState<ReviewCard | null>(null);
 
-  function confirmRemoval(cardId: string): void {
+  function confirmRemoval(refId: string): void {
     setPendingCard(null);
     stopClips();
-    removeReviewCard(store, cardId);
+    removeReviewCard(store, refId);
     showToast(t("review.remove.done"));
   }
 
@@ -45,7 +45,7 @@ export default function RemoveCardButton({ card, label }: Props): ReactNode {
           action={{
             title: t("review.remove.action"),
             isDestructive: true,
-            onPress: () => confirmRemoval(pendingCard.id),
+            onPress: () => confirmRemoval(pendingCard.refId),
           }}
         />
       )}

@@ -59,7 +59,7 @@ export default function ReviewDeck({
       <View style={styles.deck}>
         {dueCount > 1 && <Card style={styles.nextCard} />}
         <CardFlip
-          key={card.id}
+          key={card.refId}
           isFlipped={isRevealed}
           front={<CardFront card={card} onPress={onReveal} />}
           back={<CardBack card={card} />}

@@ -59,6 +59,7 @@ export default function UpcomingCardList(headerProps: Props): ReactNode {
   return (
     <FlatList
       data={cards}
+      keyExtractor={({ refId }) => refId}
       renderItem={({ item }) => <UpcomingCardRow card={item} today={today} />}
       initialNumToRender={4}
       maxToRenderPerBatch={4}

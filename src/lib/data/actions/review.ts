@@ -17,15 +17,15 @@ export function addReviewCards(
   return newCards.length;
 }
 
-/** Replaces the stored card that has the id of `nextCard`. */
+/** Replaces the stored card that has the `refId` of `nextCard`. */
 export function updateReviewCard(store: RecordsStore, nextCard: ReviewCard): void {
   store.setState(({ reviewCards }) => ({
-    reviewCards: reviewCards.map((card) => (card.id === nextCard.id ? nextCard : card)),
+    reviewCards: reviewCards.map((card) => (card.refId === nextCard.refId ? nextCard : card)),
   }));
 }
 
-export function removeReviewCard(store: RecordsStore, cardId: string): void {
+export function removeReviewCard(store: RecordsStore, refId: string): void {
   store.setState(({ reviewCards }) => ({
-    reviewCards: reviewCards.filter((card) => card.id !== cardId),
+    reviewCards: reviewCards.filter((card) => card.refId !== refId),
   }));
 }
