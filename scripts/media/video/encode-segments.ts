@@ -24,8 +24,18 @@ import { scriptTopicSegments } from "./topic-segments";
 /** Increment after a change to layout.ts or animation.ts, so that all segments are encoded again. */
 const ANIMATION_VERSION = 1;
 
+export function scriptSegments(course: OutlinedCourse): SegmentScript[] {
+  return [
+    ...course.topics.flatMap((topic) => scriptTopicSegments(course, topic)),
+    ...scriptPracticeSegments(course),
+  ];
+}
+
 /** Returns a hash of the art, speech and settings of `script`. Captions are not part of it. */
-export function hashSegmentScript({ stage, lines }: SegmentScript): string {
+export function hashSegmentScript({
+  stage,
+  lines,
+}: Pick<SegmentScript, "stage" | "lines">): string {
   return hashJson([
     ANIMATION_VERSION,
     ENCODER_ARGUMENTS,
@@ -83,10 +93,7 @@ export async function encodeSegments(
   course: OutlinedCourse,
   options: UpdateOptions,
 ): Promise<MediaSegment[]> {
-  const scripts = [
-    ...course.topics.flatMap((topic) => scriptTopicSegments(course, topic)),
-    ...scriptPracticeSegments(course),
-  ];
+  const scripts = scriptSegments(course);
   const outputs = scripts.map((script) => ({
     fileName: `${script.id}.mp4`,
     hash: hashSegmentScript(script),

@@ -1,0 +1,76 @@
+import { readFileSync } from "node:fs";
+import { expect, test } from "@jest/globals";
+import { SEGMENT_DIRECTORY } from "@/scripts/media/assembly/edit-lists";
+import { findBannedPhrases } from "@/scripts/media/checks/check-text";
+import { loadOutline } from "@/scripts/media/episodes/outline";
+import { loadCourse } from "@/scripts/media/sources/course";
+import { normalizeText } from "@/scripts/media/sources/spanish-text";
+import { listTopicLines } from "@/scripts/media/sources/topic-lines";
+import { hashSegmentScript, scriptSegments } from "@/scripts/media/video/encode-segments";
+import { getEpisodeTimeline } from "@/src/lib/data/timelines";
+import { episodeSchema } from "@/src/lib/schemas/content";
+import { readCollection } from "./read-content";
+
+const course = { ...loadCourse(), outline: loadOutline() };
+
+function readCuesBySegmentId() {
+  return Object.fromEntries(
+    readCollection("episodes", episodeSchema)
+      .map(getEpisodeTimeline)
+      .flatMap(({ steps, cues }) =>
+        steps.map(
+          ({ segmentId }, index) =>
+            [segmentId, cues.filter((cue) => cue.stepIndex === index)] as const,
+        ),
+      ),
+  );
+}
+
+test("every topic has its own scene", () => {
+  expect(new Set(course.topics.map((topic) => topic.scene)).size).toBe(course.topics.length);
+});
+
+test("two dialogues share at most two lines", () => {
+  const dialogues = course.topics
+    .flatMap((topic) => topic.dialogues)
+    .map(({ titleKo, lines }) => ({ titleKo, lines: lines.map(({ es }) => normalizeText(es)) }));
+  const similarPairs = dialogues.flatMap((dialogue, index) =>
+    dialogues
+      .slice(index + 1)
+      .filter((other) => other.lines.filter((line) => dialogue.lines.includes(line)).length > 2)
+      .map((other) => [dialogue.titleKo, other.titleKo]),
+  );
+  expect(similarPairs).toEqual([]);
+});
+
+test("no line has a word that is used only in Spain", () => {
+  const lines = [
+    ...course.topics.flatMap(listTopicLines),
+    ...course.verbs.flatMap((verb) => verb.sentences),
+  ];
+  expect(lines.flatMap((line) => findBannedPhrases(line.es))).toEqual([]);
+});
+
+test("the media segments are encoded from the current scripts and art", () => {
+  const manifest = readFileSync(`${SEGMENT_DIRECTORY}/manifest.json`, "utf8");
+  const outdatedScripts = scriptSegments(course).filter(
+    (script) => !manifest.includes(hashSegmentScript(script)),
+  );
+  expect(outdatedScripts.map(({ id }) => id)).toEqual([]);
+});
+
+test("the cues have the current translations and glosses", () => {
+  const cuesBySegmentId = readCuesBySegmentId();
+  const outdatedScripts = scriptSegments(course).filter(({ id, lines }) => {
+    const expected = lines.map(({ caption }) => [
+      caption.ko,
+      caption.glossIndices.map((index) => caption.glosses[index]),
+    ]);
+    const actual = cuesBySegmentId[id].map((cue) => [
+      cue.ko,
+      cue.words.map((word) => cue.glosses[word.glossIndex]),
+    ]);
+    return JSON.stringify(actual) !== JSON.stringify(expected);
+  });
+  expect(outdatedScripts.map(({ id }) => id)).toEqual([]);
+});

@@ -1,0 +1,73 @@
+import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { afterEach, beforeEach, expect, test } from "@jest/globals";
+import { z } from "zod";
+import { type UpdateOptions, updateOutputs } from "./update-outputs";
+
+const FAILING_HASH = "failing";
+let directory: string;
+
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), "outputs-"));
+});
+afterEach(() => rmSync(directory, { recursive: true }));
+
+/** Returns the names of the files that were built. */
+async function updateFiles(hashes: Record<string, string>, options: Partial<UpdateOptions> = {}) {
+  const builtNames: string[] = [];
+  const outputs = Object.entries(hashes).map(([fileName, hash]) => ({
+    fileName,
+    hash,
+    async build(filePath: string) {
+      await writeFile(filePath, hash);
+      if (hash === FAILING_HASH) {
+        throw new Error("The encoder failed");
+      }
+      builtNames.push(fileName);
+      return null;
+    },
+  }));
+  await updateOutputs(
+    { directory, extension: ".txt", outputs, resultSchema: z.null() },
+    { workerCount: 1, ...options },
+  );
+  return builtNames;
+}
+
+test("only a file whose hash changed is built again", async () => {
+  await updateFiles({ "a.txt": "1", "b.txt": "1" });
+  expect(await updateFiles({ "a.txt": "1", "b.txt": "2" })).toEqual(["b.txt"]);
+});
+
+test("a deleted file is built again", async () => {
+  await updateFiles({ "a.txt": "1" });
+  rmSync(path.join(directory, "a.txt"));
+  expect(await updateFiles({ "a.txt": "1" })).toEqual(["a.txt"]);
+});
+
+test("a file that is no longer an output is deleted", async () => {
+  await updateFiles({ "a.txt": "1", "b.txt": "1" });
+  await updateFiles({ "a.txt": "1" });
+  expect(readdirSync(directory)).toEqual(["a.txt", "manifest.json"]);
+});
+
+test("a run after a failure keeps the files that were completed", async () => {
+  await expect(updateFiles({ "a.txt": "1", "b.txt": FAILING_HASH })).rejects.toThrow();
+  expect(await updateFiles({ "a.txt": "1", "b.txt": "1" })).toEqual(["b.txt"]);
+});
+
+test("a file that a failed build overwrote is built again for its earlier hash", async () => {
+  await updateFiles({ "a.txt": "1" });
+  await expect(updateFiles({ "a.txt": FAILING_HASH })).rejects.toThrow();
+  expect(await updateFiles({ "a.txt": "1" })).toEqual(["a.txt"]);
+});
+
+test("an outdated file outside the selection is an error that names it", async () => {
+  const update = updateFiles(
+    { "a.txt": "1", "b.txt": "1" },
+    { isSelected: (name) => name === "a.txt" },
+  );
+  await expect(update).rejects.toThrow("b.txt is also outdated");
+});
