@@ -1,0 +1,76 @@
+import { Fragment, useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import MissionsIllustration from "@/assets/svgs/tile-missions.svg";
+import Card from "@/src/lib/components/card";
+import Divider from "@/src/lib/components/divider";
+import PracticeIntro from "@/src/lib/components/quiz/practice-intro";
+import Screen from "@/src/lib/components/screen";
+import SectionHeader from "@/src/lib/components/section-header";
+import StackHeader from "@/src/lib/components/stack-header";
+import { useRecords } from "@/src/lib/contexts/records-context";
+import { catalog } from "@/src/lib/data/catalog";
+import { getBestMissionAttempts } from "@/src/lib/rules/quiz-attempts";
+import type { Unit } from "@/src/lib/schemas/content";
+import type { QuizAttempt } from "@/src/lib/schemas/records";
+import { SPACING } from "@/src/lib/theme";
+import MissionRow from "./mission-row";
+
+type UnitMissionsProps = { unit: Unit; bestAttempts: Map<string, QuizAttempt> };
+
+function UnitMissions({ unit, bestAttempts }: UnitMissionsProps): ReactNode {
+  const { t } = useTranslation();
+  const missions = catalog.missions
+    .getAll()
+    .filter(({ topicId }) => catalog.topics.getById(topicId).unitId === unit.id);
+  return (
+    <View style={styles.unit}>
+      <SectionHeader title={unit.nameKo} caption={t("missions.unit", { unitId: unit.id })} />
+      <Card hasPadding={false}>
+        {missions.map((mission, index) => (
+          <Fragment key={mission.id}>
+            {index > 0 && <Divider />}
+            <MissionRow mission={mission} bestAttempt={bestAttempts.get(mission.id)} />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+export default function MissionListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const quizAttempts = useRecords((records) => records.quizAttempts);
+  const bestAttempts = useMemo(() => getBestMissionAttempts(quizAttempts), [quizAttempts]);
+  const missions = catalog.missions.getAll();
+  const total = missions.length;
+  const finishedCount = missions.filter(({ id }) => bestAttempts.has(id)).length;
+  return (
+    <Screen>
+      <StackHeader title={t("missions.title")} />
+      <FlatList
+        data={catalog.units.getAll()}
+        renderItem={({ item }) => <UnitMissions unit={item} bestAttempts={bestAttempts} />}
+        ListHeaderComponent={
+          <PracticeIntro
+            title={t("missions.headline")}
+            message={
+              finishedCount === 0
+                ? t("missions.noneFinished")
+                : t("missions.someFinished", { finishedCount, total })
+            }
+            illustration={<MissionsIllustration width={96} height={96} />}
+          />
+        }
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.screenMargin, paddingBottom: 6 },
+  unit: { gap: 8, paddingTop: 4, paddingBottom: 8 },
+});

@@ -1,0 +1,91 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import AppText from "@/src/lib/components/app-text";
+import Button from "@/src/lib/components/button";
+import Card from "@/src/lib/components/card";
+import CloseButton from "@/src/lib/components/close-button";
+import Divider from "@/src/lib/components/divider";
+import EmptyState from "@/src/lib/components/empty-state";
+import HeaderRow from "@/src/lib/components/header-row";
+import ScreenFooter from "@/src/lib/components/screen-footer";
+import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
+import type { QuizController } from "@/src/lib/hooks/use-quiz";
+import { countCorrectAnswers } from "@/src/lib/rules/quiz";
+import { addScoreToStats, rateScore } from "@/src/lib/rules/quiz-attempts";
+import QuizStat from "./quiz-stat";
+import ScoreText from "./score-text";
+
+type Props = PropsWithChildren<{
+  controller: QuizController<unknown>;
+  /** The mascot's size as a share of the window height. */
+  mascotRatio?: number;
+}>;
+
+/** The result of a finished quiz or mission, with `children` below the score. */
+export default function QuizResult({
+  controller: { quiz, previousStats, restartQuiz, leaveQuiz },
+  mascotRatio = 0.25,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const score = countCorrectAnswers(quiz);
+  const total = quiz.questions.length;
+  const { bestScore, practiceCount } = addScoreToStats(previousStats, score);
+  const rating = rateScore(score, total, previousStats);
+  const isPerfect = rating === "perfect";
+  return (
+    <>
+      <HeaderRow>
+        <CloseButton onPress={leaveQuiz} />
+      </HeaderRow>
+      <ScreenScrollView>
+        <EmptyState
+          pose={rating === "low" ? "listening" : "celebrating"}
+          title={t(`quiz.ratings.${rating}.title`)}
+          message={t(`quiz.ratings.${rating}.message`, { score: previousStats.bestScore })}
+          mascotSize={height * mascotRatio}
+        />
+        <Card style={styles.scoreCard}>
+          <ScoreText score={score} total={total} color="primaryText" isLarge />
+          <Divider isVertical />
+          <QuizStat title={t("quiz.bestScore")}>
+            <AppText variant="title">{t("quiz.points", { score: bestScore })}</AppText>
+          </QuizStat>
+          <Divider isVertical />
+          <QuizStat title={t("quiz.practiceCount")}>
+            <AppText variant="title">{t("quiz.times", { practiceCount })}</AppText>
+          </QuizStat>
+        </Card>
+        {children}
+      </ScreenScrollView>
+      <ScreenFooter style={styles.footer}>
+        <Button
+          title={t("quiz.back")}
+          variant={isPerfect ? "primary" : "outlined"}
+          onPress={leaveQuiz}
+          style={styles.button}
+        />
+        <Button
+          title={t("quiz.retry")}
+          variant={isPerfect ? "outlined" : "primary"}
+          onPress={restartQuiz}
+          style={styles.button}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreCard: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+    paddingHorizontal: 4,
+    paddingVertical: 12,
+  },
+  footer: { flexDirection: "row" },
+  button: { flex: 1 },
+});
