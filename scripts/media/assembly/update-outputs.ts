@@ -68,10 +68,13 @@ export async function runTasks<Item>(
     }
   }
   progressBar.start(items.length, 0);
+  const workers = Array.from({ length: workerCount }, drainQueue);
   try {
-    await Promise.all(Array.from({ length: workerCount }, drainQueue));
+    await Promise.all(workers);
   } finally {
+    // After a failure, the running tasks finish and no other task starts.
     queue.length = 0;
+    await Promise.allSettled(workers);
     progressBar.stop();
   }
 }

@@ -25,7 +25,8 @@ const AVATAR_FORMAT = { width: 240, height: 240, quality: 85 };
 const AVATAR_COLORS = ["#FFD9E8", "#C4E9F7", "#FFE29A", "#BDEBDD", "#DDD1F7"];
 
 function drawCover(topic: TopicScript): string {
-  return drawStage(createSceneStage(topic.scene, topic.dialogues[0].cast), [
+  const { cast } = topic.dialogues[(topic.id - 1) % topic.dialogues.length];
+  return drawStage(createSceneStage(topic.scene, cast), [
     { pose: topic.id % 2 === 0 ? "explain" : "wave", mouth: "half", eyes: "open" },
     { pose: topic.id % 3 === 0 ? "chest" : "rest", mouth: "closed", eyes: "open" },
   ]);

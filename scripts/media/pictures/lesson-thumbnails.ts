@@ -21,7 +21,7 @@ export function drawLearnThumbnail(topic: TopicScript): string {
 /** Two cards of the scene change places. */
 export function drawSubstituteThumbnail(topic: TopicScript): string {
   return (
-    drawFill(PALETTE.teal) +
+    drawFill(PALETTE.violet) +
     `<rect x="96" y="44" width="330" height="240" rx="20" fill="${PALETTE.cream}" transform="rotate(8 260 164)"/>` +
     drawSceneCard(topic.scene, [50, 60, 350, 236], -6) +
     drawCharacter(
