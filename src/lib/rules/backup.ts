@@ -17,6 +17,9 @@ export const MAX_BACKUP_BYTES = 10 * 1024 * 1024;
 /** Another app's file may share a name or two, such as `settings` and `favorites`. */
 const MIN_KNOWN_COLLECTION_COUNT = 3;
 
+/** More rows and segments than storage can hold. Validating them would block for seconds. */
+const MAX_CONTAINER_COUNT = 200_000;
+
 type FileFailureReason =
   | "fileTooLarge"
   | "unreadable"
@@ -69,17 +72,21 @@ function getSyntaxFailureReason(text: string): FileFailureReason {
   return isUnclosedObject ? "truncated" : "notJson";
 }
 
-function validateBackup(json: unknown): BackupResult {
-  const fields = z.looseObject({}).safeParse(json).data ?? {};
+/** Returns `null` if `fields` look like a backup that this release can read. */
+function getOriginFailureReason(fields: Record<string, unknown>): FileFailureReason | null {
   const hasKnownCollections =
     COLLECTION_NAMES.filter((name) => name in fields).length >= MIN_KNOWN_COLLECTION_COUNT;
   const isNewer = [fields, fields.settings].some((value) => z.validate(newerVersionSchema, value));
   // A later format may rename every collection, but it keeps `schemaVersion` and `exportedAt`.
-  if (isNewer && (hasKnownCollections || "exportedAt" in fields)) {
-    return createFailure("newerVersion");
-  }
-  if (!hasKnownCollections) return createFailure("foreign");
+  if (isNewer && (hasKnownCollections || "exportedAt" in fields)) return "newerVersion";
+  return hasKnownCollections ? null : "foreign";
+}
 
+function hasTooManyContainers(text: string): boolean {
+  return text.split(/[[{]/, MAX_CONTAINER_COUNT).length === MAX_CONTAINER_COUNT;
+}
+
+function validateBackup(fields: Record<string, unknown>): BackupResult {
   // `validate` stops early, whereas `safeParse` would describe each of a million invalid rows.
   const collectionName = COLLECTION_NAMES.find(
     (name) => !z.validate(backupSchema.shape[name], fields[name]),
@@ -106,5 +113,10 @@ export function parseBackup(bytes: Uint8Array): BackupResult {
   const text = decodeText(bytes);
   if (text === null) return createFailure("notUtf8");
   const json = parseJson(text);
-  return json === undefined ? createFailure(getSyntaxFailureReason(text)) : validateBackup(json);
+  if (json === undefined) return createFailure(getSyntaxFailureReason(text));
+  const fields = z.looseObject({}).safeParse(json).data ?? {};
+  const originFailureReason = getOriginFailureReason(fields);
+  if (originFailureReason !== null) return createFailure(originFailureReason);
+  if (hasTooManyContainers(text)) return createFailure("recordsTooLarge");
+  return validateBackup(fields);
 }

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { recordsSchema, SCHEMA_VERSION } from "./records";
+import { recordsSchema, SCHEMA_VERSION, timestampSchema } from "./records";
 
 export const backupSchema = recordsSchema.extend({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: timestampSchema,
 });
 
 export type Backup = z.infer<typeof backupSchema>;

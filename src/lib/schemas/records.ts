@@ -6,6 +6,9 @@ export const MAX_GOAL_MINUTES = 60;
 export const GOAL_STEP_MINUTES = 5;
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
 
+/** Far above any episode's duration. Rounding an unbounded position could overflow to Infinity. */
+const MAX_POSITION_SEC = 86_400;
+
 /** The settings that a stored value or a backup may omit. */
 const DEFAULT_PREFERENCES = {
   playbackRate: 1,
@@ -16,9 +19,20 @@ const DEFAULT_PREFERENCES = {
 
 const idSchema = z.string().min(1);
 const dateKeySchema = z.iso.date();
-const timestampSchema = z.iso.datetime({ offset: true });
 const countSchema = z.int().nonnegative();
-const positionSchema = z.number().nonnegative();
+const positionSchema = z.number().nonnegative().max(MAX_POSITION_SEC);
+
+const utcTimestampSchema = z.iso.datetime();
+
+/** Converts the other RFC 3339 forms (an offset, a space for T) to UTC, which sorts as text. */
+export const timestampSchema = utcTimestampSchema.or(
+  z
+    .string()
+    .overwrite((timestamp) => timestamp.replace(" ", "T"))
+    .pipe(z.iso.datetime({ offset: true }))
+    .transform((timestamp) => new Date(timestamp).toJSON())
+    .pipe(utcTimestampSchema),
+);
 
 const watchedSegmentSchema = z
   .tuple([positionSchema, positionSchema])
