@@ -29,7 +29,6 @@ wifi: wáifai
 
 # Stressed words that the voice leaves unstressed
 bajo: bájo
-cincuenta: sincuénta
 esa: ésa
 esas: ésas
 ese: ése
@@ -38,6 +37,7 @@ esta: ésta
 estas: éstas
 este: éste
 estos: éstos
+hace: háce
 ti: tí
 una: úna
 unas: únas

@@ -6,7 +6,7 @@ import { getStressIndex, splitSyllables } from "@/src/lib/rules/syllables";
 
 /** Both voices start a word loudly, even if its stress comes later. */
 const PRETONIC_GAIN_DB = -8;
-const POSTTONIC_GAIN_DB = -3;
+const POSTTONIC_GAIN_DB = -4;
 /** The Spain voice's [θ] is about 40 dB below its vowels. */
 const THETA_GAIN_DB = 15;
 /** Fraction of a range over which its gain ramps from or to 0 dB. */

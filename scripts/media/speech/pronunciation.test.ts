@@ -1,11 +1,11 @@
 import { expect, test } from "@jest/globals";
 import { applyRespellings, assertPronunciation } from "./pronunciation";
 
-function buildPhones(syllables, stressIndex) {
+function buildPhones(syllables, stressIndex, wordIndex = 0) {
   return syllables.flatMap((syllable, syllableIndex) =>
     [...syllable].map((symbol) => ({
       symbol,
-      wordIndex: 0,
+      wordIndex,
       syllableIndex,
       isStressed: syllableIndex === stressIndex,
     })),
@@ -38,4 +38,13 @@ test("a word that the voice skips is an error", () => {
   expect(() => assertPronunciation("papa frita", buildPhones(["pa", "pa"], 0))).toThrow(
     "has 2 words",
   );
+});
+
+test("the unstressed tens of a compound numeral are accepted", () => {
+  const phones = [
+    ...buildPhones(["trejn", "ta"], null),
+    ...buildPhones(["i"], null, 1),
+    ...buildPhones(["dos"], 0, 2),
+  ];
+  expect(() => assertPronunciation("Treinta y dos.", phones)).not.toThrow();
 });

@@ -9,6 +9,9 @@ const FUNCTION_WORDS = new Set(
   nuestra nuestras nuestro nuestros para pero porque sino sobre`.split(/\s+/),
 );
 
+/** Word pairs of a compound numeral, whose first word is unstressed: "setenta y", "veinte mil". */
+const COMPOUND_NUMERAL_PATTERN = /^(treinta|(cuar|cincu|ses|set|och|nov)enta) y$| mil$/i;
+
 /** Replaces each word of `text` that is a key of `respellings`, ignoring case. Later keys win. */
 export function applyRespellings(text: string, respellings: Respellings): string {
   const respellingByWord = new Map(
@@ -36,13 +39,16 @@ export function formatPhones(wordPhones: PhoneTiming[]): string {
     .join(" ");
 }
 
-function hasSpelledStress(word: string, wordPhones: PhoneTiming[]): boolean {
+function hasSpelledStress(word: string, nextWord: string, wordPhones: PhoneTiming[]): boolean {
   if (splitSyllables(word).length === 1) {
     return true;
   }
   const stressedPhones = wordPhones.filter((phone) => phone.isStressed);
   if (stressedPhones.length === 0) {
-    return FUNCTION_WORDS.has(normalizeWord(word));
+    return (
+      FUNCTION_WORDS.has(normalizeWord(word)) ||
+      COMPOUND_NUMERAL_PATTERN.test(`${word} ${nextWord}`)
+    );
   }
   return stressedPhones.some((phone) => phone.syllableIndex === getStressIndex(word));
 }
@@ -61,7 +67,7 @@ export function assertPronunciation(sentence: string, phones: PhoneTiming[]): vo
   }
   const mismatches = words.flatMap((word, wordIndex) => {
     const wordPhones = getWordPhones(phones, wordIndex);
-    return hasSpelledStress(word, wordPhones)
+    return hasSpelledStress(word, words.at(wordIndex + 1) ?? "", wordPhones)
       ? []
       : `"${word}" is stressed on syllable ${getStressIndex(word) + 1} but was synthesized as [${formatPhones(wordPhones)}]`;
   });
