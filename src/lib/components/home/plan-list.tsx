@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Button from "@/src/lib/components/button";
 import { useCardStyle } from "@/src/lib/components/card";
 import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
+import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import type { PlanItem } from "@/src/lib/rules/daily-plan";
-import { SPACING } from "@/src/lib/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/src/lib/theme";
 import PlanItemCaption from "./plan-item-caption";
 import { getPlanItemText } from "./plan-item-text";
 
@@ -24,13 +24,17 @@ export default function PlanList({ title, items, onOpenItem }: Props): ReactNode
         <AppText role="heading" variant="subtitle">
           {title}
         </AppText>
-        <Button
-          title={t("course.title")}
-          icon="map-outline"
-          variant="outlined"
-          isSmall
+        <Touchable
+          label={t("course.title")}
           onPress={() => router.navigate("/course")}
-        />
+          style={styles.mapLink}
+        >
+          <Icon name="map" size={20} color="primaryText" />
+          <AppText color="primaryText" isBold>
+            {t("course.title")}
+          </AppText>
+          <Icon name="chevron-right" size={20} color="primaryText" />
+        </Touchable>
       </View>
       <ScrollView
         // Returns to the start when the plan advances.
@@ -70,11 +74,13 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    marginBottom: -2,
+    marginTop: -2,
+    marginBottom: -10,
     paddingLeft: 4,
   },
+  mapLink: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 3 },
   list: { flexGrow: 0, marginHorizontal: -SPACING.screenMargin },
   listContent: { gap: 8, paddingHorizontal: SPACING.screenMargin },
-  item: { width: 264, flexDirection: "row", alignItems: "center", gap: 10, padding: 8 },
+  item: { width: 284, flexDirection: "row", alignItems: "center", gap: 10, padding: 8 },
   text: { flex: 1 },
 });

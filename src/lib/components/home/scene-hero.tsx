@@ -22,6 +22,7 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
   const cardStyle = useCardStyle();
   const { step, positionSec } = item;
   const { action, detail, title } = getPlanItemText(item);
+  const overline = positionSec > 0 ? action : t("home.hero.current");
   return (
     <Touchable
       label={t("home.nextStepLabel", { description: `${title}, ${action}, ${detail}` })}
@@ -34,7 +35,7 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
       )}
       <View style={styles.footer}>
         <View style={styles.text}>
-          <PlanItemCaption action={action} detail={detail} />
+          <PlanItemCaption action={overline} detail={detail} />
           <AppText variant="title">{title}</AppText>
         </View>
         <View style={[styles.play, { backgroundColor: colors.primary }]}>

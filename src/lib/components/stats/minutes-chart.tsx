@@ -55,7 +55,7 @@ function DayColumn({ bar, isToday }: DayColumnProps): ReactNode {
             color={isToday ? "text" : "textTertiary"}
             isBold={isToday}
             maxFontSizeMultiplier={1}
-            style={{ backgroundColor: colors.surface }}
+            style={[styles.valueText, { backgroundColor: colors.surface }]}
           >
             {bar.minutes}
           </AppText>
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row" },
   column: { flex: 1, alignItems: "center" },
   value: { width: 32, height: PLOT_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  valueText: { paddingHorizontal: 2 },
 });
