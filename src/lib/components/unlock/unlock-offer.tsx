@@ -9,13 +9,13 @@ import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import { catalog } from "@/src/lib/data/catalog";
 import { useCoursePrice } from "@/src/lib/hooks/use-course-price";
 import { useStoreRequest, type StoreOutcome } from "@/src/lib/hooks/use-store-request";
+import { LAST_FREE_TOPIC_ID } from "@/src/lib/rules/access";
 import { RADII } from "@/src/lib/theme";
 import PaidContentList from "./paid-content-list";
 import StoreNotice from "./store-notice";
 import UnlockHeader from "./unlock-header";
 
-/** The market scene. */
-const COVER_TOPIC_ID = 7;
+const COVER_TOPIC_ID = LAST_FREE_TOPIC_ID + 1;
 
 export default function UnlockOffer(): ReactNode {
   const { t } = useTranslation();
@@ -65,7 +65,7 @@ export default function UnlockOffer(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: 2 },
   // The cover takes the free height, and is cropped from below so that the faces stay visible.
-  coverFrame: { flexGrow: 2, minHeight: 124, borderRadius: RADII.card, overflow: "hidden" },
+  coverFrame: { flexGrow: 4, minHeight: 124, borderRadius: RADII.card, overflow: "hidden" },
   cover: { position: "absolute", width: "100%", height: "100%", minHeight: 160 },
   description: { flexGrow: 1, justifyContent: "space-evenly", gap: 10, paddingHorizontal: 4 },
 });
