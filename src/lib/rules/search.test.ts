@@ -1,6 +1,6 @@
 import { describe, expect, test } from "@jest/globals";
 import { assemble, disassemble } from "es-hangul";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createSearchText, isBlankQuery, searchEntries } from "./search";
 
 const THANKS = "도와주셔서 정말 감사합니다.";

@@ -7,7 +7,9 @@ import AssetImage from "@/src/lib/components/asset-image";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
+import { catalog } from "@/src/lib/data/catalog";
 import { isTopicLocked } from "@/src/lib/rules/access";
+import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 import { formatTimecode } from "@/src/lib/rules/timecode";
 import type { Episode } from "@/src/lib/schemas/content";
 import { RADII } from "@/src/lib/theme";
@@ -20,6 +22,8 @@ function CompactEpisodeRow({ episode }: Props): ReactNode {
   const isLocked = isTopicLocked(episode.topicId, useIsUnlocked());
   const detail = isLocked ? t("common.locked") : formatTimecode(episode.durationSec);
   const typeName = t(`common.episodeTypes.${episode.type}`);
+  const topicNameKo = catalog.topics.getById(episode.topicId).nameKo;
+  const { caption, headline } = splitEpisodeTitle(episode, topicNameKo);
   return (
     <Touchable
       label={[episode.titleKo, typeName, detail].join(", ")}
@@ -28,10 +32,13 @@ function CompactEpisodeRow({ episode }: Props): ReactNode {
     >
       <AssetImage path={episode.thumbnail} isLocked={isLocked} style={styles.thumbnail} />
       <View style={styles.text}>
-        <AppText color={isLocked ? "textSecondary" : "text"} isBold>
-          {episode.titleKo}
+        <AppText variant="label" color="textTertiary">
+          {caption}
         </AppText>
-        <AppText variant="caption" color="textTertiary">
+        <AppText color={isLocked ? "textSecondary" : "text"} isBold>
+          {headline}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
           {`${typeName} · ${detail}`}
         </AppText>
       </View>
@@ -44,6 +51,6 @@ export default memo(CompactEpisodeRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingHorizontal: 10, paddingVertical: 9 },
-  thumbnail: { width: 80, height: 45, borderRadius: RADII.thumbnail },
+  thumbnail: { width: 96, height: 54, borderRadius: RADII.thumbnail },
   text: { flex: 1, marginLeft: 12 },
 });
