@@ -7,13 +7,13 @@ pero_es:
 perro_es:
   rhotic: [246, 356]
 cero_es:
-  theta: [136, 211]
+  fricative: [136, 211]
   rhotic: [331, 376]
 cerro_es:
-  theta: [136, 211]
+  fricative: [136, 211]
   rhotic: [331, 441]
 celo_es:
-  theta: [136, 211]
+  fricative: [136, 211]
 caro_es:
   rhotic: [267, 312]
 carro_es:
@@ -29,23 +29,25 @@ hablo_final_es:
   markup: <pitch level="85"><phoneme ph="a"/></pitch><pitch level="105"><speed level="65">bló</speed></pitch>
   vowels: [[127, 242], [462, 632]]
 celebre_initial_es:
-  theta: [136, 211]
+  fricative: [136, 211]
   vowels: [[231, 331], [396, 491], [641, 801]]
 celebre_es:
   markup: <pitch level="85"><phoneme ph="Te"/></pitch>lébre
-  theta: [141, 216]
+  fricative: [141, 216]
   vowels: [[236, 316], [406, 536], [691, 856]]
 celebre_final_es:
   markup: <pitch level="82"><phoneme ph="Te.le"/></pitch><pitch level="115"><speed level="65">bré</speed></pitch>
-  theta: [133, 208]
+  fricative: [133, 208]
   vowels: [[228, 308], [388, 483], [668, 863]]
 doce_es:
-  theta: [362, 492]
+  fricative: [362, 492]
 trece_es:
-  theta: [363, 498]
+  fricative: [363, 498]
 seiscientos_es:
-  theta: [566, 646]
+  fricative: [566, 646]
 setecientos_es:
-  theta: [531, 649]
+  fricative: [531, 649]
+fino_es:
+  fricative: [125, 235]
 caza_es:
-  theta: [292, 417]
+  fricative: [292, 417]

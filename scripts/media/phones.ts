@@ -18,7 +18,7 @@ import { PACES, type SpeechRequest } from "./speech/speech";
 import { synthesizeLine } from "./speech/synthesize-line";
 
 const LEGEND =
-  "ˈ stress, . syllable boundary, x as in jugo, ni ñ, j and w glides, bh dh gh soft b d g";
+  "ˈ stress, . syllable boundary, c sounds as s, x as in jugo, ni ñ, j and w glides, bh dh gh soft b d g";
 
 /** Letters, pairs and endings that are rare in native Spanish words. */
 const FOREIGN_SPELLING_PATTERN =

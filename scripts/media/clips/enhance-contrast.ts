@@ -7,8 +7,8 @@ import { getStressIndex, splitSyllables } from "@/src/lib/rules/syllables";
 /** Both voices start a word loudly, even if its stress comes later. */
 const PRETONIC_GAIN_DB = -8;
 const POSTTONIC_GAIN_DB = -4;
-/** The Spain voice's [θ] is about 40 dB below its vowels. */
-const THETA_GAIN_DB = 15;
+/** The Spain voice's [θ] and [f] are about 40 dB below its vowels. */
+const FRICATIVE_GAIN_DB = 13;
 /** Fraction of a range over which its gain ramps from or to 0 dB. */
 const RAMP_FRACTION = 0.15;
 
@@ -32,21 +32,21 @@ function attenuateUnstressedSyllables(
   }
 }
 
-/** Returns `signal`, which is `word`, with the annotated stress and [θ] made louder. */
+/** Returns `signal`, which is `word`, with the annotated stress and fricative made louder. */
 export function enhanceContrast(
   signal: Float32Array,
   word: string,
-  { vowels = [], theta }: LabAnnotation,
+  { vowels = [], fricative }: LabAnnotation,
 ): Float32Array {
   const enhanced = signal.slice();
   if (vowels.length === splitSyllables(word).length) {
     attenuateUnstressedSyllables(enhanced, vowels, getStressIndex(word));
   }
-  if (theta !== undefined) {
+  if (fricative !== undefined) {
     applyGainCurve(
       enhanced,
-      theta,
-      (position) => THETA_GAIN_DB * getRampLevel(Math.min(position, 1 - position)),
+      fricative,
+      (position) => FRICATIVE_GAIN_DB * getRampLevel(Math.min(position, 1 - position)),
     );
   }
   return normalizeLoudness(enhanced);

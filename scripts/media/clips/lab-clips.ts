@@ -29,11 +29,11 @@ export function getLabFileName(word: LabWord, accent: Accent): string {
 
 /** Returns the authored annotation of a clip, with times counted from the end of its padding. */
 function getAnnotation(course: Course, word: LabWord, accent: Accent): LabAnnotation {
-  const { markup, rhotic, theta, vowels } = course.labAnnotations[`${word.id}_${accent}`] ?? {};
+  const { markup, rhotic, fricative, vowels } = course.labAnnotations[`${word.id}_${accent}`] ?? {};
   return {
     markup,
     rhotic: rhotic === undefined ? undefined : shiftTimeRange(rhotic, -CLIP_PADDING_SEC),
-    theta: theta === undefined ? undefined : shiftTimeRange(theta, -CLIP_PADDING_SEC),
+    fricative: fricative === undefined ? undefined : shiftTimeRange(fricative, -CLIP_PADDING_SEC),
     vowels: vowels?.map((vowel) => shiftTimeRange(vowel, -CLIP_PADDING_SEC)),
   };
 }

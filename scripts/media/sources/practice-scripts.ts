@@ -46,7 +46,7 @@ const labAnnotationSchema = z.strictObject({
   /** Input to the Spain voice, in place of the word. */
   markup: textSchema.optional(),
   rhotic: timeRangeSchema.optional(),
-  theta: timeRangeSchema.optional(),
+  fricative: timeRangeSchema.optional(),
   vowels: z.array(timeRangeSchema).optional(),
 });
 

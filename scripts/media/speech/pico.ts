@@ -4,7 +4,7 @@ import { runTool, withTemporaryDirectory } from "./run-tool";
 import { fadeEdges } from "./signal";
 
 const SPEED_PERCENT = 80;
-/** Below the voice's weakest sound, [θ]. */
+/** Below the voice's weakest sounds, [θ] and [f]. */
 const SILENCE_AMPLITUDE = 0.002;
 
 function isAudible(value: number): boolean {

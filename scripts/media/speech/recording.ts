@@ -63,7 +63,7 @@ export function hashRecording(recordingPath: string): string {
 
 /**
  * Returns a studio recording of `text`, trimmed and at the course's loudness. Labels time words,
- * not phones, so each word is reported as one open vowel: the lips move once per word.
+ * not phones, so each word is reported as one open vowel for the lip movement.
  */
 export async function loadRecording(recordingPath: string, text: string): Promise<Utterance> {
   const labelPath = `${recordingPath}.txt`;
