@@ -16,7 +16,7 @@ export async function pressAtPosition(
       return true;
     },
     { label, positionSec },
-    { timeout: 90_000 },
+    { timeout: 45_000 },
   );
 }
 

@@ -3,8 +3,8 @@ import { Platform } from "react-native";
 
 export { View as VideoView } from "react-native";
 
-/** Under Jest, `assetId` is the project-relative path of the file. */
-type Source = { assetId: string; metadata: { title: string; artist: string } } | null;
+/** Under Jest, `uri` is the project-relative path of the file. */
+type Source = { uri: string; metadata: { title: string; artist: string } } | null;
 type Listener = (payload: unknown) => void;
 
 const TICK_MS = 100;
@@ -35,6 +35,7 @@ class FakeVideoPlayer {
   private playsWhenReady = false;
   private tickTimer = setInterval(() => this.advanceTick(), TICK_MS);
   private loadTimer?: ReturnType<typeof setTimeout>;
+  private readyTimeMs = 0;
   private stalePositionSec: number | null = null;
 
   get currentTime() {
@@ -82,10 +83,10 @@ class FakeVideoPlayer {
     this.source = source;
     this.positionSec = 0;
     if (source === null) return;
-    this.duration = getFileDurationSec(source.assetId);
+    this.duration = getFileDurationSec(source.uri);
     this.setStatus("loading");
-    const nextStatus = fakeVideo.corruptPaths.has(source.assetId) ? "error" : "readyToPlay";
-    this.loadTimer = setTimeout(() => this.setStatus(nextStatus), fakeVideo.loadDelayMs);
+    this.readyTimeMs = Date.now() + fakeVideo.loadDelayMs;
+    this.loadTimer = setTimeout(() => this.finishLoading(), fakeVideo.loadDelayMs);
   }
 
   release() {
@@ -103,6 +104,7 @@ class FakeVideoPlayer {
 
   /** One period of the native clock, which keeps running when JavaScript timers stop. */
   advanceTick() {
+    if (this.status === "loading" && Date.now() >= this.readyTimeMs) this.finishLoading();
     const stalePositionSec = this.stalePositionSec;
     this.stalePositionSec = null;
     if (stalePositionSec !== null) this.emitTimeUpdate(stalePositionSec);
@@ -116,6 +118,11 @@ class FakeVideoPlayer {
       this.emitTimeUpdate(NaN);
     }
     if (this.playing && this.positionSec === this.duration) this.endPlayback();
+  }
+
+  private finishLoading() {
+    clearTimeout(this.loadTimer);
+    this.setStatus(fakeVideo.corruptPaths.has(this.source!.uri) ? "error" : "readyToPlay");
   }
 
   private emitTimeUpdate(currentTime: number) {

@@ -1,7 +1,7 @@
 import { jest } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fakeVideo } from "@/test/fakes/fake-expo-video";
-import { advanceTime } from "./app";
+import { advanceTime, launchApp } from "./app";
 import { pressControl, queryAllControls } from "./queries";
 
 const STEP_MS = 100;
@@ -38,4 +38,11 @@ export async function seekTo(positionSec: number) {
   fireEvent(seekBar, "responderGrant", touch);
   fireEvent(seekBar, "responderRelease", touch);
   await advanceTime(0);
+}
+
+/** Launches the app on the Player and waits until the video is ready. */
+export async function openPlayer(episodeId: string, options?: Parameters<typeof launchApp>[1]) {
+  const app = await launchApp(`/player/${episodeId}`, options);
+  await advanceTime(1);
+  return app;
 }

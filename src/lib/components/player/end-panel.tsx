@@ -8,14 +8,15 @@ import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { usePlayback, usePlaybackController } from "@/src/lib/contexts/playback-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
-import { findStepAfter, getStepRoute } from "@/src/lib/data/course-path";
+import { findNextEpisode, findStepAfter, getStepRoute } from "@/src/lib/data/course-path";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
-import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import type { PathStep } from "@/src/lib/rules/course-outline";
 import { getFirstUnwatchedPosition } from "@/src/lib/rules/episode-progress";
 import EpisodeExpressionsCard from "./episode-expressions-card";
 import NextStepCard from "./next-step-card";
 import SeekBar from "./seek-bar";
+import UnlockLink from "./unlock-link";
 
 /** Replays a completed episode, or else plays what the learner skipped. */
 function ReplayButton({ episodeId }: { episodeId: string }): ReactNode {
@@ -48,16 +49,6 @@ function NextStepButton({ step }: { step: PathStep | undefined }): ReactNode {
       />
     );
   }
-  if (isStepLocked(step, isUnlocked)) {
-    // The Player stays below the Unlock screen, and offers the step after a purchase.
-    return (
-      <Button
-        title={t("player.end.unlock")}
-        onPress={() => router.navigate("/unlock")}
-        style={styles.button}
-      />
-    );
-  }
   return (
     <Button
       title={t(`player.end.next.${step.kind}`)}
@@ -69,11 +60,14 @@ function NextStepButton({ step }: { step: PathStep | undefined }): ReactNode {
 
 export default function EndPanel(): ReactNode {
   const episode = usePlayback((state) => state.episode);
-  const nextStep = findStepAfter(episode.id, useIsUnlocked());
+  const isUnlocked = useIsUnlocked();
+  const nextStep = findStepAfter(episode.id, isUnlocked);
+  const isLastFreeEpisode = !isUnlocked && findNextEpisode(episode.id, isUnlocked) === undefined;
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <NextStepCard step={nextStep} />
+        {isLastFreeEpisode && <UnlockLink />}
         <EpisodeExpressionsCard expressionIds={episode.expressionIds} />
       </ScreenScrollView>
       <BottomPanel style={styles.panel}>

@@ -6,9 +6,8 @@ import Card from "@/src/lib/components/card";
 import { formatStepCaption } from "@/src/lib/components/course/format-step-caption";
 import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
 import Icon from "@/src/lib/components/icon";
-import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { getStepTitle } from "@/src/lib/data/course-path";
-import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import type { PathStep } from "@/src/lib/rules/course-outline";
 
 type Props = {
   /** `undefined` after the last episode of the course. */
@@ -17,7 +16,6 @@ type Props = {
 
 export default function NextStepCard({ step }: Props): ReactNode {
   const { t } = useTranslation();
-  const isUnlocked = useIsUnlocked();
 
   if (step === undefined) {
     return (
@@ -33,18 +31,15 @@ export default function NextStepCard({ step }: Props): ReactNode {
     );
   }
 
-  const isLocked = isStepLocked(step, isUnlocked);
-  const caption = isLocked ? t("common.locked") : formatStepCaption(step);
   return (
     <Card style={styles.card}>
       <StepThumbnail step={step} />
       <View style={styles.text}>
-        <AppText variant="caption" color={isLocked ? "primaryText" : "textTertiary"}>
-          {t("player.end.nextCaption", { caption })}
+        <AppText variant="caption" color="textTertiary">
+          {t("player.end.nextCaption", { caption: formatStepCaption(step) })}
         </AppText>
         <AppText isBold>{getStepTitle(step)}</AppText>
       </View>
-      {isLocked && <Icon name="lock" size={22} color="outline" />}
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export default function RecallPanel(): ReactNode {
 
   function revealAnswer(): void {
     playHaptic("selection");
-    controller.play();
+    controller.playAnswer(cue);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { usePlayback } from "@/src/lib/contexts/playback-context";
@@ -44,25 +44,22 @@ export default function SpokenWord({
 
   const patternColor: ColorName = word.isPattern ? "primaryText" : "text";
   return (
-    <View
+    <AppText
+      variant={variant}
+      color={isAnswer ? "success" : patternColor}
+      isSpanish
       style={[
         styles.word,
-        { backgroundColor: isSpoken ? colors.primaryContainer : colors.surface },
+        isSpoken && { backgroundColor: colors.primaryContainer },
+        isAnswer && styles.underlined,
       ]}
     >
-      <AppText
-        variant={variant}
-        color={isAnswer ? "success" : patternColor}
-        isSpanish
-        style={isAnswer && styles.underlined}
-      >
-        {isStressMarked ? underlineStressedSyllable(word.text) : word.text}
-      </AppText>
-    </View>
+      {isStressMarked ? underlineStressedSyllable(word.text) : word.text}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  word: { paddingHorizontal: 3, borderRadius: RADII.badge },
+  word: { paddingHorizontal: 3, borderRadius: RADII.badge, overflow: "hidden" },
   underlined: { textDecorationLine: "underline" },
 });

@@ -7,13 +7,13 @@ import { appendErrorLog } from "@/src/lib/logger";
 import {
   findFinishedCue,
   findRecallCue,
-  getCueIndex,
+  getLineStart,
   getSpeechStart,
   getTimelineEnd,
 } from "@/src/lib/rules/timeline-position";
 import type { Episode } from "@/src/lib/schemas/content";
 import type { WatchedSegment } from "@/src/lib/schemas/records";
-import type { EpisodeTimeline, SubtitleMode } from "@/src/lib/schemas/timeline";
+import type { Cue, SubtitleMode } from "@/src/lib/schemas/timeline";
 import { createPlaybackState, type PlaybackState, type PlaybackStatus } from "./playback-state";
 import { ProgressRecorder } from "./progress-recorder";
 import { VideoDriver } from "./video-driver";
@@ -80,13 +80,17 @@ export class PlaybackController {
     this.recorder.saveChanges();
   }
 
-  /** Starts playback. In a recall step, it starts at the answer. */
   play(): void {
-    const { status, timeline } = this.store.getState();
-    if (timeline === null) return;
-    if (status === "recall") this.skipRecallGap(timeline);
     this.setStatus("playing");
     this.driver.play();
+  }
+
+  /** Ends a recall step at the speech of `cue`. The step replaced the silent gap, which counts as watched. */
+  playAnswer(cue: Cue): void {
+    const answerStartSec = getSpeechStart(cue);
+    this.recorder.recordPosition(answerStartSec, [getLineStart(cue), answerStartSec]);
+    this.driver.seek(answerStartSec);
+    this.play();
   }
 
   pause(): void {
@@ -100,10 +104,7 @@ export class PlaybackController {
     const { status, timeline } = this.store.getState();
     if (timeline === null) return;
     this.movePosition(Math.max(Math.min(targetSec, getTimelineEnd(timeline) - END_MARGIN_SEC), 0));
-    if (status === "recall" || status === "ended") {
-      this.setStatus("playing");
-      this.driver.play();
-    }
+    if (status === "recall" || status === "ended") this.play();
   }
 
   setIsRepeatingLine(isRepeatingLine: boolean): void {
@@ -129,14 +130,6 @@ export class PlaybackController {
   private movePosition(positionSec: number): void {
     this.recorder.recordPosition(positionSec, null);
     this.driver.seek(positionSec);
-  }
-
-  /** The recall pause took the place of the video's silent gap, so the gap counts as watched. */
-  private skipRecallGap(timeline: EpisodeTimeline): void {
-    const { positionSec } = this.store.getState();
-    const answerStartSec = getSpeechStart(timeline.cues[getCueIndex(timeline, positionSec)]);
-    this.recorder.recordPosition(answerStartSec, [positionSec, answerStartSec]);
-    this.driver.seek(answerStartSec);
   }
 
   private checkVideoIsBundled(): void {

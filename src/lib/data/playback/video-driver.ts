@@ -65,9 +65,9 @@ export class VideoDriver {
   }
 
   pause(): void {
-    this.player.pause();
     this.readPosition();
     this.setIsPlaying(false);
+    this.player.pause();
   }
 
   seek(positionSec: number): void {

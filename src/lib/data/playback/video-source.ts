@@ -1,3 +1,4 @@
+import { Asset } from "expo-asset";
 import type { VideoSource } from "expo-video";
 import { findAsset } from "@/src/lib/data/assets";
 import { i18n } from "@/src/lib/i18n";
@@ -7,5 +8,8 @@ import type { Episode } from "@/src/lib/schemas/content";
 export function getVideoSource(episode: Episode): VideoSource {
   const assetId = findAsset(episode.video);
   if (assetId === undefined) return null;
-  return { assetId, metadata: { title: episode.titleKo, artist: i18n.t("common.appName") } };
+  return {
+    uri: Asset.fromModule(assetId).uri,
+    metadata: { title: episode.titleKo, artist: i18n.t("common.appName") },
+  };
 }

@@ -1,0 +1,70 @@
+import { expect, test, type Page } from "@playwright/test";
+import { openApp } from "@/dev/chromium/open-app";
+import { pauseAt, pressAtPosition } from "@/dev/chromium/player";
+import type { EpisodeProgress } from "@/src/lib/schemas/records";
+import { buildEpisodeProgress, buildSettings } from "@/test/fixtures/records";
+
+async function openShort(page: Page, episodeProgress: EpisodeProgress[] = []) {
+  const settings = buildSettings({ recallOn: false, playbackRate: 1.5 });
+  await openApp(page, "/player/short_001", { records: { settings, episodeProgress } });
+}
+
+async function seekTo(page: Page, positionSec: number) {
+  const seekBar = page.getByRole("slider", { name: "재생 위치" });
+  const { width, height } = (await seekBar.boundingBox())!;
+  await seekBar.click({ position: { x: (width * positionSec) / 60, y: height / 2 } });
+}
+
+async function resumePlayback(page: Page) {
+  await page.getByRole("button", { name: "재생", exact: true }).click();
+}
+
+test("acceptance 5: watching 0-30 s and 50-60 s reads 67% and is not completed", async ({
+  page,
+}) => {
+  await openShort(page);
+  await pauseAt(page, 29.9);
+  await seekTo(page, 50);
+  await resumePlayback(page);
+
+  await expect(page.getByText(/% 들었어요/)).toHaveText("67% 들었어요. 90%부터 완료예요");
+});
+
+test("acceptance 6: watching the skipped 30-50 s reads 100% and is completed", async ({ page }) => {
+  await openShort(page, [
+    buildEpisodeProgress({
+      watchedSegments: [
+        [0, 30],
+        [50, 60],
+      ],
+      lastPositionSec: 60,
+    }),
+  ]);
+  await seekTo(page, 30);
+  await pauseAt(page, 50);
+  await seekTo(page, 59);
+  await resumePlayback(page);
+
+  await expect(page.getByText(/% 들었어요/)).toHaveText("에피소드 완료! 100% 들었어요");
+});
+
+test("acceptance 7: an episode left at 42 s resumes at 42 s", async ({ page }) => {
+  await openShort(page);
+  await seekTo(page, 38);
+  await pressAtPosition(page, "뒤로", 42);
+  await page.getByRole("tab", { name: "홈" }).waitFor();
+  await page.goto("/player/short_001");
+  await pauseAt(page, 43);
+
+  const startSec = await page
+    .locator("video")
+    .evaluate((video: HTMLVideoElement) => video.played.start(0));
+  expect(startSec).toBeCloseTo(42, 0);
+});
+
+test("a corrupt video file shows the could-not-be-played message", async ({ page }) => {
+  await page.route(/short_001\.mp4/, (route) => route.fulfill({ body: "corrupt" }));
+  await openShort(page);
+
+  await expect(page.getByText("이 레슨을 재생할 수 없어요")).toBeVisible();
+});
