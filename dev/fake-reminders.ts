@@ -5,8 +5,14 @@ export type FakeReminders = ReminderScheduler & {
   schedule: Reminder[];
 };
 
+/** The browser preview denies the permission if its URL has `?notifications=denied`. */
+function getInitialPermission(): ReminderPermission {
+  const parameters = new URLSearchParams(globalThis.location?.search);
+  return parameters.get("notifications") === "denied" ? "denied" : "granted";
+}
+
 /** Returns a scheduler that keeps its schedule in memory and shows no notification. */
-export function createFakeReminders(permission: ReminderPermission = "granted"): FakeReminders {
+export function createFakeReminders(permission = getInitialPermission()): FakeReminders {
   const fake: FakeReminders = {
     permission,
     schedule: [],

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { COLLECTION_NAMES, recordsSchema } from "@/src/lib/schemas/records";
 import { buildBackupText, encodeText, FIXTURE_RECORDS } from "@/test/fixtures/backup";
 import {

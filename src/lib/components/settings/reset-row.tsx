@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import Note from "@/src/lib/components/note";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
 import { EMPTY_RECORDS } from "@/src/lib/schemas/records";
 import LinkRow from "./link-row";
@@ -25,7 +26,9 @@ export default function ResetRow(): ReactNode {
           pose="puzzled"
           runGuarded={runGuarded}
           onClose={() => setIsDialogOpen(false)}
-        />
+        >
+          <Note variant="warning" message={t("backup.reset.warning")} />
+        </ReplaceRecordsDialog>
       )}
     </>
   );
