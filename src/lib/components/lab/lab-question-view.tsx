@@ -13,7 +13,7 @@ import LabFeedback from "./lab-feedback";
 import WordWithMeaning from "./word-with-meaning";
 
 /** The prompt's height as a share of the window height. */
-const PROMPT_HEIGHT_RATIO = 0.19;
+const PROMPT_HEIGHT_RATIO = 0.17;
 
 /** `paths` holds one or two clips. */
 function ReplayButton({ paths }: { paths: string[] }): ReactNode {
@@ -77,7 +77,13 @@ export default function LabQuestionView({ controller }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 12 },
+  prompt: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 12,
+    paddingVertical: 8,
+  },
   target: { flex: 1, gap: 6 },
   replay: { alignItems: "center", gap: 6, paddingHorizontal: 8 },
 });

@@ -46,7 +46,7 @@ export default function ReadingRuleCard({ rule }: Props): ReactNode {
     <Card style={styles.card}>
       <View style={styles.heading}>
         <View style={[styles.letters, { backgroundColor: colors.primaryContainer }]}>
-          <AppText variant="title" color="primaryText" isSpanish>
+          <AppText variant="title" color="primaryText" isSpanish style={styles.lettersText}>
             {rule.letters}
           </AppText>
         </View>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.thumbnail,
   },
+  lettersText: { letterSpacing: 0.8 },
   title: { flex: 1 },
   examples: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   example: {

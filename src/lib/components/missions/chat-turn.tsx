@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     borderTopRightRadius: 6,
   },
-  incorrectText: { flexShrink: 1, marginRight: 8, textDecorationLine: "line-through" },
+  incorrectText: { flexShrink: 1, marginRight: 8 },
 });

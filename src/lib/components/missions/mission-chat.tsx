@@ -30,7 +30,7 @@ function ReplyPanel({ controller: { quiz, selectChoice } }: PanelProps): ReactNo
         <ChoiceButton
           key={choice}
           title={choice}
-          ordinal={index + 1}
+          choiceIndex={index}
           state="default"
           isSpanish
           isCompact

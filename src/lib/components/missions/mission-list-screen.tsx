@@ -20,9 +20,10 @@ type UnitMissionsProps = { unit: Unit; bestAttempts: Map<string, QuizAttempt> };
 
 function UnitMissions({ unit, bestAttempts }: UnitMissionsProps): ReactNode {
   const { t } = useTranslation();
+  const topics = catalog.topics.getAll().filter(({ unitId }) => unitId === unit.id);
   const missions = catalog.missions
     .getAll()
-    .filter(({ topicId }) => catalog.topics.getById(topicId).unitId === unit.id);
+    .filter(({ topicId }) => topics.some(({ id }) => id === topicId));
   return (
     <View style={styles.unit}>
       <SectionHeader title={unit.nameKo} caption={t("missions.unit", { unitId: unit.id })} />

@@ -20,14 +20,14 @@ export default function RegisterNoteCard({ registerNote }: Props): ReactNode {
       <AppText role="heading" variant="subtitle">
         {t("missions.registerTitle")}
       </AppText>
-      <AppText color="textSecondary">{registerNote.noteKo}</AppText>
-      <Divider />
       {REGISTERS.map((register) => (
         <View key={register} style={styles.row}>
           <TranslatedLine {...registerNote[register]} />
           <RegisterBadge register={register} hasPronoun />
         </View>
       ))}
+      <Divider />
+      <AppText color="textSecondary">{registerNote.noteKo}</AppText>
     </Card>
   );
 }

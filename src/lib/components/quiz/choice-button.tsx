@@ -17,6 +17,9 @@ const STATE_COLORS: Record<ChoiceState, { fill: ColorName; border: ColorName; te
   disabled: { fill: "surface", border: "border", text: "textTertiary" },
 };
 
+/** Letters, because the choices of a number question are digits. */
+const CHOICE_LETTERS = "ABCD";
+
 const SHAKE_RANGE = { inputRange: [0, 0.2, 0.4, 0.6, 0.8, 1], outputRange: [0, -6, 6, -6, 6, 0] };
 
 function useShakeOffset(isShaking: boolean): Animated.AnimatedInterpolation<number> {
@@ -37,8 +40,7 @@ function useShakeOffset(isShaking: boolean): Animated.AnimatedInterpolation<numb
 
 type Props = {
   title: string;
-  /** One-based. */
-  ordinal: number;
+  choiceIndex: number;
   state: ChoiceState;
   isSpanish: boolean;
   /** Uses smaller text, for a title that is a whole sentence. */
@@ -48,7 +50,7 @@ type Props = {
 
 export default function ChoiceButton({
   title,
-  ordinal,
+  choiceIndex,
   state,
   isSpanish,
   isCompact = false,
@@ -80,9 +82,9 @@ export default function ChoiceButton({
             color={text}
           />
         ) : (
-          <View style={[styles.ordinal, { backgroundColor: colors.surfaceVariant }]}>
+          <View style={[styles.letter, { backgroundColor: colors.surfaceVariant }]}>
             <AppText variant="caption" color="textSecondary" isBold>
-              {ordinal}
+              {CHOICE_LETTERS[choiceIndex]}
             </AppText>
           </View>
         )}
@@ -112,7 +114,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: 56, gap: 10, paddingHorizontal: 12 },
   graded: { paddingHorizontal: 15, borderWidth: 2 },
-  ordinal: {
+  letter: {
     minWidth: 26,
     minHeight: 26,
     alignItems: "center",

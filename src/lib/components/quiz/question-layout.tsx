@@ -48,7 +48,7 @@ export default function QuestionLayout({
             <ChoiceButton
               key={choiceTitle}
               title={choiceTitle}
-              ordinal={index + 1}
+              choiceIndex={index}
               state={getChoiceState(step, index)}
               isSpanish={areChoicesSpanish}
               onPress={() => selectChoice(index)}

@@ -1,13 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
 import Card from "@/src/lib/components/card";
 import CloseButton from "@/src/lib/components/close-button";
 import Divider from "@/src/lib/components/divider";
 import EmptyState from "@/src/lib/components/empty-state";
-import HeaderRow from "@/src/lib/components/header-row";
 import ScreenFooter from "@/src/lib/components/screen-footer";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
@@ -37,10 +36,10 @@ export default function QuizResult({
   const isPerfect = rating === "perfect";
   return (
     <>
-      <HeaderRow>
-        <CloseButton onPress={leaveQuiz} />
-      </HeaderRow>
       <ScreenScrollView>
+        <View style={styles.close}>
+          <CloseButton onPress={leaveQuiz} />
+        </View>
         <EmptyState
           pose={rating === "low" ? "listening" : "celebrating"}
           title={t(`quiz.ratings.${rating}.title`)}
@@ -79,6 +78,8 @@ export default function QuizResult({
 }
 
 const styles = StyleSheet.create({
+  // Beside the mascot rather than in a header, which leaves more room on a small phone.
+  close: { position: "absolute", top: 4, left: 6, zIndex: 1 },
   scoreCard: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
 import Card from "@/src/lib/components/card";
@@ -10,6 +10,7 @@ import { catalog } from "@/src/lib/data/catalog";
 import { playHaptic } from "@/src/lib/haptics";
 import { useClipPlayer } from "@/src/lib/hooks/use-clip-player";
 import { useGradeVerbSentence } from "@/src/lib/hooks/use-grade-verb-sentence";
+import { useScrollIntoView } from "@/src/lib/hooks/use-scroll-into-view";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
 import type { Verb, VerbSentence } from "@/src/lib/schemas/content";
 import type { VerbResult } from "@/src/lib/schemas/records";
@@ -22,6 +23,7 @@ export default function VerbDrill({ verb }: Props): ReactNode {
   const { t } = useTranslation();
   const { playClips, stopClips } = useClipPlayer();
   const gradeVerbSentence = useGradeVerbSentence();
+  const { scrollViewProps, scrollIntoView } = useScrollIntoView();
   // Grading collapses a row, which moves the next row's controls under the finger.
   const runGuarded = useTapGuard();
   const [rowStates, setRowStates] = useState<Partial<Record<string, VerbRowState>>>({});
@@ -42,13 +44,18 @@ export default function VerbDrill({ verb }: Props): ReactNode {
     setRowStates({ ...rowStates, [id]: "graded" });
   }
 
+  /** A revealed row grows by its grade buttons, which may end up below the viewport. */
+  function handleRowLayout({ id }: VerbSentence, event: LayoutChangeEvent): void {
+    if (rowStates[id] === "revealed") scrollIntoView(event.nativeEvent.layout);
+  }
+
   function maskSentences(): void {
     stopClips();
     setRowStates({});
   }
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView {...scrollViewProps}>
       <View style={styles.heading}>
         <AppText role="heading" variant="display" isSpanish>
           {verb.id}
@@ -61,13 +68,14 @@ export default function VerbDrill({ verb }: Props): ReactNode {
         </AppText>
       </View>
       {sentences.map((sentence) => (
-        <VerbRow
-          key={sentence.id}
-          sentence={sentence}
-          state={rowStates[sentence.id] ?? "masked"}
-          onReveal={() => runGuarded(() => revealSentence(sentence))}
-          onGrade={(grade) => runGuarded(() => gradeSentence(sentence, grade))}
-        />
+        <View key={sentence.id} onLayout={(event) => handleRowLayout(sentence, event)}>
+          <VerbRow
+            sentence={sentence}
+            state={rowStates[sentence.id] ?? "masked"}
+            onReveal={() => runGuarded(() => revealSentence(sentence))}
+            onGrade={(grade) => runGuarded(() => gradeSentence(sentence, grade))}
+          />
+        </View>
       ))}
       <Card style={styles.note}>
         <View style={styles.noteHeading}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
-import ClipButton from "@/src/lib/components/clip-button";
+import ClipIconButton from "@/src/lib/components/clip-icon-button";
 import FeedbackPanel from "@/src/lib/components/quiz/feedback-panel";
 import QuestionLayout from "@/src/lib/components/quiz/question-layout";
 import { catalog } from "@/src/lib/data/catalog";
@@ -25,17 +25,13 @@ function VerbFeedback({ controller, selectedIndex }: Props & { selectedIndex: nu
     return t("verbs.quiz.agreement", { subject, form: choices[choiceIndex] });
   }
 
-  if (isAnswerCorrect(step)) {
-    return <FeedbackPanel controller={controller} message={describeChoice(correctIndex)} />;
-  }
+  const explainedIndices = isAnswerCorrect(step) ? [correctIndex] : [correctIndex, selectedIndex];
   return (
     <FeedbackPanel
       controller={controller}
       incorrectTitle={t("verbs.quiz.incorrectTitle")}
-      message={[correctIndex, selectedIndex].map(describeChoice).join("\n")}
-    >
-      <ClipButton path={prompt.sentence.audio} title={t("verbs.quiz.listen")} variant="neutral" />
-    </FeedbackPanel>
+      message={explainedIndices.map(describeChoice).join("\n")}
+    />
   );
 }
 
@@ -56,15 +52,24 @@ export default function VerbQuestionView({ controller }: Props): ReactNode {
       )}
     >
       <Card style={styles.prompt}>
-        <AppText variant="caption" color="textTertiary" isBold>
-          {`${verb.id} · ${verb.meaningKo}`}
-        </AppText>
-        {selectedIndex === undefined ? (
-          <MaskedSentence sentence={sentence} variant="title" />
-        ) : (
-          <RevealedSentence sentence={sentence} variant="title" />
+        <View style={styles.text}>
+          <AppText variant="caption" color="textTertiary" isBold>
+            {`${verb.id} · ${verb.meaningKo}`}
+          </AppText>
+          {selectedIndex === undefined ? (
+            <MaskedSentence sentence={sentence} variant="title" />
+          ) : (
+            <RevealedSentence sentence={sentence} variant="title" />
+          )}
+          <AppText color="textSecondary">{sentence.meaningKo}</AppText>
+        </View>
+        {selectedIndex !== undefined && (
+          <ClipIconButton
+            path={sentence.audio}
+            variant="tonal"
+            label={t("common.listenTo", { text: sentence.sentenceEs })}
+          />
         )}
-        <AppText color="textSecondary">{sentence.meaningKo}</AppText>
       </Card>
     </QuestionLayout>
   );
@@ -72,5 +77,13 @@ export default function VerbQuestionView({ controller }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // Tall enough for a sentence of two lines, so that the choices stay still when it is revealed.
-  prompt: { minHeight: 132, justifyContent: "center", gap: 4, paddingVertical: 10 },
+  prompt: {
+    minHeight: 132,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    marginTop: 6,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 4 },
 });

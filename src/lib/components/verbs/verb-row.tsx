@@ -84,7 +84,10 @@ export default function VerbRow({ sentence, state, onReveal, onGrade }: Props): 
       ) : (
         <FadeIn style={styles.row}>
           <View style={styles.flexible}>
-            <RevealedSentence sentence={sentence} variant="title" />
+            <RevealedSentence
+              sentence={sentence}
+              variant={state === "revealed" ? "title" : "subtitle"}
+            />
           </View>
           <ClipIconButton
             path={sentence.audio}
@@ -110,8 +113,8 @@ export default function VerbRow({ sentence, state, onReveal, onGrade }: Props): 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingTop: 8, paddingBottom: 12 },
-  active: { paddingHorizontal: 15, paddingTop: 7, borderWidth: 2 },
+  card: { gap: 2, paddingTop: 10, paddingBottom: 12 },
+  active: { paddingHorizontal: 15, paddingTop: 11, borderWidth: 2 },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   flexible: { flex: 1 },
   details: {
