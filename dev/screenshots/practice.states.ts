@@ -1,0 +1,158 @@
+import { test, type Locator, type Page } from "@playwright/test";
+import { openApp } from "@/dev/chromium/open-app";
+import { catalog } from "@/src/lib/data/catalog";
+import { buildLabQuestions } from "@/src/lib/rules/lab-questions";
+import type { Question } from "@/src/lib/rules/quiz";
+import { buildVerbQuestions } from "@/src/lib/rules/verb-questions";
+import type { MissionTurn } from "@/src/lib/schemas/content";
+import { buildQuizAttempt } from "@/test/fixtures/records";
+import { captureState } from "./capture";
+
+/** Longer than the double-tap guard interval. */
+const TAP_INTERVAL_MS = 400;
+
+function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function pressAfterGuard(control: Locator): Promise<void> {
+  await control.waitFor();
+  await control.page().waitForTimeout(TAP_INTERVAL_MS);
+  await control.click();
+}
+
+/** Makes `Math.random` return `value` in the page, and returns the same source for this process. */
+async function fixRandomSource(page: Page, value: number): Promise<() => number> {
+  await page.evaluate((fixedValue) => {
+    Math.random = () => fixedValue;
+  }, value);
+  return () => value;
+}
+
+async function selectChoice(
+  page: Page,
+  question: Question<unknown>,
+  isCorrect: boolean,
+): Promise<void> {
+  const { choices, correctIndex } = question;
+  const choiceIndex = isCorrect ? correctIndex : (correctIndex + 1) % choices.length;
+  await pressAfterGuard(page.getByText("ABCD"[choiceIndex], { exact: true }));
+}
+
+async function showNextQuestion(page: Page): Promise<void> {
+  await pressAfterGuard(getButton(page, /^(다음 문제|대화 이어 가기|결과 보기)$/));
+}
+
+function countCharacters({ es, intentKo, choices }: MissionTurn): number {
+  return [es, intentKo, ...choices].join("").length;
+}
+
+test("lab and reading guide", async ({ page }) => {
+  await openApp(page, "/lab", { records: { labStats: { bestScore: 8, practiceCount: 5 } } });
+  await captureState(page, "lab-all");
+  await getButton(page, "숫자").click();
+  await getButton(page, "setecientos 멕시코 발음 듣기").scrollIntoViewIfNeeded();
+  await captureState(page, "lab-numbers");
+  await getButton(page, /^전체/).click();
+  await getButton(page, "스페인어 읽는 법").click();
+  await captureState(page, "lab-guide");
+});
+
+test("lab quiz", async ({ page }) => {
+  await openApp(page, "/lab", { records: { labStats: { bestScore: 6, practiceCount: 4 } } });
+  const random = await fixRandomSource(page, 0.5);
+  const questions = buildLabQuestions(
+    catalog.pronWords.getAll(),
+    catalog.contrastSets.getAll(),
+    random,
+  );
+  const numberQuestion = questions.find(({ prompt }) => prompt.target.contrast === "number");
+  const positionQuestion = questions.find(({ prompt }) => prompt.kind === "position");
+  const syllableQuestion = questions.find(({ prompt }) => prompt.kind === "syllable");
+  await getButton(page, "퀴즈 시작하기").click();
+  for (const question of questions) {
+    if (question === numberQuestion) await captureState(page, "lab-quiz-question");
+    await selectChoice(
+      page,
+      question,
+      question !== numberQuestion && question !== syllableQuestion,
+    );
+    if (question === numberQuestion) await captureState(page, "lab-quiz-incorrect");
+    if (question === positionQuestion) await captureState(page, "lab-quiz-position");
+    if (question === syllableQuestion) await captureState(page, "lab-quiz-syllable");
+    await showNextQuestion(page);
+  }
+  await captureState(page, "lab-quiz-result");
+});
+
+test("verb practice", async ({ page }) => {
+  await openApp(page, "/verbs?verb=querer");
+  const mask = getButton(page, /눌러서 확인$/).first();
+  await pressAfterGuard(mask);
+  await captureState(page, "verbs-revealed");
+  await pressAfterGuard(getButton(page, "놓쳤어요"));
+  await pressAfterGuard(getButton(page, /^nosotros 빈칸/));
+  await captureState(page, "verbs-missed");
+  await pressAfterGuard(getButton(page, "기억했어요"));
+  while (await mask.isVisible()) {
+    await pressAfterGuard(mask);
+    await pressAfterGuard(getButton(page, "기억했어요"));
+  }
+  await getButton(page, "다시 가리고 연습하기").scrollIntoViewIfNeeded();
+  await captureState(page, "verbs-graded");
+});
+
+test("verb quiz", async ({ page }) => {
+  await openApp(page, "/verbs");
+  const random = await fixRandomSource(page, 0.63);
+  const questions = buildVerbQuestions(catalog.verbSentences.getAll(), random);
+  await getButton(page, "동사 퀴즈 풀기").click();
+  await captureState(page, "verb-quiz-question");
+  for (const [index, question] of questions.entries()) {
+    await selectChoice(page, question, index >= 6);
+    if (index === 0) await captureState(page, "verb-quiz-incorrect");
+    await showNextQuestion(page);
+  }
+  await captureState(page, "verb-quiz-result");
+});
+
+test("mission list", async ({ page }) => {
+  const quizAttempts = catalog.missions
+    .getAll()
+    .slice(0, 2)
+    .map(({ id, turns }, index) =>
+      buildQuizAttempt({
+        id,
+        kind: "mission",
+        refId: id,
+        score: turns.length - index,
+        total: turns.length,
+      }),
+    );
+  await openApp(page, "/missions", { records: { quizAttempts } });
+  await captureState(page, "missions-list");
+});
+
+test("mission with the longest turn", async ({ page }) => {
+  const [{ mission, turn: longestTurn }] = catalog.missions
+    .getAll()
+    .flatMap((candidate) => candidate.turns.map((turn) => ({ mission: candidate, turn })))
+    .sort((first, second) => countCharacters(second.turn) - countCharacters(first.turn));
+  await openApp(page, `/missions/${mission.id}`, { isUnlocked: true });
+  await captureState(page, "mission-start");
+  for (const turn of mission.turns) {
+    const { choices, correctIndex } = turn;
+    if (turn === longestTurn) {
+      await captureState(page, "mission-longest");
+      await pressAfterGuard(getButton(page, choices[(correctIndex + 1) % choices.length]));
+      await captureState(page, "mission-incorrect");
+      await getButton(page, "닫기").click();
+      await captureState(page, "mission-leave");
+      await getButton(page, "계속하기").click();
+    } else {
+      await pressAfterGuard(getButton(page, choices[correctIndex]));
+    }
+    await showNextQuestion(page);
+  }
+  await captureState(page, "mission-result");
+});
