@@ -56,7 +56,12 @@ export const DARK_COLORS: Colors = {
 };
 
 /** Illustration colours, identical in both themes. */
-export const ART_COLORS = { cream: "#FFF6E6", yellow: "#FFB627", ink: "#2A2238" };
+export const ART_COLORS = {
+  cream: "#FFF6E6",
+  yellow: "#FFB627",
+  paleYellow: "#FFD574",
+  ink: "#2A2238",
+};
 
 /** One family per weight: Android ignores `fontWeight` for fonts loaded at run time. */
 export const FONT_FAMILIES = {
