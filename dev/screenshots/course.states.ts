@@ -7,8 +7,6 @@ import { formatDateKey } from "@/src/lib/rules/dates";
 import type { EpisodeProgress } from "@/src/lib/schemas/records";
 import { captureState } from "./capture";
 
-const STUDY_DURATION_MS = 3000;
-
 /** Completes `steps` by watching the part of short_001 that takes it from 89% to over 90%. */
 async function reachMilestone(page: Page, steps: PathStep[], studySeconds = 0): Promise<void> {
   const now = new Date();
@@ -24,7 +22,7 @@ async function reachMilestone(page: Page, steps: PathStep[], studySeconds = 0): 
   ];
   await openApp(page, "/", { records: { ...records, episodeProgress, dayLogs }, isUnlocked: true });
   await page.getByRole("button", { name: /^지금 할 학습/ }).click();
-  await page.waitForTimeout(STUDY_DURATION_MS);
+  await page.getByText(/^에피소드 완료/).waitFor();
   await page.getByRole("button", { name: "뒤로", exact: true }).click();
   await page.getByRole("button", { name: "좋아요", exact: true }).waitFor();
 }

@@ -1,6 +1,7 @@
 import type { CourseProgress } from "@/src/lib/hooks/use-course-progress";
 import { i18n } from "@/src/lib/i18n";
-import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import { isTopicLocked } from "@/src/lib/rules/access";
+import type { PathStep } from "@/src/lib/rules/course-outline";
 import { countCompletedSteps } from "@/src/lib/rules/course-progress";
 
 export type StepsSummary = {
@@ -11,13 +12,13 @@ export type StepsSummary = {
   label: string;
 };
 
-/** Summarizes the `steps` of a topic or a unit, which is locked if its first step is. */
+/** Summarizes the `steps` of a topic or a unit, which is locked if none of them is free. */
 export function summarizeSteps(steps: PathStep[], progress: CourseProgress): StepsSummary {
   const counts = {
     completedCount: countCompletedSteps(steps, progress.completedStepIds),
     total: steps.length,
   };
-  if (isStepLocked(steps[0], progress.isUnlocked)) {
+  if (steps.every((step) => isTopicLocked(step.topicId, progress.isUnlocked))) {
     return { ...counts, state: "locked", label: i18n.t("common.locked") };
   }
   if (counts.completedCount === counts.total) {

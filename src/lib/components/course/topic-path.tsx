@@ -15,11 +15,11 @@ import CompletionBar from "./completion-bar";
 import { summarizeSteps } from "./summarize-steps";
 import TopicCover from "./topic-cover";
 
-const CONNECTOR_HEIGHT = 32;
+const CONNECTOR_HEIGHT = 40;
 /** From the centre of one cover (23% or 77% of the width) to the centre of the next. */
 const CONNECTOR_PATHS = {
-  rightward: "M76 2q0 14 16 14H238q16 0 16 14",
-  leftward: "M254 2q0 14-16 14H92q-16 0-16 14",
+  rightward: "M76 2q0 18 18 18H236q18 0 18 18",
+  leftward: "M254 2q0 18-18 18H94q-18 0-18 18",
 };
 
 type ConnectorProps = { isRightward: boolean; isCompleted: boolean };

@@ -66,7 +66,7 @@ export default function StepHero({ item, onPress }: Props): ReactNode {
         actionIcon="play"
         onPress={onPress}
       >
-        <Mascot pose="listening" size={172} />
+        <Mascot pose="listening" size={160} />
       </IllustratedHero>
     );
   }
