@@ -79,7 +79,7 @@
     - yo | [quier]o | Yo quiero un jugo de naranja. | 저는 오렌지 주스로 할게요.
     - tu | [quier]es | ¿Tú quieres ir al cine? | 너는 영화 보러 가고 싶어?
     - el | [quier]e | Ella quiere una talla más grande. | 그 사람은 더 큰 사이즈를 원해요.
-    - nosotros | quer[emos] | Nosotros queremos dos boletos. | 저희는 표 두 장 주세요.
+    - nosotros | quer[emos] | Nosotros queremos dos boletos. | 우리는 표 두 장을 사고 싶어요.
     - ellos | [quier]en | Ellos quieren aprender coreano. | 그 사람들은 한국어를 배우고 싶어 해요.
 - id: poder
   meaningKo: ~할 수 있다

@@ -8,6 +8,8 @@ lessonSkillsKo:
   learn: 첫 아침 인사
   substitute: 때에 맞는 인사
   listen: 안부 묻는 말 듣기
+respellings:
+  pijama: piyama
 expressions:
   - es: "[Buenos días], ¿cómo está?"
     ko: 좋은 아침이에요. 잘 지내세요?
@@ -84,7 +86,7 @@ dialogues:
     lines:
       - carmen | ¿Cómo amaneció, Junho? | 잘 잤어요, 준호 씨?
       - junho | [Muy bien], ¿y usted? | 아주 잘 잤어요. 안녕히 주무셨어요?
-      - carmen | Bien, gracias. Hoy hay papaya y mango. | 네, 고마워요. 오늘은 파파야랑 망고가 있어요.
+      - carmen | Muy bien, gracias. ¿Papaya o mango? | 잘 잤어요, 고마워요. 파파야 줄까요, 망고 줄까요?
       - junho | Mango, por favor. Ah, ¡y buenas noches! | 망고 주세요. 아, 그리고 좋은 밤이에요!
       - carmen | ¿Noches? ¡Son las ocho de la mañana! | 밤이요? 아침 여덟 시예요!
       - junho | Perdón, es que en Corea es de noche. | 죄송해요, 한국은 지금 밤이거든요.
@@ -130,9 +132,9 @@ dialogues:
       - ernesto | Buenas tardes, joven. Ya son las dos. | 오후 인사를 해야죠, 젊은이. 벌써 두 시예요.
       - junho | ¿Las dos? ¿Y mi desayuno? | 두 시요? 그럼 제 아침밥은요?
       - ernesto | ¿Los tamales? Deliciosos, gracias. | 타말 말이에요? 맛있던데요. 고마워요.
-      - junho | ¡Ay, no! ¿No hay nada? | 아, 안 돼! 아무것도 없어요?
+      - junho | ¡Ay, no! ¿Ya no hay más? | 아, 안 돼! 이제 더 없어요?
       - ernesto | Hay un yogur. ¡Buen provecho! | 요구르트가 하나 있어요. 맛있게 들어요!
-      - junho | Mañana pongo tres alarmas. | 내일은 알람을 세 개 맞출래요.
+      - junho | Ay, necesito tres alarmas. | 아, 알람이 세 개는 있어야겠어요.
     question: 준호에게 남은 음식은 뭘까요? | 요구르트 | un yogur
     fast:
       titleKo: 남은 음식은 뭘까?

@@ -64,7 +64,7 @@ dialogues:
       - mina | Me llamo [Mina]. Mucho gusto. | 내 이름은 미나야. 반가워.
       - lucia | ¿Mina? ¡Como una mina de oro! | 미나? 금광 할 때 그 미나네!
       - mina | Sí, pero sin oro. Soy turista. | 응, 근데 금은 없어. 여행자거든.
-      - lucia | Entonces yo invito. ¿Tacos o pizza? | 그럼 내가 살게. 타코 먹을래, 피자 먹을래?
+      - lucia | Bueno, yo invito. ¿Tacos o pizza? | 그럼 내가 살게. 타코 먹을래, 피자 먹을래?
       - mina | ¡Tacos! Lucía, eres un tesoro. | 타코! 루시아, 네가 보물이다.
     question: 두 사람은 뭘 먹기로 했을까요? | 타코 | Tacos
     fast:
@@ -82,13 +82,13 @@ dialogues:
     icon: soccer
     cast: [junho, mateo]
     lines:
-      - mateo | ¡Bonita playera! ¿De dónde eres? | 티셔츠 멋지다! 어디서 왔어?
+      - mateo | ¡Bonito uniforme! ¿De dónde eres? | 유니폼 멋지다! 어디서 왔어?
       - junho | Soy de [Corea del Sur]. | 한국에서 왔어.
       - mateo | ¡Coreano, hermano, ya eres mexicano! | 한국인 형제여, 넌 이제 멕시코 사람이다!
       - junho | ¿Yo, mexicano? ¿Por qué? | 내가 멕시코 사람? 왜?
       - mateo | ¡Por el Mundial! ¿Jugamos el sábado? | 월드컵 때문이지! 토요일에 같이 뛸래?
       - junho | Sí. Soy portero, pero muy malo. | 좋아. 난 골키퍼인데 진짜 못해.
-      - mateo | Perfecto, nosotros también somos malos. | 딱 좋아. 우리도 못하거든.
+      - mateo | Perfecto, todos somos malos. | 딱 좋아. 우리 다 못하거든.
     question: 축구는 무슨 요일에 할까요? | 토요일 | el sábado
     fast:
       titleKo: 축구는 무슨 요일에?
@@ -107,17 +107,17 @@ dialogues:
       - mina | ¿Y tú, Sofía? ¿Dónde [vives]? | 소피아, 너는? 어디 살아?
       - sofia | Aquí en el hostal, en el cuarto azul. | 여기 호스텔에. 파란 방이야.
       - mina | ¿En el azul? ¡Yo también! | 파란 방? 나도!
-      - sofia | ¡Ah! ¿La maleta enorme es tuya? | 아! 그 엄청 큰 캐리어가 네 거야?
-      - mina | Sí. Es pura sopa coreana. | 응. 전부 한국 라면이야.
+      - sofia | ¡Ah! ¿Y qué hay en tu maleta? | 아! 그럼 네 캐리어엔 뭐가 든 거야?
+      - mina | Sopa coreana. Mucha sopa. | 한국 라면. 라면이 잔뜩 있어.
       - sofia | ¡Mi favorita! ¿Me invitas? | 내가 제일 좋아하는 건데! 나도 줄 거야?
-      - mina | Claro. ¿En tu casa o en mi casa? | 그럼. 너희 집에서, 아니면 우리 집에서?
+      - mina | Bueno. ¿En tu casa o en mi casa? | 좋아. 너희 집에서, 아니면 우리 집에서?
     question: 두 사람이 묵는 방은 무슨 색일까요? | 파란색 | el cuarto azul
     fast:
       titleKo: 무슨 색 방에 묵을까?
       changes:
         2: Aquí en el hostal, en el cuarto verde. | 여기 호스텔에. 초록 방이야.
         3: ¿En el verde? ¡Yo también! | 초록 방? 나도!
-        5: Sí. Es puro café coreano. | 응. 전부 한국 커피야.
+        5: Café coreano. Mucho café. | 한국 커피. 커피가 잔뜩 있어.
         6: ¡Mi favorito! ¿Me invitas? | 내가 제일 좋아하는 건데! 나도 줄 거야?
       questions:
         - 미나와 소피아가 묵는 방은 무슨 색일까요? | 초록색 | el cuarto verde
@@ -128,7 +128,7 @@ dialogues:
     icon: clipboard-list
     cast: [junho, diego]
     lines:
-      - diego | ¿Vienes a la clase de salsa? ¿Tu nombre? | 살사 수업 들으러 왔어? 이름은?
+      - diego | ¿Para la clase de salsa? ¿Tu nombre? | 살사 수업 들으려고? 이름은?
       - junho | Sí, me llamo [Junho]. | 응, 내 이름은 준호야.
       - diego | No estás en la lista. Solo hay un Bruno. | 명단에 없는데. 브루노라는 사람만 있어.
       - junho | ¿Bruno? ¿Y de dónde es? | 브루노? 어디 사람인데?
@@ -139,7 +139,7 @@ dialogues:
     fast:
       titleKo: 명단에 적힌 이름은?
       changes:
-        1: ¿Vienes a la clase de tango? ¿Tu nombre? | 탱고 수업 들으러 왔어? 이름은?
+        1: ¿Para la clase de tango? ¿Tu nombre? | 탱고 수업 들으려고? 이름은?
         3: No estás en la lista. Solo hay un Hugo. | 명단에 없는데. 우고라는 사람만 있어.
         4: ¿Hugo? ¿Y de dónde es? | 우고? 어디 사람인데?
         6: ¡Soy yo! Pero es Junho, no Hugo. | 그게 나야! 근데 우고가 아니라 준호야.

@@ -53,7 +53,7 @@ localReplies:
     - Al contrario, gracias a usted. | 오히려 내가 고맙죠.
     - Para eso estamos los vecinos. | 이웃 좋다는 게 뭐겠어요.
 dialogues:
-  - titleKo: 스페인어의 무게
+  - titleKo: 오늘 운동은 이걸로 끝
     situationKo: 캐리어를 끌고 계단 앞에 선 미나에게 이웃이 다가와요.
     noteKo: ¿Le ayudo?는 "도와드릴까요?"예요. 현재형으로 물으면 제안이 돼요.
     icon: bag-suitcase
@@ -61,9 +61,9 @@ dialogues:
     lines:
       - ernesto | No hay elevador. ¿Le ayudo con la maleta? | 엘리베이터가 없어요. 캐리어 들어 줄까요?
       - mina | Sí, por favor. Voy al cuarto tres. | 네, 부탁드려요. 3호실로 가요.
-      - ernesto | ¡Uf! ¿Qué trae aquí? ¿Un piano? | 어이쿠! 뭐가 들었어요? 피아노?
+      - ernesto | ¡Uf! ¿Qué hay aquí? ¿Un piano? | 어이쿠! 뭐가 들었어요? 피아노?
       - mina | Son mis libros de español. | 제 스페인어 책들이에요.
-      - ernesto | Pues el español pesa mucho. ¡Llegamos! | 스페인어가 참 무겁네요. 다 왔어요!
+      - ernesto | El español pesa mucho. ¡Ya llegamos! | 스페인어가 참 무겁네요. 다 왔어요!
       - mina | Muchas gracias por [su ayuda]. | 도와주셔서 정말 감사합니다.
       - ernesto | De nada. Hoy ya no voy al gimnasio. | 뭘요. 오늘 헬스장은 안 가도 되겠네요.
     question: 캐리어에는 뭐가 들어 있을까요? | 스페인어 책 | libros de español
@@ -86,8 +86,8 @@ dialogues:
       - carmen | Mole. Es la receta de mi mamá. | 몰레예요. 우리 어머니 요리법이죠.
       - junho | ¡Qué [rico]! Muchas gracias por [el regalo]. | 맛있겠다! 선물 정말 감사합니다.
       - carmen | El mole es regalo. El plato, no. | 몰레는 선물이에요. 그릇은 아니고요.
-      - junho | Entiendo. Mañana se lo traigo. | 알겠어요. 내일 가져다드릴게요.
-      - carmen | Muy bien. Yo sé dónde vive, ¿eh? | 좋아요. 어디 사는지 다 알아요, 알죠?
+      - junho | Ah, claro. Mañana se lo traigo. | 그럼요. 내일 가져다드릴게요.
+      - carmen | Muy bien. Yo sé dónde vive, ¿eh? | 좋아요. 어디 사는지 내가 다 알아요, 알았죠?
     question: 카르멘은 누구의 요리법으로 만들었을까요? | 어머니 | de mi mamá
     fast:
       titleKo: 어떤 음식을 받았을까?
@@ -103,18 +103,18 @@ dialogues:
     icon: basket
     cast: [mina, rosa]
     lines:
-      - rosa | ¡Ay, mis naranjas! ¡Cuidado abajo! | 아이고, 내 오렌지! 밑에 조심해요!
-      - mina | Una, dos, tres, cuatro. Aquí están, señora. | 하나, 둘, 셋, 넷. 여기 있어요, 아주머니.
-      - rosa | Gracias, linda. Son para mi puesto de jugos. | 고마워요, 아가씨. 우리 주스 가게에서 쓸 거예요.
-      - mina | ¡Ah! Y hay otra aquí, en mi bolsa. | 어! 제 가방에도 하나 들어갔네요.
-      - rosa | Esa quiere ir con usted. ¡Gracias por todo! | 걔는 아가씨를 따라가고 싶은가 봐요. 고마웠어요!
+      - rosa | ¡Ay, mis naranjas! ¡Cuidado, señorita! | 아이고, 내 오렌지! 조심해요, 아가씨!
+      - mina | Una, dos y tres. Aquí están, señora. | 하나, 둘, 셋. 여기 있어요, 아주머니.
+      - rosa | ¡Qué [amable]! Son para mi puesto de jugos. | 친절하기도 해라! 우리 주스 가게에서 쓸 거예요.
+      - mina | ¡Ah! Y hay una más en mi bolsa. | 어! 제 가방에도 하나 들어갔네요.
+      - rosa | Esa se va con usted. ¡Gracias por todo! | 걔는 아가씨를 따라가려나 봐요. 여러모로 고마워요!
       - mina | De nada, que [le vaya bien]. | 별말씀을요. 살펴 가세요.
     question: 계단에서 뭐가 굴러떨어졌을까요? | 오렌지 | mis naranjas
     fast:
       titleKo: 뭐가 굴러떨어졌을까?
       changes:
-        1: ¡Ay, mis cebollas! ¡Cuidado abajo! | 아이고, 내 양파! 밑에 조심해요!
-        3: Gracias, linda. Son para mi puesto de tacos. | 고마워요, 아가씨. 우리 타코 가게에서 쓸 거예요.
+        1: ¡Ay, mis cebollas! ¡Cuidado, señorita! | 아이고, 내 양파! 조심해요, 아가씨!
+        3: ¡Qué [amable]! Son para mi puesto de tacos. | 친절하기도 해라! 우리 타코 가게에서 쓸 거예요.
       questions:
         - 계단에서 뭐가 굴러떨어졌을까요? | 양파 | mis cebollas
         - 로사는 무슨 가게를 할까요? | 타코 가게 | puesto de tacos
@@ -125,19 +125,19 @@ dialogues:
     cast: [junho, beto]
     lines:
       - beto | ¡Uf! Aquí está su agua, joven. | 휴! 물 가져왔어요, 총각.
-      - junho | Muchas gracias por [subir], pero no es mía. | 올라와 주셔서 정말 감사한데, 제 게 아니에요.
-      - beto | ¿No es el departamento doce? | 여기 12호 아니에요?
-      - junho | Sí, pero su papel dice dos. | 맞는데, 그 쪽지에는 2호라고 쓰여 있어요.
+      - junho | Muchas gracias por [venir], pero no es para mí. | 와 주셔서 정말 감사한데, 제 게 아니에요.
+      - beto | ¿No es el cuarto doce? | 여기 12호 아니에요?
+      - junho | Sí, pero aquí dice dos. | 맞는데, 여기에는 2호라고 쓰여 있어요.
       - beto | ¿El dos? ¡Eso es en la entrada! | 2호? 거긴 입구잖아요!
-      - junho | Vamos, yo le ayudo. | 가시죠, 제가 도와드릴게요.
-      - beto | Gracias. Mañana compro lentes. | 고마워요. 내일은 안경을 사야겠네.
-    question: 원래 몇 호로 가야 하는 배달일까요? | 2호 | dice dos
+      - junho | Permítame, yo le ayudo. | 이리 주세요. 제가 도와드릴게요.
+      - beto | Gracias. Necesito lentes. | 고마워요. 안경을 맞춰야겠네.
+    question: 베토가 메고 올라온 것은 뭘까요? | 물 | su agua
     fast:
       titleKo: 몇 호로 갈 배달일까?
       changes:
         1: ¡Uf! Aquí está su televisión, joven. | 휴! 텔레비전 가져왔어요, 총각.
-        3: ¿No es el departamento trece? | 여기 13호 아니에요?
-        4: Sí, pero su papel dice tres. | 맞는데, 그 쪽지에는 3호라고 쓰여 있어요.
+        3: ¿No es el cuarto trece? | 여기 13호 아니에요?
+        4: Sí, pero aquí dice tres. | 맞는데, 여기에는 3호라고 쓰여 있어요.
         5: ¿El tres? ¡Eso es en la entrada! | 3호? 거긴 입구잖아요!
       questions:
         - 원래 몇 호로 가야 하는 배달일까요? | 3호 | dice tres
@@ -148,8 +148,8 @@ dialogues:
     icon: flashlight
     cast: [mina, mateo]
     lines:
-      - mina | ¡Ay, no hay luz! No veo mis llaves. | 앗, 정전이네! 열쇠가 안 보여.
-      - mateo | Te ayudo. Mira, están en la escalera. | 도와줄게. 봐, 계단에 있네.
+      - mina | ¡Ay, no hay luz! ¿Dónde están mis llaves? | 앗, 정전이네! 내 열쇠 어디 있지?
+      - mateo | Te ayudo. Aquí están, en tu bolsa. | 도와줄게. 여기 있네, 네 가방에.
       - mina | ¡Qué [amable]! Me llamo [Mina]. | 정말 친절하다! 난 미나라고 해.
       - mateo | Yo, Mateo. ¿Dónde [vives]? | 난 마테오. 어디 살아?
       - mina | Aquí, en el cinco. Pero no abre. | 여기, 5호. 근데 안 열리네.
@@ -159,7 +159,7 @@ dialogues:
     fast:
       titleKo: 미나는 몇 호에 살까?
       changes:
-        2: Te ayudo. Mira, están en tu mano. | 도와줄게. 봐, 네 손에 있네.
+        2: Te ayudo. Aquí están, en tu mano. | 도와줄게. 여기 있네, 네 손에.
         5: Aquí, en el nueve. Pero no abre. | 여기, 9호. 근데 안 열리네.
       questions:
         - 미나는 몇 호에 살까요? | 9호 | en el nueve

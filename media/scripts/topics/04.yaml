@@ -59,7 +59,7 @@ dialogues:
     cast: [mina, elena]
     lines:
       - mina | Buenas tardes. ¿El autobús a Puebla? | 안녕하세요. 푸에블라 가는 버스는요?
-      - elena | Sale del andén siete, al fondo a la derecha. | 7번 승강장에서 출발해요. 맨 안쪽 오른편이요.
+      - elena | Sale del andén siete, muy cerca de la entrada. | 7번 승강장에서 출발해요. 입구 바로 근처요.
       - mina | Perdón, ¿puede [hablar más despacio]? | 죄송한데, 좀 더 천천히 말씀해 주시겠어요?
       - elena | Claro. Andén siete. | 그럼요. 7번 승강장이요.
       - mina | ¡Siete! Usted habla muy rápido. | 7번! 말씀이 정말 빠르시네요.
@@ -69,7 +69,7 @@ dialogues:
     fast:
       titleKo: 몇 번 승강장일까?
       changes:
-        2: Sale del andén nueve, al fondo a la derecha. | 9번 승강장에서 출발해요. 맨 안쪽 오른편이요.
+        2: Sale del andén nueve, muy cerca de la entrada. | 9번 승강장에서 출발해요. 입구 바로 근처요.
         4: Claro. Andén nueve. | 그럼요. 9번 승강장이요.
         5: ¡Nueve! Usted habla muy rápido. | 9번! 말씀이 정말 빠르시네요.
         6: Es el café. Hoy ya llevo cinco. | 커피 때문이에요. 오늘 벌써 다섯 잔째거든요.
@@ -200,8 +200,8 @@ mission:
       reply: Ah, diez minutos. | 아, 10분이요.
       distractors:
         - Ah, veinte minutos. | misheard_detail | veinte는 20이고, 안내원은 diez(10)라고 했어요.
-        - Ah, diez kilómetros. | question_type | 안내원은 거리가 아니라 시간인 minutos(분)를 말했어요.
-    - line: Así es. Aquí se lo anoto. ¡Buen viaje! | 맞아요. 여기 적어 드릴게요. 즐거운 여행 되세요!
+        - Ah, diez kilómetros. | misheard_detail | 안내원은 거리가 아니라 시간인 minutos(분)를 말했어요.
+    - line: Así es. Aquí se lo anoto. ¡Buen viaje! | 맞아요. 여기 적어 드릴게요. 즐거운 여행 하세요!
       intentKo: 끝까지 챙겨 준 안내원에게 깍듯이 인사해요.
       reply: Muchas gracias por su ayuda. | 도와주셔서 정말 감사합니다.
       distractors:

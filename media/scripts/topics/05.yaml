@@ -62,15 +62,15 @@ dialogues:
       - rosa | Sí, por mi pastel. Pero siéntese. | 네, 내 케이크 자리예요. 그래도 앉아요.
       - mina | Gracias. ¿Y el pastel? | 고맙습니다. 케이크는요?
       - rosa | Va con usted. Es para mi hijo. | 아가씨가 안고 가요. 우리 아들 줄 거예요.
-      - mina | ¡Qué [bonito]! Y huele muy rico. | 정말 예쁘네요! 냄새도 너무 좋아요.
-      - rosa | Cuidado, ¿eh? Tiene diez fresas. Las conté. | 조심해요. 딸기가 열 개예요. 세어 놨어요.
+      - mina | ¡Qué [bonito]! Es mi favorito. | 정말 예쁘네요! 제가 제일 좋아하는 거예요.
+      - rosa | Cuidado, ¿eh? Hay diez fresas. ¡Diez! | 조심해요. 딸기가 열 개예요. 열 개!
       - mina | Va a ser un viaje muy difícil. | 아주 힘든 여행이 되겠네요.
     question: 케이크는 누구에게 줄 걸까요? | 아들 | para mi hijo
     fast:
       titleKo: 누구에게 줄 케이크일까?
       changes:
         4: Va con usted. Es para mi mamá. | 아가씨가 안고 가요. 우리 어머니 드릴 거예요.
-        6: Cuidado, ¿eh? Tiene ocho fresas. Las conté. | 조심해요. 딸기가 여덟 개예요. 세어 놨어요.
+        6: Cuidado, ¿eh? Hay ocho fresas. ¡Ocho! | 조심해요. 딸기가 여덟 개예요. 여덟 개!
       questions:
         - 로사는 케이크를 누구에게 줄까요? | 어머니 | para mi mamá
         - 케이크에는 딸기가 몇 개 있을까요? | 여덟 개 | ocho fresas
@@ -86,7 +86,7 @@ dialogues:
       - beto | Tranquilo. Ahí bajamos todos. | 걱정 마요. 거기서 다들 내려요.
       - junho | Pero no llego a la puerta. | 그런데 문까지 못 가겠어요.
       - beto | No necesita caminar. La gente lo lleva. | 걸을 필요 없어요. 사람들이 데려다줘요.
-      - junho | ¡Uy, es verdad! ¡Qué [buen servicio]! | 어어, 정말이네요! 서비스 좋은데요!
+      - junho | ¡Uy, sí! ¡Qué [buen servicio]! | 어어, 정말이네요! 서비스 좋은데요!
     question: 준호는 내려서 어디에 갈까요? | 은행 | al banco
     fast:
       titleKo: 어느 정류장에서 내릴까?
@@ -141,7 +141,7 @@ dialogues:
         - 오늘 칸을 잘못 탄 관광객은 몇 명일까요? | 여섯 명 | seis turistas
   - titleKo: 거꾸로 가는 버스
     situationKo: 노선도를 보려던 미나가 아는 얼굴과 마주쳐요.
-    noteKo: pásale는 친구에게, pásele는 어른에게 하는 "지나가세요"예요.
+    noteKo: 길을 비켜 줄 때 친구에게는 pásale, 어른께는 pásele라고 해요.
     icon: swap-horizontal
     cast: [mina, diego]
     lines:
@@ -150,7 +150,7 @@ dialogues:
       - mina | ¡Qué [sorpresa]! Voy al estadio. | 이게 누구야! 나 경기장에 가는 길이야.
       - diego | Eso es al sur, y vamos al norte. | 거긴 남쪽인데, 우린 북쪽으로 가고 있어.
       - mina | ¡Ay, no! ¿Y ahora? | 아, 안 돼! 이제 어떡해?
-      - diego | Baja en Durango y cambia de lado. | 두랑고에서 내려서 반대편으로 가.
+      - diego | Baja en Durango y toma el otro. | 두랑고에서 내려서 반대쪽 걸 타.
       - mina | Muchas gracias por [tu ayuda]. | 도와줘서 정말 고마워.
       - diego | ¡Por la otra puerta! | 그 문 말고 저쪽 문!
     question: 미나는 어디에 가는 길일까요? | 경기장 | al estadio
@@ -158,7 +158,7 @@ dialogues:
       titleKo: 어디에 가는 길일까?
       changes:
         3: ¡Qué [sorpresa]! Voy al hotel. | 이게 누구야! 나 호텔에 가는 길이야.
-        6: Baja en Sonora y cambia de lado. | 소노라에서 내려서 반대편으로 가.
+        6: Baja en Sonora y toma el otro. | 소노라에서 내려서 반대쪽 걸 타.
       questions:
         - 미나는 어디에 가는 길일까요? | 호텔 | al hotel
         - 디에고는 어느 정류장에서 내리라고 했을까요? | 소노라 | en Sonora

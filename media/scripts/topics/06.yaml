@@ -64,14 +64,14 @@ dialogues:
       - mina | ¿Me da [un café], por favor? | 커피 한 잔 주시겠어요?
       - rosa | Claro. ¿Americano o de olla? | 그럼요. 아메리카노요, 카페 데 오야요?
       - mina | ¿Qué significa [de olla]? | 데 오야가 무슨 뜻이에요?
-      - rosa | Con canela, como lo hacía mi abuela. | 우리 할머니 방식대로 계피를 넣은 거예요.
+      - rosa | Con canela. Es la receta de la casa. | 계피를 넣은 거예요. 우리 집 비법이죠.
       - mina | Entonces de olla. Uno chico. | 그럼 데 오야요. 작은 걸로요.
-      - rosa | Mañana va a querer la olla completa. | 내일은 냄비째 달라고 할걸요.
+      - rosa | Mañana va a querer toda la olla. | 내일은 냄비째 달라고 할걸요.
     question: 미나는 어떤 크기를 골랐을까요? | 작은 것 | Uno chico
     fast:
       titleKo: 어떤 크기를 골랐을까?
       changes:
-        5: Con canela y naranja, como en mi pueblo. | 우리 고향식으로 계피와 오렌지를 넣은 거예요.
+        5: Con canela y naranja. Es mi receta. | 계피와 오렌지를 넣은 거예요. 내 비법이죠.
         6: Entonces de olla. Uno grande. | 그럼 데 오야요. 큰 걸로요.
       questions:
         - 미나는 어떤 크기의 커피를 골랐을까요? | 큰 것 | Uno grande
@@ -87,9 +87,9 @@ dialogues:
       - junho | ¿Vampiro? ¿Lleva sangre? | 뱀파이어요? 피가 들어가요?
       - beto | No, joven. Es betabel con zanahoria. | 아니에요, 총각. 비트에 당근을 넣은 거예요.
       - junho | Bueno, un vampiro. Con hielo. | 그럼 뱀파이어 하나요. 얼음 넣어서요.
-      - beto | Aquí tiene. ¿Qué tal está? | 여기 있어요. 맛이 어때요?
-      - junho | ¡Rico! ¿Por qué me mira así? | 맛있어요! 왜 그렇게 보세요?
-      - beto | Por sus dientes, señor Drácula. | 이가 새빨개서요, 드라큘라 씨.
+      - beto | Aquí tiene. ¿Está rico? | 여기 있어요. 맛있어요?
+      - junho | ¡Muy rico! ¿Qué pasa? | 아주 맛있어요! 왜 그러세요?
+      - beto | Sus dientes, señor Drácula. | 이가 새빨개서요, 드라큘라 씨.
     question: 주스에는 비트와 함께 뭐가 들어갈까요? | 당근 | con zanahoria
     fast:
       titleKo: 비트에 뭘 더 넣을까?
@@ -106,7 +106,7 @@ dialogues:
     cast: [junho, diego]
     lines:
       - diego | Un capuchino. ¿Para aquí o para llevar? | 카푸치노 한 잔이요. 드시고 가세요, 가져가세요?
-      - junho | Para [llevar], por favor. Tengo prisa. | 포장해 주세요. 좀 급해서요.
+      - junho | Para [llevar], por favor. Ya voy tarde. | 포장해 주세요. 좀 늦어서요.
       - diego | ¿A qué nombre? | 성함은요?
       - junho | Junho. Es un nombre coreano. | 준호요. 한국 이름이에요.
       - diego | Muy bien. ¡Capuchino para Bruno! | 알겠습니다. 브루노 님, 카푸치노 나왔습니다!
@@ -132,8 +132,8 @@ dialogues:
       - rosa | Uy, se acabaron. Un policía compró todas. | 저런, 다 떨어졌어요. 경찰관이 다 사 갔어요.
       - mina | ¿Todas? ¡Eso es un crimen! | 전부요? 그건 범죄예요!
       - rosa | Salen más en quince minutos. | 15분 뒤에 또 나와요.
-      - mina | Entonces de aquí no me muevo. | 그럼 여기서 꼼짝도 안 할래요.
-      - rosa | La primera es suya, bien calientita. | 첫 번째 건 아가씨 거예요. 따끈따끈하게요.
+      - mina | Entonces espero aquí, en la puerta. | 그럼 여기 문 앞을 지키고 있을게요.
+      - rosa | Muy bien. La primera es para usted. | 좋아요. 첫 번째 건 아가씨 거예요.
     question: 빵은 몇 분 뒤에 다시 나올까요? | 15분 뒤 | en quince minutos
     fast:
       titleKo: 빵은 언제 다시 나올까?
@@ -184,7 +184,7 @@ mission:
         - Chico, por favor. | word_choice | chico는 작은 크기이고, 둘 중 더 큰 쪽은 mediano예요.
     - line: Muy bien. ¿Quieres algo más? | 좋아요. 더 필요한 거 있어요?
       intentKo: 과일 음료도 한 잔 추가해요.
-      reply: Quiero un jugo, por favor. | 주스 한 잔으로 할게요.
+      reply: Quiero un jugo, por favor. | 주스도 한 잔 주세요.
       distractors:
         - Quieres un jugo, por favor. | person | 질문의 quieres를 그대로 쓰면 상대가 원한다는 뜻이라 quiero로 바꿔요.
         - Quiero un juego, por favor. | word_choice | juego는 게임이고, 주스는 jugo예요.
@@ -198,7 +198,7 @@ mission:
       intentKo: 공원에 가서 마실 생각이에요.
       reply: No, para llevar, por favor. | 아니요, 포장해 주세요.
       distractors:
-        - Sí, para aquí, por favor. | misheard_detail | aquí는 "여기"라서 가게에서 마시겠다는 대답이 돼요.
+        - Sí, para aquí, por favor. | word_choice | aquí는 "여기"라서 가게에서 마시겠다는 대답이 돼요.
         - No, para lavar, por favor. | word_choice | lavar는 "씻다"이고, "가져가다"는 llevar예요.
     - line: Ahorita salen. ¿Cómo te llamas? | 금방 나와요. 이름이 뭐예요?
       intentKo: 주인이 컵에 적으려고 물은 것에 답해요.

@@ -62,7 +62,7 @@ dialogues:
       - mina | ¿Cuánto cuesta [el kilo]? ¡Qué [dulce]! | 1킬로에 얼마예요? 정말 달아요!
       - rosa | Cuarenta. Pruebe la piña. Y el melón. | 40페소요. 파인애플도 먹어 봐요. 멜론도요.
       - mina | Gracias. ¿Me da [un kilo de mango], por favor? | 고맙습니다. 망고 1킬로 주시겠어요?
-      - rosa | Claro. Y una guayaba de pilón. | 그럼요. 구아버 하나는 덤이에요.
+      - rosa | Claro. Y una naranja de pilón. | 그럼요. 오렌지 하나는 덤이에요.
       - mina | ¡Ya no necesito desayunar! | 아침은 안 먹어도 되겠어요!
     question: 망고는 1킬로에 얼마일까요? | 40페소 | Cuarenta
     fast:
@@ -85,7 +85,7 @@ dialogues:
       - junho | Un momento. ¿Setenta es más? | 잠깐만요. 70이 더 큰가요?
       - beto | Diez pesos más. Mejor deme sesenta. | 10페소 더 크죠. 그냥 60만 줘요.
       - junho | Gracias. Y eso que soy ingeniero. | 고맙습니다. 이래 봬도 제가 엔지니어인데.
-      - beto | Vuelva pronto, ingeniero. | 자주 와요, 엔지니어 양반.
+      - beto | Hasta [pronto], ingeniero. | 또 봐요, 엔지니어 양반.
     question: 준호는 결국 얼마를 낼까요? | 60페소 | deme sesenta
     fast:
       titleKo: 결국 얼마를 낼까?
@@ -105,7 +105,7 @@ dialogues:
       - mina | ¿Tiene cambio de [quinientos]? | 500페소짜리인데 잔돈 있으세요?
       - beto | ¿Quinientos? ¿Quiere comprar el puesto? | 500이요? 가게를 통째로 사려고요?
       - mina | Perdón, no tengo otro billete. | 죄송해요, 다른 지폐가 없어요.
-      - beto | Lléveselos y me paga el jueves. | 그냥 가져가고 목요일에 줘요.
+      - beto | No importa, me paga el jueves. | 괜찮아요, 돈은 목요일에 줘요.
       - mina | ¿De verdad? ¡Pero no me conoce! | 정말요? 저를 모르시잖아요!
       - beto | Ya la conozco. Es la millonaria. | 이제 알죠. 백만장자 아가씨잖아요.
     question: 미나는 언제 돈을 내기로 했을까요? | 목요일 | el jueves
@@ -113,7 +113,7 @@ dialogues:
       titleKo: 돈은 언제 내면 될까?
       changes:
         1: Dos plátanos. Son [doce] pesos, señorita. | 바나나 두 개. 12페소예요, 아가씨.
-        5: Lléveselos y me paga mañana. | 그냥 가져가고 내일 줘요.
+        5: No importa, me paga mañana. | 괜찮아요, 돈은 내일 줘요.
       questions:
         - 미나는 언제 돈을 내기로 했을까요? | 내일 | mañana
         - 바나나 두 개는 얼마일까요? | 12페소 | doce
@@ -150,7 +150,7 @@ dialogues:
       - lucia | ¿Mina? ¿Ahora vendes fruta? | 미나? 너 이제 과일 팔아?
       - mina | Solo un momento. Doña Rosa fue al banco. | 잠깐만이야. 로사 아주머니가 은행에 가셨어.
       - lucia | A ver, ¿cuánto cuesta [esta piña]? | 어디 보자, 이 파인애플 얼마야?
-      - mina | Son [treinta] pesos. ¡Llévatela, güerita! | 30페소야. 들여가, 예쁜 언니!
+      - mina | Son [treinta] pesos. ¡Bien dulce, güerita! | 30페소야. 아주 달아, 예쁜 언니!
       - lucia | ¡Qué [profesional]! ¿Y para una amiga? | 완전 프로네! 친구한테는 얼만데?
       - mina | Lo mismo, pero con una sonrisa. | 똑같아. 대신 미소를 얹어 줄게.
     question: 파인애플은 얼마일까요? | 30페소 | treinta
@@ -158,7 +158,7 @@ dialogues:
       titleKo: 파인애플은 얼마일까?
       changes:
         2: Solo un momento. Doña Rosa fue al baño. | 잠깐만이야. 로사 아주머니가 화장실에 가셨어.
-        4: Son [setenta] pesos. ¡Llévatela, güerita! | 70페소야. 들여가, 예쁜 언니!
+        4: Son [setenta] pesos. ¡Bien dulce, güerita! | 70페소야. 아주 달아, 예쁜 언니!
       questions:
         - 파인애플은 얼마일까요? | 70페소 | setenta
         - 가게 주인 로사는 어디에 갔을까요? | 화장실 | al baño
@@ -172,10 +172,10 @@ mission:
       intentKo: 사기 전에 값부터 알아봐요.
       reply: ¿Cuánto cuesta el kilo? | 1킬로에 얼마예요?
       distractors:
-        - ¿Dónde cuesta el kilo? | question_type | dónde는 장소를 묻는 말이고, 값은 cuánto로 물어요.
+        - ¿Dónde cuesta el kilo? | word_choice | dónde는 장소를 묻는 말이고, 값은 cuánto로 물어요.
         - ¿Cuánto pesa el kilo? | word_choice | pesa는 무게가 나간다는 뜻이라 1킬로의 무게를 묻는 말이 돼요.
     - line: A treinta. ¿Cuánto le pongo? | 30페소요. 얼마나 담아 드릴까요?
-      intentKo: 필요한 양을 어른께 깍듯이 부탁해요.
+      intentKo: 2킬로가 필요해요. 어른께 깍듯이 부탁해요.
       reply: ¿Me da dos kilos, por favor? | 2킬로 주시겠어요?
       distractors:
         - ¿Me da doce kilos, por favor? | word_choice | doce는 12라서 망고를 12킬로나 사게 돼요.

@@ -60,8 +60,8 @@ dialogues:
       - beto | ¡Buenas noches! ¿De qué van a ser? | 어서 오세요! 무슨 타코로 드릴까요?
       - mina | Tres tacos de [bistec], por favor. | 소고기 타코 세 개 주세요.
       - beto | Salen tres. ¿Con queso o con nopales? | 세 개 나갑니다. 치즈 올려요, 선인장 올려요?
-      - mina | Con queso. Oiga, ¡aquí hay seis tortillas! | 치즈요. 저기요, 토르티야가 여섯 장인데요!
-      - beto | Dos por taco. La segunda es la copia. | 타코 하나에 두 장. 둘째 장은 복사본이에요.
+      - mina | Con queso. Señor, ¡aquí hay seis tortillas! | 치즈요. 사장님, 토르티야가 여섯 장인데요!
+      - beto | Dos por taco. La otra es la copia. | 타코 하나에 두 장. 나머지 한 장은 복사본이에요.
       - mina | ¿La copia? ¡Como en mi oficina! | 복사본이요? 우리 사무실 같네요!
       - beto | Sí, pero esta se come. | 그렇죠. 그런데 이건 먹는 거예요.
     question: 미나는 타코에 뭘 올려 달라고 했을까요? | 치즈 | Con queso
@@ -69,7 +69,7 @@ dialogues:
       titleKo: 무슨 타코를 시켰을까?
       changes:
         2: Tres tacos de [pollo], por favor. | 닭고기 타코 세 개 주세요.
-        4: Con nopales. Oiga, ¡aquí hay seis tortillas! | 선인장이요. 저기요, 토르티야가 여섯 장인데요!
+        4: Con nopales. Señor, ¡aquí hay seis tortillas! | 선인장이요. 사장님, 토르티야가 여섯 장인데요!
       questions:
         - 미나는 무슨 고기 타코를 시켰을까요? | 닭고기 | pollo
         - 미나는 타코에 뭘 올려 달라고 했을까요? | 선인장 | Con nopales
@@ -84,7 +84,7 @@ dialogues:
       - rosa | Pues cebolla y cilantro. | 그야 양파랑 고수죠.
       - junho | ¡Ay! Sin [cilantro], por favor. Me sabe a jabón. | 앗! 고수는 빼 주세요. 저한텐 비누 맛이에요.
       - rosa | Bueno, sin jabón. ¿Y le pongo piña? | 그래요, 비누는 빼고. 파인애플은 올릴까요?
-      - junho | Sí, bastante. Así ya es ensalada. | 네, 듬뿍이요. 그럼 샐러드나 마찬가지죠.
+      - junho | Sí, por favor. Así ya es ensalada. | 네, 올려 주세요. 그럼 샐러드나 마찬가지죠.
     question: 준호는 타코를 몇 개 시켰을까요? | 네 개 | Cuatro de pastor
     fast:
       titleKo: 타코를 몇 개 시켰을까?
@@ -93,7 +93,7 @@ dialogues:
         5: Bueno, sin jabón. ¿Y le pongo aguacate? | 그래요, 비누는 빼고. 아보카도는 올릴까요?
       questions:
         - 준호는 타코를 몇 개 시켰을까요? | 일곱 개 | Siete de pastor
-        - 준호는 타코에 뭘 듬뿍 올리기로 했을까요? | 아보카도 | aguacate
+        - 준호는 타코에 양파 말고 뭘 더 올렸을까요? | 아보카도 | aguacate
   - titleKo: 어르신의 눈물
     situationKo: 살사 앞에서 망설이던 미나가 이웃 어르신에게 물어요.
     noteKo: mucho(많이)에 ísimo를 붙인 muchísimo는 "엄청 많이"예요.
@@ -123,7 +123,7 @@ dialogues:
     cast: [junho, beto]
     lines:
       - junho | ¡Llegué! Tres tacos de [pastor], por favor. | 안 늦었다! 파스토르 타코 세 개 주세요.
-      - beto | Ya se acabó. Solo me queda lengua. | 다 떨어졌어요. 렝과밖에 안 남았어요.
+      - beto | Ya se acabó. Solo tengo lengua. | 다 떨어졌어요. 렝과밖에 안 남았어요.
       - junho | ¿Lengua? ¿Como el español? | 렝과요? 스페인어 같은 언어요?
       - beto | No, lengua de res. Pruebe un poquito. | 아뇨, 소 혀요. 조금 먹어 봐요.
       - junho | ¡Qué [suave]! ¿Me da [cinco], por favor? | 정말 부드럽네요! 다섯 개 주시겠어요?
@@ -145,7 +145,7 @@ dialogues:
     lines:
       - mateo | Yo pido. ¿Tus tacos van con todo? | 내가 시킬게. 네 타코엔 다 넣지?
       - junho | Hoy no. Sin [cebolla], por favor. | 오늘은 아니야. 양파는 빼 줘.
-      - mateo | ¡Qué [raro]! Tú siempre pides doble. | 별일이네! 늘 두 배로 넣잖아.
+      - mateo | ¿Por qué? ¡Pero si es tu favorita! | 왜? 너 양파 제일 좋아하잖아!
       - junho | Es que a las nueve voy al cine con Ana. | 아홉 시에 아나랑 영화관에 가거든.
       - mateo | ¡Órale! ¿Es una cita? | 오! 그거 시타야?
       - junho | ¿Qué significa [cita]? | 시타가 무슨 뜻이야?
@@ -175,7 +175,7 @@ mission:
       reply: Sin cilantro, por favor. | 고수는 빼 주세요.
       distractors:
         - Sin cebolla, por favor. | word_choice | cebolla는 양파라서 고수는 그대로 올라가요.
-        - Con todo, por favor. | misheard_detail | con todo는 고수까지 다 넣는다는 뜻이에요.
+        - Con todo, por favor. | word_choice | con todo는 고수까지 다 넣는다는 뜻이에요.
     - line: Aquí tiene. Póngale salsa, la hago yo. | 여기요. 살사도 뿌려 봐요. 내가 만든 거예요.
       intentKo: 뿌리기 전에 혀가 견딜 만한지 알아봐요.
       reply: ¿Pica mucho la salsa? | 살사가 많이 매워요?

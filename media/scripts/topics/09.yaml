@@ -109,7 +109,7 @@ dialogues:
       - rosa | Aquí no, joven. Puro efectivo. | 여긴 안 돼요, 총각. 현금만 받아요.
       - junho | No tengo. Bueno, ¿dónde lavo los platos? | 현금이 없어요. 자, 설거지는 어디서 하죠?
       - rosa | ¡No, hombre! Hay un cajero en la farmacia. | 에이, 무슨! 약국에 현금 인출기가 있어요.
-      - junho | ¡Qué [alivio]! Ahorita vengo. | 살았다! 금방 올게요.
+      - junho | ¡Qué [bueno]! Ahorita vengo. | 다행이다! 금방 올게요.
       - rosa | Si no sirve, aquí están los platos. | 고장 났으면 접시는 여기 있어요.
     question: 현금 인출기는 어디에 있을까요? | 약국 | en la farmacia
     fast:
@@ -151,15 +151,15 @@ dialogues:
       - lucia | ¡Señora! ¿Me trae [la cuenta], por favor? | 아주머니! 계산서 좀 가져다주시겠어요?
       - mina | No hay cuenta, Lucía. Ya pagué. | 계산서는 없어, 루시아. 내가 벌써 냈어.
       - lucia | ¿Cuándo? ¡Si solo fuiste al baño! | 언제? 화장실만 다녀왔잖아!
-      - mina | Truco coreano. Muchas gracias por [el paseo]. | 한국식 수법이지. 구경시켜 줘서 정말 고마워.
-      - lucia | ¡Qué [tramposa]! Pues yo pago los churros. | 이 반칙쟁이! 그럼 추로스는 내가 낼게.
+      - mina | Truco coreano. Muchas gracias por [tu ayuda]. | 한국식 수법이지. 그동안 도와줘서 정말 고마워.
+      - lucia | ¡Ay, amiga! Pues yo pago los churros. | 얘도 참! 그럼 추로스는 내가 낼게.
       - mina | Bueno, si eres más rápida que yo. | 그래, 나보다 빠르다면 말이야.
     question: 루시아는 뭘 사겠다고 했을까요? | 추로스 | los churros
     fast:
       titleKo: 루시아는 뭘 사기로 할까?
       changes:
         4: Truco coreano. Muchas gracias por [las fotos]. | 한국식 수법이지. 사진 찍어 줘서 정말 고마워.
-        5: ¡Qué [tramposa]! Pues yo pago el café. | 이 반칙쟁이! 그럼 커피는 내가 낼게.
+        5: ¡Ay, amiga! Pues yo pago el café. | 얘도 참! 그럼 커피는 내가 낼게.
       questions:
         - 루시아는 뭘 사겠다고 했을까요? | 커피 | el café
         - 미나는 루시아에게 뭐가 고맙다고 했을까요? | 사진 | las fotos

@@ -62,7 +62,7 @@ dialogues:
       - mina | Cuatro. Me gusta [la comida mexicana]. | 네 접시. 난 멕시코 음식이 좋아.
       - lucia | Ya veo. ¿Y cuál es tu favorito? | 그래 보여. 뭐가 제일 맛있어?
       - mina | El pozole. Pero ya no puedo más. | 포솔레. 근데 더는 못 먹겠어.
-      - lucia | ¡Qué [lástima]! Allá venden helados. | 아쉽다! 저기 아이스크림 파는데.
+      - lucia | ¿En serio? Pero ahí venden helados. | 정말? 저기 아이스크림 파는데.
       - mina | ¡Vamos! Para el postre tengo otro estómago. | 가자! 디저트 배는 따로 있어.
     question: 미나는 몇 접시를 먹었을까요? | 네 접시 | Cuatro
     fast:
@@ -96,7 +96,7 @@ dialogues:
         - 준호는 타말을 잎째 몇 개 먹었을까요? | 세 개 | me comí tres
   - titleKo: 마시는 꽃다발
     situationKo: 음료 가게 앞에서 마테오가 미나에게 한 잔 사 줘요.
-    noteKo: jamaica는 새콤한 히비스커스, horchata는 달콤한 쌀 음료예요.
+    noteKo: jamaica는 히비스커스예요. 말려서 우리면 새콤한 빨간 음료가 돼요.
     icon: flower
     cast: [mina, mateo]
     lines:
@@ -117,23 +117,23 @@ dialogues:
         - 미나가 받을 음료의 양은 얼마일까요? | 반 리터 | Medio litro
   - titleKo: 모르는 게 약인 간식
     situationKo: 디에고가 건넨 고향 간식을 준호가 보지도 않고 먹어요.
-    noteKo: chapulines는 오악사카의 별미인 메뚜기 볶음이에요.
+    noteKo: chapulines는 오아하카의 별미인 메뚜기 볶음이에요.
     icon: eye-off
     cast: [junho, diego]
     lines:
-      - diego | Prueba esta botana. Es de Oaxaca. | 이 간식 먹어 봐. 오악사카 거야.
+      - diego | Prueba esto, amigo. Es de Oaxaca. | 이거 먹어 봐, 친구. 오아하카 거야.
       - junho | Me gusta [el sabor]. ¿Qué tiene? | 맛이 마음에 들어. 뭐가 들어갔어?
       - diego | Limón y ajo. Son chapulines. | 라임이랑 마늘. 차풀리네스야.
       - junho | ¿Qué significa [chapulines]? ¿Camarones? | 차풀리네스가 무슨 뜻이야? 새우?
-      - diego | Casi. Son insectos. Mira las patitas. | 비슷해. 곤충이야. 여기 다리 좀 봐.
-      - junho | ¡Ay! Bueno, dame más. Pero ya no me expliques. | 으악! 그래도 더 줘. 설명은 그만하고.
+      - diego | Casi. Son insectos. ¿Los quieres ver? | 비슷해. 곤충이야. 한번 볼래?
+      - junho | ¡Ay, no! Quiero más, pero mejor sin ver. | 으악, 아니! 더 먹긴 할 건데, 안 보고 먹을래.
     question: 라임과 함께 들어간 양념은 뭘까요? | 마늘 | ajo
     fast:
       titleKo: 어떤 양념이 들어갔을까?
       changes:
         3: Limón y chile. Son chapulines. | 라임이랑 고추. 차풀리네스야.
         4: ¿Qué significa [chapulines]? ¿Cacahuates? | 차풀리네스가 무슨 뜻이야? 땅콩?
-        5: No, son insectos. Mira las patitas. | 아니, 곤충이야. 여기 다리 좀 봐.
+        5: No, son insectos. ¿Los quieres ver? | 아니, 곤충이야. 한번 볼래?
       questions:
         - 간식에 라임과 함께 들어간 양념은 뭘까요? | 고추 | chile
         - 준호는 간식이 뭐라고 짐작했을까요? | 땅콩 | Cacahuates

@@ -1,0 +1,88 @@
+- Muchas gracias = 정말 감사합니다 | por = ~에 대해 | su = 상대방의 (높임) | ayuda = 도움
+- Muchas gracias = 정말 감사합니다 | por = ~에 대해 | su = 상대방의 (높임) | tiempo = 시간
+- Muchas gracias = 정말 감사합니다 | por = ~에 대해 | la = 그 (여성 정관사) | comida = 식사
+- Muchas gracias = 정말 감사합니다 | por = ~해 주셔서 | venir = 오다
+- Listo = 자, 됐어요 | aquí = 여기 | está (estar) = 있어요 | su = 상대방의 (높임) | maleta = 캐리어
+- Qué = 정말 (감탄) | amable = 친절한
+- Qué = 정말 (감탄) | rico = 맛있는
+- Qué = 정말 (감탄) | bonito = 예쁜
+- Qué = 정말 (감탄) | sorpresa = 뜻밖의 일
+- Pase (pasar) = 들어가세요 | yo = 내가 | le = 상대에게 (높임) | abro (abrir) = (내가) 열어 줄게요 | la = 그 (여성 정관사) | puerta = 문
+- De nada = 별말씀을요 | que = ~하길 바라요 | le = 상대에게 (높임) | vaya (ir) = (일이) 되어 가길 | bien = 잘
+- De nada = 별말씀을요 | que = ~하길 바라요 | descanse (descansar) = 푹 쉬시길
+- De nada = 별말씀을요 | que = ~하길 바라요 | tenga (tener) = 보내시길 | buen (bueno) = 좋은 | día = 하루
+- De nada = 별말씀을요 | que = ~하길 바라요 | lo = 그것을 | disfrute (disfrutar) = 즐기시길
+- Muchas gracias = 정말 고마워요
+- Ya = 이제 | me voy (irse) = (저는) 갈게요
+- Permítame (permitir) = 제게 맡기세요 | yo = 제가 | le = 상대를 (높임) | ayudo (ayudar) = (제가) 도울게요
+- No hay de qué = 고맙긴요 | con mucho gusto = 기꺼이요
+- Al contrario = 오히려 | gracias = 고마워요 | a = ~에게 | usted = 상대를 높여 부르는 말
+- Para = ~을 위해 | eso = 그런 일 | estamos (estar) = (우리가) 있는 거죠 | los (el) = 그 (남성 복수 정관사) | vecinos (vecino) = 이웃
+- No hay (haber) = 없어요 | elevador = 엘리베이터
+- Le = 아가씨를 (높임) | ayudo (ayudar) = (내가) 도울까요 | con = ~ 드는 것을 | la = 그 (여성 정관사) | maleta = 캐리어
+- Sí = 네 | por favor = 부탁드려요
+- Voy (ir) = (저는) 가요 | al (a + el) = ~로 | cuarto = 방, 호실 | tres = 3
+- Uf = 어이쿠, 휴
+- Qué = 뭐가 | hay (haber) = 들어 있어요 | aquí = 여기에
+- Un = 한 (대) | piano = 피아노
+- Son (ser) = (그것들은) ~이에요 | mis (mi) = 제 | libros (libro) = 책들 | de = ~에 관한 | español = 스페인어
+- El = 그 (남성 정관사) | español = 스페인어 | pesa (pesar) = 무게가 나가요 | mucho = 많이
+- Ya = 이제 | llegamos (llegar) = (우리) 다 왔어요
+- De nada = 뭘요
+- Hoy = 오늘은 | ya no = 이제 안 | voy (ir) = (나는) 가요 | al (a + el) = ~에 | gimnasio = 헬스장
+- Voy (ir) = (저는) 가요 | al (a + el) = ~로 | cuarto = 방, 호실 | ocho = 8
+- Son (ser) = (그것들은) ~이에요 | mis (mi) = 제 | diccionarios (diccionario) = 사전들
+- Junho = 준호 (이름)
+- Esto = 이것 | es (ser) = ~이에요 | para = ~를 위한 | usted = 준호 씨 (상대를 높이는 말)
+- Para = ~를 위한 | mí = 저
+- Qué = 무엇 | es (ser) = (이게) ~이에요
+- Mole = 몰레 (고추와 향신료 소스 요리)
+- Es (ser) = ~이에요 | la = 그 (여성 정관사) | receta = 요리법 | de = ~의 | mi = 우리 (나의) | mamá = 어머니
+- Muchas gracias = 정말 감사합니다 | por = ~에 대해 | el = 그 (남성 정관사) | regalo = 선물
+- El = 그 (남성 정관사) | mole = 몰레 (소스 요리) | es (ser) = ~이에요 | regalo = 선물
+- El = 그 (남성 정관사) | plato = 그릇 | no = 아니에요
+- Ah = 아 | claro = 그럼요
+- Mañana = 내일 | se (le) = 아주머니께 | lo = 그것을 | traigo (traer) = (제가) 가져올게요
+- Muy bien = 좋아요
+- Yo = 나는 | sé (saber) = (내가) 알아요 | dónde = 어디에 | vive (vivir) = 사시는지 | eh = 알았죠?
+- Flan = 푸딩
+- Es (ser) = ~이에요 | la = 그 (여성 정관사) | receta = 요리법 | de = ~의 | mi = 우리 (나의) | papá = 아버지
+- El = 그 (남성 정관사) | flan = 푸딩 | es (ser) = ~이에요 | regalo = 선물
+- Ay = 아이고 | mis (mi) = 내 | naranjas (naranja) = 오렌지들
+- Cuidado = 조심해요 | señorita = 아가씨
+- Una (uno) = 하나 | dos = 둘 | y = 그리고 | tres = 셋
+- Aquí = 여기 | están (estar) = (그것들이) 있어요 | señora = 아주머니
+- Son (ser) = (그것들은) ~이에요 | para = ~에서 쓸 | mi = 우리 (나의) | puesto = 노점 | de = ~를 파는 | jugos (jugo) = 주스
+- Ah = 어
+- Y = 그리고 | hay (haber) = 있어요 | una (uno) = 하나 | más = 더 | en = ~ 안에 | mi = 제 | bolsa = 가방
+- Esa (ese) = 그건 | se va (irse) = 따라가요 | con = ~와 함께 | usted = 아가씨 (상대를 높이는 말)
+- Gracias = 고마워요 | por = ~에 대해 | todo = 모든 것
+- Ay = 아이고 | mis (mi) = 내 | cebollas (cebolla) = 양파들
+- Son (ser) = (그것들은) ~이에요 | para = ~에서 쓸 | mi = 우리 (나의) | puesto = 노점 | de = ~를 파는 | tacos (taco) = 타코
+- Aquí = 여기 | está (estar) = 있어요 | su = 손님의 | agua = 물 | joven = 총각 (젊은이를 부르는 말)
+- Muchas gracias = 정말 감사합니다 | por = ~해 주셔서 | venir = 오다 | pero = 그런데 | no es (ser) = 아니에요 | para = ~에게 온 | mí = 저
+- No es (ser) = (여기가) 아니에요 | el = 그 (남성 정관사) | cuarto = 방, 호실 | doce = 12
+- Sí = 맞아요 | pero = 그런데 | aquí = 여기에 | dice (decir) = ~라고 쓰여 있어요 | dos = 2
+- El = 그 (방) | dos = 2호
+- Eso = 거기는 (그것은) | es (ser) = ~예요 | en = ~ 쪽 | la = 그 (여성 정관사) | entrada = 입구
+- Gracias = 고마워요
+- Necesito (necesitar) = (나는) 필요해요 | lentes = 안경
+- Aquí = 여기 | está (estar) = 있어요 | su = 손님의 | televisión = 텔레비전 | joven = 총각 (젊은이를 부르는 말)
+- No es (ser) = (여기가) 아니에요 | el = 그 (남성 정관사) | cuarto = 방, 호실 | trece = 13
+- Sí = 맞아요 | pero = 그런데 | aquí = 여기에 | dice (decir) = ~라고 쓰여 있어요 | tres = 3
+- El = 그 (방) | tres = 3호
+- Ay = 앗 | no hay (haber) = 없어 | luz = 전기, 불빛
+- Dónde = 어디에 | están (estar) = (그것들이) 있지 | mis (mi) = 내 | llaves (llave) = 열쇠
+- Te = 너를 | ayudo (ayudar) = (내가) 도와줄게
+- Aquí = 여기 | están (estar) = (열쇠가) 있어 | en = ~ 안에 | tu = 네 | bolsa = 가방
+- Me llamo (llamarse) = 내 이름은 ~야 | Mina = 미나 (이름)
+- Yo = 나는 | Mateo = 마테오 (이름)
+- Dónde = 어디에 | vives (vivir) = (너는) 살아
+- Aquí = 여기 | en = ~에 | el = 그 (방) | cinco = 5호
+- Pero = 근데 | no = 안 | abre (abrir) = (문이) 열려
+- Es que = 실은 ~거든 | este = 여기는 (이것은) | es (ser) = ~야 | el = 그 (방) | seis = 6호
+- Es (ser) = (여기는) ~이야 | mi = 우리 (나의) | casa = 집
+- Qué = 정말 (감탄) | pena = 민망함
+- Hasta luego = 또 봐 | vecino = 이웃
+- Aquí = 여기 | están (estar) = (열쇠가) 있어 | en = ~에 | tu = 네 | mano = 손
+- Aquí = 여기 | en = ~에 | el = 그 (방) | nueve = 9호

@@ -1,0 +1,89 @@
+- Puede (poder) = ~해 주시겠어요 | hablar = 말하다 | más = 더 | despacio = 천천히
+- Puede (poder) = ~해 주시겠어요 | repetir = 다시 말하다
+- Puede (poder) = ~해 주시겠어요 | escribirlo (escribir) = 그것을 적다 | aquí = 여기에
+- Puede (poder) = ~해 주시겠어요 | esperar = 기다리다 | un momento = 잠깐
+- Perdón = 죄송해요 | hablo (hablar) = (제가) 말해요 | muy = 너무 | rápido = 빠르게
+- Qué = 무엇을 | significa (significar) = 뜻해요 | ahorita = 금방, 이따가
+- Qué = 무엇을 | significa (significar) = 뜻해요 | andén = 승강장
+- Qué = 무엇을 | significa (significar) = 뜻해요 | taquilla = 매표소
+- Qué = 무엇을 | significa (significar) = 뜻해요 | viaje redondo = 왕복
+- Ahorita = 금방 | sale (salir) = (버스가) 출발해요 | ahorita = 금방
+- Hablo (hablar) = (저는) 말해요 | un poco de = 조금 | español = 스페인어
+- Hablo (hablar) = (저는) 말해요 | un poco de = 조금 | inglés = 영어
+- Hablo (hablar) = (저는) 말해요 | un poco de = 조금 | japonés = 일본어
+- Hablo (hablar) = (저는) 말해요 | un poco de = 조금 | chino = 중국어
+- Usted = 상대를 높여 부르는 말 | habla (hablar) = 할 줄 아세요 | español = 스페인어
+- Mande (mandar) = 네? (공손하게 되묻는 말)
+- No = 못 | le = 손님 말씀을 | escuché (escuchar) = (제가) 들었어요 | bien = 잘
+- Dígame (decir) = 말씀하세요 | en qué = 어떤 일을 | le = 손님께 | ayudo (ayudar) = (제가) 도와드릴까요
+- Claro que sí = 그럼요 | se (le) = 손님께 | lo = 그것을 | repito (repetir) = (제가) 다시 말할게요
+- Mire (mirar) = 자, 보세요 | se (le) = 손님께 | lo = 그것을 | anoto (anotar) = (제가) 적을게요 | aquí = 여기에
+- Buenas tardes = 안녕하세요 (오후 인사)
+- El = 그 (남성 정관사) | autobús = 버스 | a = ~로 가는 | Puebla = 푸에블라 (지명)
+- Sale (salir) = (버스가) 출발해요 | del (de + el) = ~에서 | andén = 승강장 | siete = 7번 | muy = 아주 | cerca de = ~ 가까이 | la = 그 (여성 정관사) | entrada = 입구
+- Perdón = 죄송한데 | puede (poder) = ~해 주시겠어요 | hablar = 말하다 | más = 더 | despacio = 천천히
+- Claro = 그럼요
+- Andén = 승강장 | siete = 7번
+- Siete = 7번
+- Usted = 상대를 높여 부르는 말 | habla (hablar) = 말씀하세요 | muy = 아주 | rápido = 빠르게
+- Es (ser) = (이유는) ~예요 | el = 그 (남성 정관사) | café = 커피
+- Hoy = 오늘 | ya = 벌써 | llevo (llevar) = (저는) ~째예요 | cuatro = 네 (잔)
+- Uy = 어머, 앗
+- Ahora = 이제는 | mejor = ~가 낫겠어요 | un = 한 (잔) | té = 차
+- Sale (salir) = (버스가) 출발해요 | del (de + el) = ~에서 | andén = 승강장 | nueve = 9번 | muy = 아주 | cerca de = ~ 가까이 | la = 그 (여성 정관사) | entrada = 입구
+- Andén = 승강장 | nueve = 9번
+- Nueve = 9번
+- Hoy = 오늘 | ya = 벌써 | llevo (llevar) = (저는) ~째예요 | cinco = 다섯 (잔)
+- Señor = 아저씨 | ya = 이제 | sale (salir) = 출발해요 | el = 그 (남성 정관사) | autobús = 버스 | a = ~로 가는 | Taxco = 타스코 (지명)
+- Ahorita = 금방 | sale (salir) = (버스가) 출발해요 | joven = 총각 (젊은이를 부르는 말)
+- Ya = 지금 바로
+- Depende (depender) = 그때그때 달라요
+- Hoy = 오늘은 | significa (significar) = ~을 뜻해요 | veinte = 20 | minutos (minuto) = 분
+- Y = 그런데 | usted = 아저씨는 (높임) | cómo = 어떻게 | sabe (saber) = 아세요
+- Soy (ser) = (내가) ~예요 | el = 그 (남성 정관사) | chofer = 운전기사 | y = 그리고 | esta (este) = 이것은 | es (ser) = ~예요 | mi = 내 | torta = 샌드위치
+- Ah = 아 | pues = 그럼 | buen provecho = 맛있게 드세요
+- Señor = 아저씨 | ya = 이제 | sale (salir) = 출발해요 | el = 그 (남성 정관사) | autobús = 버스 | a = ~로 가는 | Acapulco = 아카풀코 (지명)
+- Hoy = 오늘은 | significa (significar) = ~을 뜻해요 | diez = 10 | minutos (minuto) = 분
+- Ay = 아이고 | una (un) = 한 (명) | turista = 관광객
+- Y = 그런데 | yo = 나는 | no = 못 | hablo (hablar) = (나는) 말해요 | inglés = 영어
+- Tranquilo = 걱정 마세요
+- Qué = 정말 (감탄) | bueno = 다행인
+- Qué = 뭐가 | necesita (necesitar) = 필요하세요
+- Un = 한 (대) | taxi = 택시 | por favor = 부탁해요
+- En = ~에 | la = 그 (여성 정관사) | puerta = 출입구 | dos = 2번
+- Habla (hablar) = 말씀하세요 | usted = 상대를 높여 부르는 말 | muy = 아주 | bien = 잘
+- Gracias = 고맙습니다
+- Usted = 경찰관님 (상대를 높이는 말) | también = ~도
+- Bueno = 뭐 | practico (practicar) = (저는) 연습해요 | todos los días = 매일
+- El = 그 (남성 정관사) | metro = 지하철 | por favor = 부탁해요
+- En = ~에 | la = 그 (여성 정관사) | puerta = 출입구 | seis = 6번
+- Señorita = 저기요 (여성 직원을 부르는 말) | cuántas (cuánto) = 몇 | horas (hora) = 시간 | son (ser) = 걸려요 | a = ~까지 | Tula = 툴라 (지명)
+- Veinticuatro = 스물네 (시간)
+- Sale (salir) = (버스가) 출발해요 | en = ~에 | la = 그 (여성 정관사) | noche = 밤
+- Cómo = 네? (되묻는 말)
+- Veinticuatro = 스물네 | horas (hora) = 시간 | a = ~까지 | Tulum = 툴룸 (지명) | en = ~에 있는 | el = 그 (남성 정관사) | Caribe = 카리브해
+- No = 아뇨 | Tulum = 툴룸 (지명) | no = ~ 말고요
+- Tula = 툴라 (지명)
+- Aquí = 여기 | en = ~에서 | el = 그 (남성 정관사) | mapa = 지도
+- Ah = 아 | Tula = 툴라 (지명)
+- Dos = 두 | horas (hora) = 시간
+- Pero = 하지만 | no hay (haber) = 없어요 | playa = 해변
+- No importa (importar) = 괜찮아요, 상관없어요
+- No = 못 | sé (saber) = (저는) ~할 줄 알아요 | nadar = 수영하다
+- Sale (salir) = (버스가) 출발해요 | el = 요일 앞에 붙는 관사 | lunes = 월요일
+- Hora = 한 시간 | y = ~하고 | media (medio) = 반
+- Aguas = 조심해 | Mina = 미나 (이름)
+- Aguas = 조심해
+- No = 아니, 됐어 | gracias = 고마워
+- Ya = 이미 | tengo (tener) = (나는) 가지고 있어 | un = 한 (병) | jugo = 주스
+- No = 아니
+- La = 그 (여성 정관사) | maleta = 캐리어 | detrás de = ~ 뒤에 | ti = 너
+- Oye (oír) = 근데, 있잖아 | qué = 무엇을 | significa (significar) = 뜻해 | aguas = 조심해 (본뜻은 물)
+- En = ~에서는 | México = 멕시코 | significa (significar) = ~을 뜻해 | cuidado = 조심
+- Qué = 진짜 (감탄) | útil = 쓸모 있는
+- Muchas gracias = 정말 고마워 | por = ~에 대해 | la = 그 (여성 정관사) | clase = 수업
+- De nada = 뭘, 천만에
+- Ay = 아야 | mi = 내 | pie = 발
+- Perdón = 미안 | muy = 너무 | tarde = 늦게
+- Ya = 이미 | tengo (tener) = (나는) 가지고 있어 | un = 한 (잔) | té = 차
+- La = 그 (여성 정관사) | bicicleta = 자전거 | detrás de = ~ 뒤에 | ti = 너

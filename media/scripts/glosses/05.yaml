@@ -1,0 +1,84 @@
+- Disculpe (disculpar) = 실례지만 | está (estar) = (자리가) ~인가요 | ocupado = 차 있는
+- Disculpe (disculpar) = 실례지만 | va a (ir a) = ~하실 거예요 | bajar = 내리다
+- Disculpe (disculpar) = 실례지만 | qué = 무슨 | estación = 역 | es (ser) = (여기가) ~이에요
+- Disculpe (disculpar) = 실례지만 | es (ser) = (이게) ~이에요 | su = 상대방의 (높임) | mochila = 배낭
+- Sí = 네?
+- Busca (buscar) = 찾으세요 | un = 하나의 | asiento = 앉을 자리
+- Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | pasar = 지나가다
+- Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | sentarme (sentarse) = (제가) 앉다
+- Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | entrar = 들어가다
+- Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | ver = 보다 | el = 그 (남성 정관사) | mapa = 노선도
+- La = 그 (여성 정관사) | salida = 내리는 문 | está (estar) = 있어요 | detrás de = ~ 뒤에 | mí = 나
+- Perdón = 죄송해요 | por = ~에 대해 | la = 그 (여성 정관사) | molestia = 번거로움, 폐
+- Perdón = 죄송해요 | por = ~에 대해 | el = 그 (남성 정관사) | ruido = 소음
+- Perdón = 죄송해요 | por = ~해서 | llegar = 도착하다 | tarde = 늦게
+- Perdón = 죄송해요 | por = ~에 대해 | el = 그 (남성 정관사) | error = 실수
+- Bueno = 그래요 | quito (quitar) = (내가) 치울게요 | todas (todo) = 모든 | mis (mi) = 내 | bolsas (bolsa) = 짐, 가방들
+- Baja (bajar) = 내리세요 | en = ~에서 | la = 그 (정류장) | siguiente = 다음
+- Está (estar) = (자리가) ~예요 | libre = 비어 있는 | siéntese (sentarse) = 앉으세요
+- Sí = 네 | adelante = 어서요 | pásele (pasar) = 지나가세요
+- No se preocupe (preocuparse) = 신경 쓰지 마세요 | no pasa nada = 괜찮아요
+- Sí = 네 | por = ~가 (차지했어요) | mi = 내 | pastel = 케이크
+- Pero = 그래도 | siéntese (sentarse) = 앉으세요
+- Gracias = 고맙습니다
+- Y = 그럼 (~는요?) | el = 그 (남성 정관사) | pastel = 케이크
+- Va (ir) = (케이크는) 가요 | con = ~와 함께 | usted = 아가씨 (상대를 높이는 말)
+- Es (ser) = ~이에요 | para = ~에게 줄 | mi = 우리 (나의) | hijo = 아들
+- Qué = 정말 (감탄) | bonito = 예쁜
+- Es (ser) = (이건) ~이에요 | mi = 제가 (저의) | favorito = 제일 좋아하는 것
+- Cuidado = 조심해요 | eh = 알았죠?
+- Hay (haber) = 있어요 | diez = 열 (개) | fresas (fresa) = 딸기
+- Diez = 열 (개)
+- Va a (ir a) = ~하겠네요 | ser = ~이 되다 | un = 한 (번의) | viaje = 여행 | muy = 아주 | difícil = 힘든
+- Es (ser) = ~이에요 | para = ~께 드릴 | mi = 우리 (나의) | mamá = 어머니
+- Hay (haber) = 있어요 | ocho = 여덟 (개) | fresas (fresa) = 딸기
+- Ocho = 여덟 (개)
+- Baja (bajar) = 내리세요 | en = ~에서 | la = 그 (정류장) | próxima (próximo) = 다음 | joven = 총각 (젊은이를 부르는 말)
+- Sí = 네 | en = ~에서 | Reforma = 레포르마 (정류장 이름)
+- Voy (ir) = (저는) 가요 | al (a + el) = ~에 | banco = 은행
+- Tranquilo = 걱정 마요
+- Ahí = 거기서 | bajamos (bajar) = (우리는) 내려요 | todos (todo) = 모두
+- Pero = 그런데 | no = 못 | llego (llegar) = (제가) 닿아요 | a = ~까지 | la = 그 (여성 정관사) | puerta = 문
+- No = ~ 않다 | necesita (necesitar) = 필요하세요 | caminar = 걷다
+- La = 그 (여성 정관사) | gente = 사람들 | lo = 총각을 (높임) | lleva (llevar) = 데려다줘요
+- Uy = 어어 | sí = 정말이네요
+- Qué = 정말 (감탄) | buen (bueno) = 좋은 | servicio = 서비스
+- Sí = 네 | en = ~에서 | Hidalgo = 이달고 (정류장 이름)
+- Voy (ir) = (저는) 가요 | al (a + el) = ~에 | teatro = 극장
+- Señorita = 아가씨 | necesito (necesitar) = (나는) 필요해요 | mi = 내 | hombro = 어깨
+- Ay = 앗
+- Dormí (dormir) = (제가) 잤어요 | mucho = 오래, 많이
+- Cinco = 다섯 | estaciones (estación) = 정거장 | nada más = 겨우, ~뿐
+- Qué = 정말 (감탄) | pena = 민망함
+- Y = 그런데 | usted = 어르신은 (높임) | dónde = 어디서 | baja (bajar) = 내리세요
+- En = ~에서 | el = 그 (남성 정관사) | mercado = 시장
+- Ya = 벌써 | lo = 그곳을 | pasamos (pasar) = (우리가) 지났어요
+- No = 어떡해, 안 돼
+- Por = ~ 때문에 | mi = 제 | culpa = 잘못
+- No se preocupe (preocuparse) = 신경 쓰지 마세요
+- Caminar = 걷기 | es (ser) = ~이에요 | bueno = (몸에) 좋은
+- Siete = 일곱 | estaciones (estación) = 정거장 | nada más = 겨우, ~뿐
+- En = ~에서 | el = 그 (남성 정관사) | parque = 공원
+- Disculpe (disculpar) = 실례지만 | está (estar) = (상태가) ~인가요 | libre = 비어 있는 | este = 이 | asiento = 자리
+- Sí = 네 | pero = 그런데 | esta (este) = 이 | sección = 칸, 구역 | es (ser) = ~이에요 | de = ~ 전용 | mujeres (mujer) = 여성
+- Por eso = 그래서 | es (ser) = ~이군요 | rosa = 분홍색
+- No pasa nada = 괜찮아요
+- Hoy = 오늘 | ya = 벌써 | van (ir) = ~째예요 | tres = 세 (명) | turistas (turista) = 관광객
+- Y = 그럼 (~은요?) | los (el) = 그 (남성 복수 정관사) | hombres (hombre) = 남자들
+- Atrás = 뒤쪽에 | con = ~와 함께 | el = 그 (남성 정관사) | señor = 아저씨 | de = ~를 든 | la = 그 (여성 정관사) | guitarra = 기타
+- Sin = ~ 없이 | asiento = 자리 | pero = 하지만 | con = ~과 함께 | música = 음악
+- Hoy = 오늘 | ya = 벌써 | van (ir) = ~째예요 | seis = 여섯 (명) | turistas (turista) = 관광객
+- Atrás = 뒤쪽에 | con = ~와 함께 | el = 그 (남성 정관사) | señor = 아저씨 | de = ~을 든 | la = 그 (여성 정관사) | trompeta = 트럼펫
+- Pásale (pasar) = 지나가
+- Mina = 미나 (이름)
+- Soy (ser) = (나는) ~야 | Diego = 디에고 (이름) | el = 그 사람 | del (de + el) = ~을 배달하던 | pan = 빵
+- Qué = 정말 (감탄) | sorpresa = 뜻밖의 일
+- Voy (ir) = (나는) 가 | al (a + el) = ~에 | estadio = 경기장
+- Eso = 거기는 (그것은) | es (ser) = ~이야 | al (a + el) = ~ 방향 | sur = 남쪽 | y = 그런데 | vamos (ir) = (우리는) 가고 있어 | al (a + el) = ~으로 | norte = 북쪽
+- Ay = 아 | no = 안 돼
+- Y = 그럼 | ahora = 이제 (어떡해?)
+- Baja (bajar) = (너는) 내려 | en = ~에서 | Durango = 두랑고 (정류장 이름) | y = 그리고 | toma (tomar) = (너는) 타 | el = 그 (버스) | otro = 반대쪽 것
+- Muchas gracias = 정말 고마워 | por = ~에 대해 | tu = 너의 | ayuda = 도움
+- Por = ~으로 | la = 그 (여성 정관사) | otra (otro) = 다른 | puerta = 문
+- Voy (ir) = (나는) 가 | al (a + el) = ~에 | hotel = 호텔
+- Baja (bajar) = (너는) 내려 | en = ~에서 | Sonora = 소노라 (정류장 이름) | y = 그리고 | toma (tomar) = (너는) 타 | el = 그 (버스) | otro = 반대쪽 것

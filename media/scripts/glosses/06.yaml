@@ -1,0 +1,82 @@
+- Me = 저에게 | da (dar) = 주시겠어요 | un = 한 (잔) | café = 커피 | por favor = 부탁해요
+- Me = 저에게 | da (dar) = 주시겠어요 | una (un) = 한 (개) | concha = 콘차 (조개 무늬 단빵) | por favor = 부탁해요
+- Me = 저에게 | da (dar) = 주시겠어요 | un = 한 (잔) | té = 차 | por favor = 부탁해요
+- Me = 저에게 | da (dar) = 주시겠어요 | una (un) = 한 (장) | servilleta = 냅킨 | por favor = 부탁해요
+- Buenos días = 안녕하세요 (아침 인사) | qué = 무엇을 | le = 손님께 | sirvo (servir) = (제가) 드릴까요
+- Quiero (querer) = (저는) 원해요 | un = 한 (잔) | jugo = 주스 | por favor = 부탁해요
+- Quiero (querer) = (저는) 원해요 | un = 한 (잔) | café = 커피 | frío = 차가운 | por favor = 부탁해요
+- Quiero (querer) = (저는) 원해요 | una (un) = 한 (잔) | limonada = 레모네이드 | por favor = 부탁해요
+- Quiero (querer) = (저는) 원해요 | un = 한 (잔) | té = 차 | de = ~로 만든 | menta = 민트 | por favor = 부탁해요
+- Quiere (querer) = 원하세요 | café = 커피 | o = 아니면 | jugo = 주스
+- Para = ~할 것으로 | llevar = 가져가다 | por favor = 부탁해요
+- Para = ~할 것으로 | tomar = 마시다 | aquí = 여기서 | por favor = 부탁해요
+- Para = ~할 것으로 | compartir = 나눠 먹다 | por favor = 부탁해요
+- Para = ~이 먹을 것으로 | dos = 두 | personas (persona) = 사람 | por favor = 부탁해요
+- Se = 다 마신다는 느낌을 더하는 말 | lo = 그것을 | toma (tomar) = 드세요 | aquí = 여기서
+- Para = ~할 것으로 | tomar = 마시다 | aquí = 여기서 | o = 아니면 | para llevar = 포장으로
+- Chico = 작은 것 | mediano = 중간 것 | o = 아니면 | grande = 큰 것
+- Leche = 우유 | entera (entero) = 일반 (지방을 빼지 않은) | o = 아니면 | deslactosada (deslactosado) = 락토프리
+- Algo = 뭔가 | más = 더 | o = 아니면 | sería (ser) = (이게) ~일까요 | todo = 전부
+- Bienvenida (bienvenido) = 어서 와요
+- Qué = 무엇을 | le = 손님께 | sirvo (servir) = (제가) 드릴까요
+- Claro = 그럼요
+- Americano = 아메리카노 | o = 아니면 | de olla = 냄비에 끓인 (계피 커피)
+- Qué = 무엇을 | significa (significar) = 뜻해요 | de olla = 냄비에 끓인 (계피 커피)
+- Con = ~를 넣은 | canela = 계피
+- Es (ser) = ~이에요 | la = 그 (여성 정관사) | receta = 비법, 요리법 | de = ~의 | la = 그 (여성 정관사) | casa = 우리 가게
+- Entonces = 그럼 | de olla = 냄비에 끓인 (계피 커피)
+- Uno = 하나 | chico = 작은
+- Mañana = 내일은 | va a (ir a) = ~하실 거예요 | querer = 원하다 | toda (todo) = 통째로 | la = 그 (여성 정관사) | olla = 냄비
+- Con = ~를 넣은 | canela = 계피 | y = ~와 | naranja = 오렌지
+- Es (ser) = ~이에요 | mi = 내 | receta = 비법, 요리법
+- Uno = 하나 | grande = 큰
+- De = ~로 만든 | naranja = 오렌지 | verde = 녹즙 (초록 주스) | o = 아니면 | vampiro = 뱀파이어 (비트 주스)
+- Vampiro = 뱀파이어
+- Lleva (llevar) = (재료가) 들어가요 | sangre = 피
+- No = 아니에요 | joven = 총각 (젊은이를 부르는 말)
+- Es (ser) = (그건) ~예요 | betabel = 비트 | con = ~을 넣은 | zanahoria = 당근
+- Bueno = 그럼 | un = 한 (잔) | vampiro = 뱀파이어 (비트 주스)
+- Con = ~을 넣어서 | hielo = 얼음
+- Aquí tiene = 여기 있어요 (건네며 하는 말)
+- Está (estar) = (맛이) ~해요 | rico = 맛있는
+- Muy = 아주 | rico = 맛있는
+- Qué = 무슨 일이 | pasa (pasar) = 있어요, 일어나요
+- Sus (su) = 손님의 | dientes (diente) = 이, 치아 | señor = ~ 씨 (남성 존칭) | Drácula = 드라큘라 (이름)
+- Es (ser) = (그건) ~예요 | betabel = 비트 | con = ~을 넣은 | piña = 파인애플
+- Sin = ~은 빼고 | hielo = 얼음
+- Un = 한 (잔) | capuchino = 카푸치노
+- Para aquí = 매장에서 | o = 아니면 | para llevar = 포장으로
+- Ya = 벌써 | voy tarde (ir tarde) = (제가) 늦었어요
+- A = ~으로 | qué = 어떤 | nombre = 이름
+- Junho = 준호 (이름)
+- Es (ser) = (그건) ~이에요 | un = 하나의 | nombre = 이름 | coreano = 한국의
+- Muy bien = 좋아요, 알겠어요
+- Capuchino = 카푸치노 | para = ~에게 드릴 | Bruno = 브루노 (이름)
+- Otra vez = 또
+- Bueno = 그래요 | sí = 맞아요
+- Me llamo (llamarse) = 제 이름은 ~예요 | Bruno = 브루노 (이름)
+- Es (ser) = ~이에요 | broma = 농담 | Junho = 준호 (이름)
+- La = 그 (여성 정관사) | galleta = 쿠키 | es (ser) = ~예요 | gratis = 공짜
+- Un = 한 (잔) | chocolate = 코코아
+- Chocolate = 코코아 | para = ~에게 드릴 | Bruno = 브루노 (이름)
+- La = 그 (여성 정관사) | dona = 도넛 | es (ser) = ~예요 | gratis = 공짜
+- Uy = 저런 | se acabaron (acabarse) = 다 떨어졌어요
+- Un = 어떤 | policía = 경찰관 | compró (comprar) = (그 사람이) 샀어요 | todas (todo) = 전부
+- Todas (todo) = 전부
+- Eso = 그건 | es (ser) = ~예요 | un = 하나의 | crimen = 범죄
+- Salen (salir) = (빵이) 나와요 | más = 더 | en = ~ 뒤에 | quince = 15 | minutos (minuto) = 분
+- Entonces = 그럼 | espero (esperar) = (저는) 기다릴게요 | aquí = 여기 | en = ~에서 | la = 그 (여성 정관사) | puerta = 문
+- La = 그 (빵) | primera (primero) = 첫 번째 | es (ser) = ~이에요 | para = ~에게 줄 | usted = 아가씨 (상대를 높이는 말)
+- Un = 어떤 | taxista = 택시 기사 | compró (comprar) = (그 사람이) 샀어요 | todas (todo) = 전부
+- Salen (salir) = (빵이) 나와요 | más = 더 | en = ~ 뒤에 | cinco = 5 | minutos (minuto) = 분
+- Hoy = 오늘은 | invito (invitar) = (내가) 한턱낼게 | yo = 내가
+- Qué = 무엇을 | quieres (querer) = (너는) ~하고 싶어 | tomar = 마시다
+- Quiero (querer) = (나는) 원해 | un = 한 (잔) | té verde = 녹차 | por favor = 부탁해
+- Qué = 정말 (감탄) | amable = 친절한
+- Y = 그리고 | un = 한 (개) | pan = 빵 | de = ~로 만든 | elote = 풋옥수수 | para = ~이 먹을 | los dos = 우리 둘
+- Qué = 무엇을 | significa (significar) = 뜻해 | elote = 풋옥수수
+- Maíz = 옥수수
+- Ay = 아 | mi = 내 | cartera = 지갑 | está (estar) = 있어 | en = ~에 | la = 그 (여성 정관사) | escuela = 학교
+- Tranquilo = 괜찮아, 걱정 마
+- Tú = 네가 | invitas (invitar) = (네가) 한턱내 | y = 그리고 | yo = 내가 | pago (pagar) = (내가) 계산할게
+- Ay = 아 | mi = 내 | cartera = 지갑 | está (estar) = 있어 | en = ~에 | mi = 우리 (나의) | casa = 집

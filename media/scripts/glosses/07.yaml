@@ -1,0 +1,88 @@
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | el = ~당 (단위 앞의 관사) | kilo = 킬로
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | la = 그 (여성 정관사) | piña = 파인애플
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | esto = 이것
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | medio = 반 | kilo = 킬로
+- El = 그 (남성 정관사) | mango = 망고 | se vende (vender) = 팔아요, 팔려요 | por = ~ 단위로 | kilo = 킬로
+- Son (ser) = (금액이) ~예요 | sesenta = 60 | pesos (peso) = 페소
+- Son (ser) = (금액이) ~예요 | setenta = 70 | pesos (peso) = 페소
+- Son (ser) = (금액이) ~예요 | cuarenta y cinco = 45 | pesos (peso) = 페소
+- Son (ser) = (금액이) ~예요 | cien = 100 | pesos (peso) = 페소
+- Treinta = 30 | y = 더하기 | treinta = 30 | cuánto = 얼마 | es (ser) = (합이) ~예요
+- Tiene (tener) = 있으세요 | cambio = 잔돈 | de = ~짜리를 거슬러 줄 | quinientos = 500
+- Tiene (tener) = 있으세요 | cambio = 잔돈 | de = ~짜리를 거슬러 줄 | doscientos = 200
+- Tiene (tener) = 있으세요 | cambio = 잔돈 | de = ~짜리를 거슬러 줄 | cincuenta = 50
+- Tiene (tener) = 있으세요 | cambio = 잔돈 | de = ~짜리를 거슬러 줄 | mil = 1,000
+- Con = ~로 | qué = 어떤 | billete = 지폐 | me = 나에게 | paga (pagar) = 내실 거예요
+- Qué = 무엇을 | va a (ir a) = ~하실 거예요 | llevar = 사 가다
+- Qué = 무엇을 | le = 손님께 | damos (dar) = (저희가) 드릴까요
+- Está a (estar a) = (시세가) ~예요 | cuarenta = 40 | el = ~당 (단위 앞의 관사) | kilo = 킬로
+- No tiene (tener) = 없으세요 | un = 한 (장) | billete = 지폐 | más = 더 | chico = 작은
+- Aquí tiene = 여기 있어요 (건네며 하는 말) | su = 손님의 | cambio = 거스름돈
+- Pásele (pasar) = 어서 오세요 | güerita (güero) = 아가씨 (상인이 손님을 부르는 말)
+- Pruebe (probar) = 맛보세요 | el = 그 (남성 정관사) | mango = 망고
+- Qué = 정말 (감탄) | dulce = 달콤한
+- Cuarenta = 40 (페소)
+- Pruebe (probar) = 맛보세요 | la = 그 (여성 정관사) | piña = 파인애플
+- Y = 그리고 | el = 그 (남성 정관사) | melón = 멜론
+- Gracias = 고맙습니다
+- Me = 저에게 | da (dar) = 주시겠어요 | un = 1 | kilo = 킬로 | de = ~의 | mango = 망고 | por favor = 부탁해요
+- Claro = 그럼요
+- Y = 그리고 | una (un) = 한 (개) | naranja = 오렌지 | de pilón = 덤으로
+- Ya no = 이제 안 | necesito (necesitar) = (저는) 필요해요 | desayunar = 아침을 먹다
+- Treinta = 30 (페소)
+- Y = 그리고 | una (un) = 한 (개) | mandarina = 귤 | de pilón = 덤으로
+- Un = 1 | kilo = 킬로 | de = ~의 | aguacate = 아보카도
+- Qué = 너무 (감탄) | caro = 비싼
+- Le = 사장님께 | doy (dar) = (제가) 드릴게요 | setenta = 70
+- Setenta = 70
+- Con mucho gusto = 기꺼이요, 좋고말고요
+- Un momento = 잠깐만요
+- Setenta = 70 | es (ser) = ~인가요 | más = 더 많은
+- Diez = 10 | pesos (peso) = 페소 | más = 더 많이
+- Mejor = 그냥, 차라리 | deme (dar) = 나에게 주세요 | sesenta = 60
+- Y eso que = 이래 봬도 ~인데 | soy (ser) = (저는) ~예요 | ingeniero = 엔지니어
+- Hasta pronto = 또 봐요 | ingeniero = 엔지니어 양반
+- Un = 1 | kilo = 킬로 | de = ~의 | fresas (fresa) = 딸기
+- Son (ser) = (금액이) ~예요 | cincuenta = 50 | pesos (peso) = 페소
+- Veinte = 20 | pesos (peso) = 페소 | más = 더 많이
+- Mejor = 그냥, 차라리 | deme (dar) = 나에게 주세요 | cincuenta = 50
+- Dos = 두 (개) | plátanos (plátano) = 바나나
+- Son (ser) = (금액이) ~예요 | diez = 10 | pesos (peso) = 페소 | señorita = 아가씨
+- Quinientos = 500
+- Quiere (querer) = ~하고 싶으세요 | comprar = 사다 | el = 그 (남성 정관사) | puesto = 가게, 노점
+- Perdón = 죄송해요 | no tengo (tener) = (저는) 없어요 | otro = 다른 | billete = 지폐
+- No importa (importar) = 괜찮아요 | me = 나에게 | paga (pagar) = 돈을 내세요 | el = 요일 앞에 붙는 관사 | jueves = 목요일
+- De verdad = 정말요
+- Pero = 하지만 | no = 못 | me = 저를 | conoce (conocer) = 아세요
+- Ya = 이제 | la = 아가씨를 (높임) | conozco (conocer) = (나는) 알아요
+- Es (ser) = (아가씨는) ~예요 | la = 그 (여성 정관사) | millonaria (millonario) = 백만장자
+- Son (ser) = (금액이) ~예요 | doce = 12 | pesos (peso) = 페소 | señorita = 아가씨
+- No importa (importar) = 괜찮아요 | me = 나에게 | paga (pagar) = 돈을 내세요 | mañana = 내일
+- Señora = 아주머니 | cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | la = 그 (여성 정관사) | sandía = 수박
+- Ochenta = 80 (페소)
+- Paga (pagar) = 내시는 거예요 | con = ~로 | cien = 100 (페소)
+- Aquí tiene = 여기요 (건네며 하는 말)
+- Disculpe (disculpar) = 실례지만 | está bien (estar bien) = 맞나요 | el = 그 (남성 정관사) | cambio = 거스름돈
+- Por qué = 왜요
+- Le = 손님께 | falta (faltar) = 모자라요
+- No = 아뇨 | me = 저에게 | sobra (sobrar) = 남아요
+- Son (ser) = (금액이) ~이에요 | veinte = 20 | no = ~이 아니라 | treinta = 30
+- Qué = 정말 (감탄) | honesto = 정직한
+- Es (ser) = ~이세요 | soltero = 미혼
+- Tengo (tener) = (나는) 있어요 | una (un) = 한 (명) | hija = 딸
+- Hoy = 오늘은 | solo = ~만 | la = 그 (여성 정관사) | sandía = 수박 | gracias = 고맙습니다
+- Señora = 아주머니 | cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | la = 그 (여성 정관사) | papaya = 파파야
+- Sesenta = 60 (페소)
+- Son (ser) = (금액이) ~이에요 | cuarenta = 40 | no = ~이 아니라 | cincuenta = 50
+- Hoy = 오늘은 | solo = ~만 | la = 그 (여성 정관사) | papaya = 파파야 | gracias = 고맙습니다
+- Mina = 미나 (이름)
+- Ahora = 이제 | vendes (vender) = (너는) 팔아 | fruta = 과일
+- Solo = ~만 | un momento = 잠깐
+- Doña = ~ 아주머니 (여성 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | banco = 은행
+- A ver = 어디 보자 | cuánto = 얼마 | cuesta (costar) = (값이) ~야 | esta (este) = 이 | piña = 파인애플
+- Son (ser) = (금액이) ~야 | treinta = 30 | pesos (peso) = 페소
+- Bien = 아주 | dulce = 달콤한 | güerita (güero) = 예쁜 언니 (상인이 손님을 부르는 말)
+- Qué = 완전 (감탄) | profesional = 프로다운
+- Y = 그럼 (~는?) | para = ~한테 | una (un) = 한 (명) | amiga (amigo) = 친구
+- Lo mismo = 똑같아 | pero = 대신 | con = ~를 얹어서 | una (un) = 한 (번의) | sonrisa = 미소
+- Doña = ~ 아주머니 (여성 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | baño = 화장실

@@ -1,0 +1,84 @@
+- Tres = 세 (개) | tacos (taco) = 타코 | de = ~를 넣은 | bistec = 소고기 | por favor = 부탁해요
+- Tres = 세 (개) | tacos (taco) = 타코 | de = ~를 넣은 | pastor = 파스토르 (양념 돼지고기) | por favor = 부탁해요
+- Tres = 세 (개) | tacos (taco) = 타코 | de = ~를 넣은 | pollo = 닭고기 | por favor = 부탁해요
+- Tres = 세 (개) | tacos (taco) = 타코 | de = ~을 넣은 | pescado = 생선 | por favor = 부탁해요
+- Cuántos (cuánto) = 몇 개 | le = 손님께 | doy (dar) = (제가) 드릴까요 | y = 그리고 | de = ~을 넣은 | qué = 무엇
+- Sin = ~는 빼고 | cilantro = 고수 | por favor = 부탁해요
+- Sin = ~는 빼고 | cebolla = 양파 | por favor = 부탁해요
+- Sin = ~는 빼고 | chile = 고추 | por favor = 부탁해요
+- Sin = ~은 빼고 | hielo = 얼음 | por favor = 부탁해요
+- Con = ~를 넣어서 | cebolla = 양파 | y = ~랑 | cilantro = 고수
+- Pica (picar) = 매워요 | mucho = 많이 | la = 그 (여성 정관사) | salsa = 살사 (소스)
+- Pica (picar) = 매워요 | mucho = 많이 | la = 그 (살사) | roja (rojo) = 빨간
+- Pica (picar) = 매워요 | mucho = 많이 | este = 이 | chile = 고추
+- Pica (picar) = 매워요 | mucho = 많이 | el = 그 (남성 정관사) | guacamole = 과카몰레 (아보카도 소스)
+- Cuidado = 조심해요 | con = ~를 | la = 그 (여성 정관사) | salsa = 살사 (소스) | eh = 알았죠?
+- Sus (su) = 손님의 | tacos (taco) = 타코 | van (ir) = (음식이) 나가요 | con todo = 다 넣어서
+- Y = 그리고 | de tomar = 마실 것으로 | qué = 무엇을 | le = 손님께 | damos (dar) = (저희가) 드릴까요
+- Pica (picar) = 매워요 | poquito (poco) = 아주 조금 | casi = 거의 | nada = 전혀 (안 매워요)
+- Cuántos (cuánto) = 몇 개 | tacos (taco) = 타코 | fueron (ser) = ~였어요 | en total = 모두 합해서
+- Buenas noches = 어서 오세요 (저녁 인사)
+- De = ~을 넣은 | qué = 무엇 | van a (ir a) = (타코가) ~할 거예요 | ser = ~이 되다
+- Salen (salir) = (음식이) 나갑니다 | tres = 세 개
+- Con = ~를 올려서 | queso = 치즈 | o = 아니면 | con = ~을 올려서 | nopales (nopal) = 식용 선인장
+- Con = ~를 올려서 | queso = 치즈
+- Señor = 사장님 (남성 존칭) | aquí = 여기 | hay (haber) = 있어요 | seis = 여섯 (장) | tortillas (tortilla) = 토르티야
+- Dos = 두 (장) | por = ~ 하나에 | taco = 타코
+- La = 그 (토르티야) | otra (otro) = 나머지 하나 | es (ser) = ~이에요 | la = 그 (여성 정관사) | copia = 복사본 (덧대는 토르티야)
+- La = 그 (여성 정관사) | copia = 복사본
+- Como = ~처럼 | en = ~에서 | mi = 우리 (나의) | oficina = 사무실
+- Sí = 그렇죠 | pero = 그런데 | esta (este) = 이것은 | se come (comer) = 먹는 거예요
+- Con = ~을 올려서 | nopales (nopal) = 식용 선인장
+- Cuatro = 네 개 | de = ~를 넣은 | pastor = 파스토르 (양념 돼지고기)
+- Con = ~를 넣어서 | verdura = 채소 (양파와 고수) | joven = 총각 (젊은이를 부르는 말)
+- Sí = 네 | estoy (estar) = (저는) ~이에요 | a dieta = 다이어트 중
+- Qué = 무슨 | verdura = 채소 | es (ser) = (그게) ~예요
+- Pues = 그야 | cebolla = 양파 | y = ~랑 | cilantro = 고수
+- Ay = 앗
+- Me = 저한테는 | sabe a (saber a) = ~ 맛이 나요 | jabón = 비누
+- Bueno = 그래요 | sin = ~는 빼고 | jabón = 비누
+- Y = 그리고 | le = 손님께 | pongo (poner) = (내가) 올려 줄까요 | piña = 파인애플
+- Sí = 네 | por favor = 부탁해요
+- Así = 그렇게 하면 | ya = 이제 | es (ser) = ~예요 | ensalada = 샐러드
+- Siete = 일곱 개 | de = ~를 넣은 | pastor = 파스토르 (양념 돼지고기)
+- Y = 그리고 | le = 손님께 | pongo (poner) = (내가) 올려 줄까요 | aguacate = 아보카도
+- Don = ~ 어르신 (남성 존칭) | Ernesto = 에르네스토 (이름) | pica (picar) = 매워요 | mucho = 많이 | la = 그 (여성 정관사) | salsa = 살사 (소스)
+- La = 그 (살사) | roja (rojo) = 빨간 | no = 안 매워요
+- La = 그 (살사) | verde = 초록색의 | muchísimo (mucho) = 엄청 많이
+- A ver = 어디 볼까요 | la = 그 (살사) | verde = 초록색의
+- Qué = 정말 (감탄) | rica (rico) = 맛있는
+- Un poco = 조금 | más = 더
+- Más = 더
+- Bueno = 그럼 | si = ~라면 | usted = 아가씨가 (높임) | puede (poder) = 할 수 있어요 | yo = 나 | también = ~도
+- Es que = 실은 ~거든요 | soy (ser) = (저는) ~이에요 | coreana (coreano) = 한국 사람
+- Está (estar) = ~하고 계세요 | llorando (llorar) = 울고 있는
+- Es (ser) = (이유는) ~이에요 | la = 그 (여성 정관사) | emoción = 감동
+- Un = 한 (병) | refresco = 탄산음료 | rápido = 빨리
+- La = 그 (살사) | verde = 초록색의 | no = 안 매워요
+- La = 그 (살사) | roja (rojo) = 빨간 | muchísimo (mucho) = 엄청 많이
+- A ver = 어디 볼까요 | la = 그 (살사) | roja (rojo) = 빨간
+- Una (un) = 한 (잔) | limonada = 레모네이드 | rápido = 빨리
+- Llegué (llegar) = (제가) 도착했어요
+- Ya = 벌써 | se acabó (acabarse) = 다 떨어졌어요
+- Solo = ~만 | tengo (tener) = (나한테) 있어요 | lengua = 혀 (우설)
+- Lengua = 혀, 언어
+- Como = ~ 같은 | el = 그 (남성 정관사) | español = 스페인어
+- No = 아뇨 | lengua = 혀 | de = ~의 | res = 소
+- Pruebe (probar) = 맛보세요 | un poquito (un poco) = 조금만
+- Qué = 정말 (감탄) | suave = 부드러운
+- Me = 저에게 | da (dar) = 주시겠어요 | cinco = 다섯 개 | por favor = 부탁해요
+- Eso = 그렇지
+- Con = ~를 먹으면 | tanta (tanto) = 그만큼 많은 | lengua = 혀 | mañana = 내일은 | habla (hablar) = 말하실 거예요 | mejor = 더 잘
+- Tres = 세 (개) | tacos (taco) = 타코 | de = ~를 넣은 | chorizo = 초리소 (양념 소시지) | por favor = 부탁해요
+- Me = 저에게 | da (dar) = 주시겠어요 | seis = 여섯 개 | por favor = 부탁해요
+- Yo = 내가 | pido (pedir) = (내가) 주문할게
+- Tus (tu) = 네 | tacos (taco) = 타코 | van (ir) = (음식이) 나가 | con todo = 다 넣어서
+- Hoy = 오늘은 | no = 아니야
+- Por qué = 왜
+- Pero si = 아니, ~잖아 | es (ser) = (양파는) ~이야 | tu = 네가 (너의) | favorita (favorito) = 제일 좋아하는 것
+- Es que = 실은 ~거든 | a las nueve = 아홉 시에 | voy (ir) = (나는) 가 | al (a + el) = ~에 | cine = 영화관 | con = ~랑 | Ana = 아나 (이름)
+- Órale = 오 (놀라는 말)
+- Es (ser) = (그거) ~야 | una (un) = 한 (번의) | cita = 데이트
+- Qué = 무엇을 | significa (significar) = 뜻해 | cita = 데이트
+- Significa (significar) = ~를 뜻해 | tacos (taco) = 타코 | sin = ~를 뺀 | cebolla = 양파 | amigo = 친구야
+- Es que = 실은 ~거든 | a las diez = 열 시에 | voy (ir) = (나는) 가 | a = ~에 | un = 어떤 | concierto = 콘서트 | con = ~랑 | Ana = 아나 (이름)

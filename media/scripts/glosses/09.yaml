@@ -1,0 +1,84 @@
+- Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~로 | postre = 디저트
+- Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~할 것으로 | tomar = 마시다
+- Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~로 | entrada = 전채
+- Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~로 | plato fuerte = 주요리
+- Se le antoja (antojarse) = 당기세요, 드시고 싶으세요 | algo = 뭔가 | dulce = 달콤한
+- Me = 저에게 | trae (traer) = 가져다주시겠어요 | la = 그 (여성 정관사) | cuenta = 계산서 | por favor = 부탁해요
+- Me = 저에게 | trae (traer) = 가져다주시겠어요 | el = 그 (남성 정관사) | menú = 메뉴판 | por favor = 부탁해요
+- Me = 저에게 | trae (traer) = 가져다주시겠어요 | más = 더 | tortillas (tortilla) = 토르티야 | por favor = 부탁해요
+- Me = 저에게 | trae (traer) = 가져다주시겠어요 | una (un) = 한 (개) | cuchara = 숟가락 | por favor = 부탁해요
+- Ya = 이제 | terminó (terminar) = 다 드셨어요
+- Algo = 뭔가 | más = 더
+- Aceptan (aceptar) = (가게에서) 받나요 | tarjeta = 카드
+- Aceptan (aceptar) = (가게에서) 받나요 | efectivo = 현금
+- Aceptan (aceptar) = (가게에서) 받나요 | dólares (dólar) = 달러
+- Aceptan (aceptar) = (가게에서) 받나요 | transferencia = 계좌 이체
+- Cómo = 어떻게 | va a (ir a) = ~하실 거예요 | pagar = 계산하다
+- Sopa = 수프 | de = ~를 넣은 | fideo = 가는 국수 | o = 아니면 | consomé = 맑은 고기 수프
+- Le = 손님께 | traigo (traer) = (제가) 가져다드릴까요 | arroz = 밥 | o = 아니면 | espagueti = 스파게티
+- Le = 손님께 | puedo (poder) = (제가) ~해도 될까요 | retirar = 치우다 | su = 손님의 | plato = 접시
+- Desea (desear) = ~하시겠어요 | agregar = 더하다 | propina = 팁
+- Plato = 접시 | limpio = 깨끗한
+- Qué tal = 어땠어요 | el = 그 (남성 정관사) | mole = 몰레 (고추와 향신료 소스 요리)
+- Riquísimo (rico) = 정말 맛있는
+- El = 그 (남성 정관사) | flan = 푸딩
+- Es (ser) = (그게) ~예요 | el mejor = 최고 | de = ~에서 | la = 그 (여성 정관사) | fonda = 백반집
+- Y = 그럼 | qué = 어떤 | otros (otro) = 다른 | postres (postre) = 디저트 | hay (haber) = 있어요
+- Ninguno = 하나도 없어요
+- Por eso = 그러니까 | es (ser) = (그게) ~예요 | el mejor = 최고
+- Qué = 정말 (감탄) | difícil = 어려운
+- Bueno = 그럼 | el = 그 (남성 정관사) | flan = 푸딩
+- Excelente = 탁월한 | decisión = 선택, 결정 | señorita = 아가씨
+- Qué tal = 어땠어요 | el = 그 (남성 정관사) | pescado = 생선
+- El = 그 (남성 정관사) | pastel = 케이크
+- Bueno = 그럼 | el = 그 (남성 정관사) | pastel = 케이크
+- Otro = 한 잔 더 | café = 커피 | joven = 총각 (젊은이를 부르는 말)
+- Ya = 벌써 | lleva (llevar) = (손님은) ~째예요 | tres = 세 (잔)
+- No = 아뇨, 괜찮아요 | gracias = 고맙습니다
+- Llevo (llevar) = (저는) ~째예요 | una (un) = 한 | hora = 시간 | esperando (esperar) = 기다리고 있는
+- A = ~를 (사람 앞에 붙는 말) | su = 손님의 | novia = 여자 친구
+- Uy = 저런 | ya no = 이제 안 | va a (ir a) = (그 사람은) ~할 거예요 | venir = 오다
+- No = 아뇨 | la = 그 (여성 정관사) | cuenta = 계산서
+- Ah = 아 | esa (ese) = 그 친구는 (계산서) | no = 안 | viene (venir) = 와요 | si = ~하면 | no = 안 | la = 그것을 | llama (llamar) = (손님이) 불러요
+- Entonces = 그럼 | me = 저에게 | trae (traer) = 가져다주시겠어요 | la = 그 (여성 정관사) | cuenta = 계산서 | por favor = 부탁해요
+- Enseguida = 바로요
+- Esa (ese) = 그 친구는 (계산서) | siempre = 꼭, 언제나 | llega (llegar) = 와요
+- Ya = 벌써 | lleva (llevar) = (손님은) ~째예요 | dos = 두 (잔)
+- Llevo (llevar) = (저는) ~째예요 | media hora = 30분 | esperando (esperar) = 기다리고 있는
+- Una (un) = 하나 | comida = 점심 정식
+- Son (ser) = (금액이) ~예요 | noventa = 90 | pesos (peso) = 페소
+- Aquí = 여기는 | no = 안 돼요 | joven = 총각 (젊은이를 부르는 말)
+- Puro = 오직 ~만 | efectivo = 현금
+- No tengo (tener) = (저는) 없어요
+- Bueno = 자 | dónde = 어디서 | lavo (lavar) = (제가) 씻을까요 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시들
+- No hombre = 에이, 무슨
+- Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금 인출기 | en = ~에 | la = 그 (여성 정관사) | farmacia = 약국
+- Qué = 정말 (감탄) | bueno = 다행인
+- Ahorita = 금방 | vengo (venir) = (제가) 올게요
+- Si = ~하면 | no = 안 | sirve (servir) = (기계가) 작동해요 | aquí = 여기 | están (estar) = 있어요 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시들
+- Son (ser) = (금액이) ~예요 | ochenta = 80 | pesos (peso) = 페소
+- Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금 인출기 | en = ~에 | el = 그 (남성 정관사) | metro = 지하철역
+- Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~할 것으로 | comer = 먹다
+- Hoy = 오늘은 | no = ~ 않다 | quiero (querer) = (저는) 원해요 | carne = 고기
+- Las (la) = 그 (여성 복수 정관사) | enchiladas (enchilada) = 엔칠라다 (소스를 끼얹은 토르티야 요리) | de = ~를 넣은 | pollo = 닭고기
+- Pero = 그런데 | el = 그 (남성 정관사) | pollo = 닭 | es (ser) = ~예요 | carne = 고기 | no = 그렇죠?
+- El = 그 (남성 정관사) | pollo = 닭
+- Bueno = 뭐 | un poquito (un poco) = 아주 조금
+- No hay (haber) = 없어요 | algo = 뭔가 | sin = ~이 안 들어간 | ese = 그 | poquito (poco) = 조금
+- Chile = 고추 | relleno = 속을 채운 | de = ~로 | queso = 치즈 | con = ~을 곁들인 | arroz = 밥
+- Perfecto = 딱 좋아요
+- Hoy = 오늘은 | el = 그 (남성 정관사) | pollo = 닭 | descansa (descansar) = 쉬어요
+- La = 그 (여성 정관사) | sopa = 수프 | de = ~를 넣은 | pollo = 닭고기
+- Chile = 고추 | relleno = 속을 채운 | de = ~로 | queso = 치즈 | con = ~를 곁들인 | ensalada = 샐러드
+- Señora = 아주머니
+- No hay (haber) = 없어 | cuenta = 계산서 | Lucía = 루시아 (이름)
+- Ya = 벌써 | pagué (pagar) = (내가) 냈어
+- Cuándo = 언제
+- Si = ~잖아 (따지는 말) | solo = ~만 | fuiste (ir) = (너는) 갔어 | al (a + el) = ~에 | baño = 화장실
+- Truco = 수법, 요령 | coreano = 한국식의
+- Muchas gracias = 정말 고마워 | por = ~에 대해 | tu = 너의 | ayuda = 도움
+- Ay = 아이참 | amiga (amigo) = 친구야
+- Pues = 그럼 | yo = 내가 | pago (pagar) = (내가) 낼게 | los (el) = 그 (남성 복수 정관사) | churros (churro) = 추로스
+- Bueno = 그래 | si = ~라면 | eres (ser) = (네가) ~해 | más = 더 | rápida (rápido) = 빠른 | que = ~보다 | yo = 나
+- Muchas gracias = 정말 고마워 | por = ~에 대해 | las (la) = 그 (여성 복수 정관사) | fotos (foto) = 사진들
+- Pues = 그럼 | yo = 내가 | pago (pagar) = (내가) 낼게 | el = 그 (남성 정관사) | café = 커피
