@@ -58,7 +58,6 @@ export const DARK_COLORS: Colors = {
 /** Illustration colours, identical in both themes. */
 export const ART_COLORS = {
   cream: "#FFF6E6",
-  yellow: "#FFB627",
   paleYellow: "#FFD574",
   ink: "#2A2238",
 };
