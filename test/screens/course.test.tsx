@@ -106,7 +106,7 @@ describe("a topic page", () => {
   test("lists the topic's expressions, 13 episodes and mission", async () => {
     await launchApp("/course/2");
     expect(getText(catalog.expressions.getById("expr_02_1").es)).toBeOnTheScreen();
-    expect(queryAllControls(/, (대화 쇼츠|스피드 듣기|9분 레슨)/)).toHaveLength(13);
+    expect(queryAllControls(/, \d분/)).toHaveLength(13);
     expect(getControl(/대화 미션$/)).toBeOnTheScreen();
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDaysToDateKey, formatDateKey } from "./dates";
 
 function formatUtcDateKey(dayOffset: number) {
@@ -10,13 +10,13 @@ test.each(["00:00:00", "07:00:00", "23:59:59"])("the date key at %s is the local
   expect(formatDateKey(new Date(`2027-01-10T${time}`))).toBe("2027-01-10");
 });
 
-// In America/Santiago, 2027-04-03 lasts 25 hours, and 2027-09-05 starts at 01:00.
+// In America/Havana, 2027-11-07 lasts 25 hours, and 2027-03-14 starts at 01:00.
 test.each([
-  ["2027-04-03", 1, "2027-04-04"],
-  ["2027-04-04", -1, "2027-04-03"],
-  ["2027-09-04", 1, "2027-09-05"],
-  ["2027-09-05", 1, "2027-09-06"],
-  ["2027-09-06", -1, "2027-09-05"],
+  ["2027-11-07", 1, "2027-11-08"],
+  ["2027-11-08", -1, "2027-11-07"],
+  ["2027-03-13", 1, "2027-03-14"],
+  ["2027-03-14", 1, "2027-03-15"],
+  ["2027-03-15", -1, "2027-03-14"],
 ])("%s plus %i days is %s across a daylight saving change", (dateKey, dayCount, expected) => {
   expect(addDaysToDateKey(dateKey, dayCount)).toBe(expected);
 });

@@ -1,10 +1,10 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDaysToDateKey } from "./dates";
 import { getCurrentStreak, getLongestStreak } from "./streak";
 
-/** The generated histories span the daylight saving change of America/Santiago on 2027-09-05. */
-const TODAY = "2027-09-10";
+/** The generated histories span the daylight saving change of America/Havana on 2027-03-14. */
+const TODAY = "2027-03-19";
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
 const dailySecondsArbitrary = fc.array(fc.constantFrom(0, 59, 60, 61, 600, 900), {
@@ -39,7 +39,7 @@ test.each([
   expect(getCurrentStreak(buildDayLogs([...dailySeconds]), TODAY)).toBe(expected);
 });
 
-test.each(["2027-04-05", "2027-09-06"])(
+test.each(["2027-11-09", "2027-03-15"])(
   "a streak ending on %s spans a daylight saving change",
   (today) => {
     expect(getCurrentStreak(buildDayLogs([60, 60, 60, 60], today), today)).toBe(4);

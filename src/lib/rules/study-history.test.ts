@@ -9,8 +9,8 @@ test("recent logs have 0 s for a day without study", () => {
 });
 
 test.each([
-  ["2027-04-02", "2027-04-03", "2027-04-04"],
-  ["2027-09-04", "2027-09-05", "2027-09-06"],
+  ["2027-11-06", "2027-11-07", "2027-11-08"],
+  ["2027-03-13", "2027-03-14", "2027-03-15"],
 ])("recent logs list %s, %s and %s once each across a daylight saving change", (...dates) => {
   expect(getRecentDayLogs([], dates[2], 3).map(({ date }) => date)).toEqual(dates);
 });

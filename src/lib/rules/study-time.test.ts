@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addStudyInterval, getStudySeconds, isGoalMet } from "./study-time";
 
 test("a day without a log has 0 s", () => {
@@ -20,11 +20,12 @@ test("an interval is added to the log of its local date", () => {
   ]);
 });
 
-// In America/Santiago, the last hour of 2027-04-03 repeats and the first hour of 2027-09-05 is skipped.
+// In America/Havana, the first hour of 2027-11-07 repeats and that of 2027-03-14 is skipped.
 test.each([
   ["2027-01-09", "2027-01-10"],
-  ["2027-04-03", "2027-04-04"],
-  ["2027-09-04", "2027-09-05"],
+  ["2027-11-06", "2027-11-07"],
+  ["2027-11-07", "2027-11-08"],
+  ["2027-03-13", "2027-03-14"],
 ])("an interval is split where %s becomes %s", (firstDate, secondDate) => {
   const endTime = new Date(Date.parse(`${secondDate}T00:00:00`) + 3000);
   expect(addStudyInterval([], endTime, 10)).toEqual([

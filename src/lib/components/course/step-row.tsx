@@ -7,13 +7,13 @@ import AppText from "@/src/lib/components/app-text";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { getStepRoute, getStepTitle } from "@/src/lib/data/course-path";
+import { getStepRoute } from "@/src/lib/data/course-path";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import type { CourseProgress } from "@/src/lib/hooks/use-course-progress";
 import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
 import { getProgressPercent } from "@/src/lib/rules/watched-segments";
 import { RADII, type ColorName } from "@/src/lib/theme";
-import { formatStepCaption } from "./format-step-caption";
+import { getStepText } from "./step-text";
 import StepThumbnail from "./step-thumbnail";
 
 /** `text` is read by a screen reader, and displayed if there is no `icon`. */
@@ -38,12 +38,11 @@ type Props = { step: PathStep; progress: CourseProgress };
 export default function StepRow({ step, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const title = getStepTitle(step);
-  const caption = formatStepCaption(step);
+  const { headline, caption, label } = getStepText(step);
   const status = getStepStatus(step, progress, t);
   return (
     <Touchable
-      label={[title, caption, status?.text ?? []].flat().join(", ")}
+      label={status === null ? label : `${label}, ${status.text}`}
       onPress={() => router.navigate(getStepRoute(step, progress.isUnlocked))}
       style={[
         styles.row,
@@ -52,7 +51,7 @@ export default function StepRow({ step, progress }: Props): ReactNode {
     >
       <StepThumbnail step={step} />
       <View style={styles.text}>
-        <AppText isBold>{title}</AppText>
+        <AppText isBold>{headline}</AppText>
         <AppText variant="caption" color="textSecondary">
           {caption}
         </AppText>

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import AppText from "@/src/lib/components/app-text";
 
-type Props = { action: string; detail: string };
+type Props = { action: string; caption: string };
 
-export default function PlanItemCaption({ action, detail }: Props): ReactNode {
+export default function PlanItemCaption({ action, caption }: Props): ReactNode {
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
       <AppText variant="caption" color="primaryText" isBold>
         {action}
       </AppText>
-      {` · ${detail}`}
+      {` · ${caption}`}
     </AppText>
   );
 }

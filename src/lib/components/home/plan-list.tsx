@@ -49,15 +49,15 @@ export default function PlanList({ title, items, onOpenItem }: Props): ReactNode
           return (
             <Touchable
               key={item.step.id}
-              label={`${text.title}, ${text.action}, ${text.detail}`}
+              label={text.label}
               onPress={() => onOpenItem(item)}
               style={[cardStyle, styles.item]}
             >
               <StepThumbnail step={item.step} />
               <View style={styles.text}>
-                <PlanItemCaption action={text.action} detail={text.detail} />
+                <PlanItemCaption action={text.action} caption={text.caption} />
                 <AppText isBold numberOfLines={1}>
-                  {text.title}
+                  {text.headline}
                 </AppText>
               </View>
             </Touchable>

@@ -21,11 +21,11 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
   const colors = useColors();
   const cardStyle = useCardStyle();
   const { step, positionSec } = item;
-  const { action, detail, title } = getPlanItemText(item);
+  const { action, caption, headline, label } = getPlanItemText(item);
   const overline = positionSec > 0 ? action : t("home.hero.current");
   return (
     <Touchable
-      label={t("home.nextStepLabel", { description: `${title}, ${action}, ${detail}` })}
+      label={t("home.nextStepLabel", { description: label })}
       onPress={onPress}
       style={[cardStyle, styles.card]}
     >
@@ -35,8 +35,8 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
       )}
       <View style={styles.footer}>
         <View style={styles.text}>
-          <PlanItemCaption action={overline} detail={detail} />
-          <AppText variant="title">{title}</AppText>
+          <PlanItemCaption action={overline} caption={caption} />
+          <AppText variant="title">{headline}</AppText>
         </View>
         <View style={[styles.play, { backgroundColor: colors.primary }]}>
           <Icon

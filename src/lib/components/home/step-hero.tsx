@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { formatStepCaption } from "@/src/lib/components/course/format-step-caption";
 import PracticeArt from "@/src/lib/components/course/practice-art";
 import Mascot from "@/src/lib/components/mascot";
 import { catalog } from "@/src/lib/data/catalog";
@@ -61,7 +60,7 @@ export default function StepHero({ item, onPress }: Props): ReactNode {
       <IllustratedHero
         overline={t("home.hero.firstLesson.overline")}
         title={t("home.hero.firstLesson.title")}
-        caption={formatStepCaption(step)}
+        caption={t("home.hero.firstLesson.caption")}
         actionTitle={t("home.hero.firstLesson.action")}
         actionIcon="play"
         onPress={onPress}

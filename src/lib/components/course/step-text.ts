@@ -1,0 +1,20 @@
+import { catalog } from "@/src/lib/data/catalog";
+import { getStepTitle } from "@/src/lib/data/course-path";
+import { i18n } from "@/src/lib/i18n";
+import type { PathStep } from "@/src/lib/rules/course-outline";
+import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
+
+/** The two displayed lines of a step, and the `label` that a screen reader gets instead. */
+type StepText = { headline: string; caption: string; label: string };
+
+export function getStepText(step: PathStep): StepText {
+  const title = getStepTitle(step);
+  if (step.kind !== "episode") {
+    const caption = i18n.t(`course.step.${step.kind}`);
+    return { headline: title, caption, label: `${title}, ${caption}` };
+  }
+  const { episode, topicId } = step;
+  const { headline, caption } = splitEpisodeTitle(episode, catalog.topics.getById(topicId).nameKo);
+  const duration = i18n.t("common.minutes", { minutes: Math.round(episode.durationSec / 60) });
+  return { headline, caption: `${caption} · ${duration}`, label: `${title}, ${duration}` };
+}
