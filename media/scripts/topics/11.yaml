@@ -35,7 +35,7 @@ expressions:
     ko: 두 블록 쭉 가세요.
     pattern: Siga derecho + 거리
     register: polite
-    noteKo: 멕시코에서는 거리를 cuadra(블록)로 세요. derecho는 직진, derecha는 오른쪽이에요.
+    noteKo: 멕시코에서는 거리를 cuadra(블록)로 말해요. derecho는 직진, derecha는 오른쪽이에요.
     patternNoteKo: 블록 수를 말하거나, hasta(~까지) 뒤에 장소를 붙여요.
     otherRegister: Sigue derecho dos cuadras. | 두 블록 쭉 가.
     substitutions:
@@ -50,7 +50,7 @@ localReplies:
     - Dé vuelta a la derecha. | 오른쪽으로 도세요.
     - Está al fondo, a la izquierda. | 맨 안쪽 왼편에 있어요.
     - Está cerca, a tres cuadras. | 가까워요. 세 블록 거리예요.
-    - En la esquina, enfrente del banco. | 모퉁이에요, 은행 맞은편이요.
+    - En la esquina, enfrente del banco. | 모퉁이에 있어요. 은행 맞은편이요.
 dialogues:
   - titleKo: 주스를 너무 마셨어
     situationKo: 화장실이 급해진 미나가 노점 주인에게 달려가요.
@@ -76,7 +76,7 @@ dialogues:
         - 화장실 요금은 얼마일까요? | 5페소 | Cinco pesos
   - titleKo: 타코는 벌써 먹었는데
     situationKo: 타코를 다 먹은 준호가 계산하려고 카드를 꺼내요.
-    noteKo: al lado de는 ~ 옆에, enfrente de는 ~ 맞은편에라는 뜻이에요.
+    noteKo: al lado de는 옆, enfrente de는 맞은편이나 바로 앞이에요.
     icon: credit-card-off
     cast: [junho, beto]
     lines:
@@ -147,7 +147,7 @@ dialogues:
     lines:
       - junho | Mateo, ¿hay [un café] por aquí? | 마테오, 이 근처에 카페 있어?
       - mateo | Muchos. ¿Te gustan [los churros]? | 많지. 추로스 좋아해?
-      - junho | ¡Claro! Me gusta [todo lo dulce]. | 그럼! 단건 다 좋아해.
+      - junho | ¡Claro! Me gusta [todo lo dulce]. | 그럼! 단거라면 다 좋아.
       - mateo | Sigue derecho. Hay uno enfrente del banco. | 쭉 가. 은행 맞은편에 하나 있어.
       - junho | ¿Y tú no vienes? | 너는 안 가?
       - mateo | No, estoy a dieta. | 응, 나 다이어트 중이야.

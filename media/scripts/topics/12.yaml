@@ -8,6 +8,8 @@ lessonSkillsKo:
   learn: 몇 시인지 말하기
   substitute: 하루 일정 묻기
   listen: 시각 알아듣기
+respellings:
+  pijama: piyama
 expressions:
   - es: ¿A qué hora [abre el museo]?
     ko: 박물관은 몇 시에 열어요?
@@ -17,7 +19,7 @@ expressions:
     patternNoteKo: a qué hora 바로 뒤에 동사가 오고, 주어는 그다음이에요.
     substitutions:
       - ¿A qué hora [cierra el mercado]? | 시장이 닫다 | 시장은 몇 시에 닫아요?
-      - ¿A qué hora [es el desayuno]? | 아침 식사이다 | 아침 식사는 몇 시예요?
+      - ¿A qué hora [es el desayuno]? | 아침 식사가 있다 | 아침 식사는 몇 시예요?
       - ¿A qué hora [salimos]? | 우리가 나가다 | 우리 몇 시에 나가요?
     recallPrompt: sofia | Mañana vamos al museo. | 내일 박물관 가자.
   - es: Son las [dos y media].
@@ -52,7 +54,7 @@ localReplies:
     - ¡Apúrate, ya es muy tarde! | 서둘러, 벌써 많이 늦었어!
 dialogues:
   - titleKo: 너무 부지런한 여행자
-    situationKo: 나갈 준비를 마친 미나가 자고 있는 소피아를 깨워요.
+    situationKo: 벽시계가 멈춘 집에서 미나가 자는 소피아를 깨워요.
     noteKo: son las는 지금 몇 시, a las는 몇 시에라는 뜻이에요.
     icon: sleep
     cast: [mina, sofia]
@@ -100,44 +102,44 @@ dialogues:
     cast: [mina, sofia]
     lines:
       - sofia | Mina, ¿sabes si hoy abre la lavandería? | 미나야, 오늘 빨래방 여는지 알아?
-      - mina | Sí, abre de [nueve] a [dos]. | 응, 9시부터 2시까지 열어.
-      - sofia | ¡Faltan quince minutos! | 15분 남았잖아!
+      - mina | Sí, abre de [nueve] a [tres]. | 응, 9시부터 3시까지 열어.
+      - sofia | ¡Faltan treinta minutos! | 30분 남았잖아!
       - mina | ¿Por qué no vas mañana? | 내일 가지 그래?
       - sofia | Es que ya no tengo ropa limpia. | 이제 깨끗한 옷이 없단 말이야.
       - mina | Oye, ¿esa es mi blusa? | 잠깐, 그거 내 블라우스야?
       - sofia | ¡Ya es muy tarde! ¡Adiós! | 너무 늦었다! 갔다 올게!
-    question: 빨래방은 오늘 몇 시에 닫을까요? | 2시 | de nueve a dos
+    question: 빨래방은 오늘 몇 시에 닫을까요? | 3시 | de nueve a tres
     fast:
-      titleKo: 빨래방은 몇 시에 닫을까?
+      titleKo: 빨래방은 몇 시에 열까?
       changes:
-        2: Sí, abre de [nueve] a [seis]. | 응, 9시부터 6시까지 열어.
-        3: ¡Faltan veinte minutos! | 20분 남았잖아!
+        2: Sí, abre de [ocho] a [tres]. | 응, 8시부터 3시까지 열어.
+        6: Oye, ¿esa es mi pijama? | 잠깐, 그거 내 잠옷이야?
       questions:
-        - 빨래방은 오늘 몇 시에 닫을까요? | 6시 | de nueve a seis
-        - 빨래방이 닫기까지 몇 분 남았을까요? | 20분 | veinte minutos
+        - 빨래방은 몇 시에 문을 열까요? | 8시 | de ocho a tres
+        - 소피아는 미나의 어떤 옷을 입었을까요? | 잠옷 | mi pijama
   - titleKo: 벽시계만 믿었더니
     situationKo: 준호와 마테오가 한국 대 멕시코 축구 중계를 기다려요.
     noteKo: partido는 경기, no sirve는 고장 났다는 뜻이에요.
     icon: soccer
     cast: [junho, mateo]
     lines:
-      - junho | Traje palomitas. ¿A qué hora [es el partido]? | 팝콘 가져왔어. 경기가 몇 시야?
-      - mateo | A las siete. Mira, faltan dos horas. | 7시. 봐, 두 시간 남았어.
-      - junho | Ese reloj no sirve. ¡Son las [ocho]! | 저 시계 고장 났어. 지금 8시야!
-      - mateo | ¡No puede ser! ¡Prende la tele! | 말도 안 돼! 텔레비전 켜 봐!
+      - junho | Oye, Mateo, ¿a qué hora [es el partido]? | 마테오, 경기가 몇 시야?
+      - mateo | A las tres. Mira, son las [dos y media]. | 3시. 봐, 지금 2시 반이야.
+      - junho | Ese reloj no sirve. ¡Son las [cuatro]! | 저 시계 고장 났어. 지금 4시야!
+      - mateo | ¡No puede ser! ¡La tele, rápido! | 말도 안 돼! 텔레비전, 빨리!
       - junho | ¡Corea dos, México cero! | 한국 2, 멕시코 0!
       - mateo | Ay. Esa tele tampoco sirve. | 윽. 저 텔레비전도 고장이네.
-    question: 지금은 실제로 몇 시일까요? | 8시 | Son las ocho
+    question: 지금은 실제로 몇 시일까요? | 4시 | Son las cuatro
     fast:
       titleKo: 진짜 시각은 몇 시일까?
       changes:
-        3: Ese reloj no sirve. ¡Son las [siete y media]! | 저 시계 고장 났어. 지금 7시 반이야!
+        3: Ese reloj no sirve. ¡Son las [cuatro y media]! | 저 시계 고장 났어. 지금 4시 반이야!
         5: ¡Corea tres, México cero! | 한국 3, 멕시코 0!
       questions:
-        - 지금은 실제로 몇 시일까요? | 7시 반 | siete y media
+        - 지금은 실제로 몇 시일까요? | 4시 반 | cuatro y media
         - 한국은 몇 골을 넣었을까요? | 세 골 | Corea tres
   - titleKo: 카르멘 할머니의 약속
-    situationKo: 간식을 들고 놀러 온 카르멘이 갑자기 시간을 물어요.
+    situationKo: 놀러 온 카르멘이 멈춘 벽시계를 보고 시간을 물어요.
     noteKo: ¿Qué hora tiene?는 어른이나 모르는 사람에게 시각을 묻는 말이에요.
     icon: watch
     cast: [mina, carmen]
@@ -183,7 +185,7 @@ mission:
         - Listo. Abre de diez a siete. | misheard_detail | siete는 7이고, 닫는 시각은 seis(6)라고 했어요.
         - Listo. Abre de nueve a seis. | misheard_detail | nueve는 9이고, 여는 시각은 diez(10)라고 했어요.
     - line: Mi celular no prende. ¿Qué hora es? | 내 휴대폰이 안 켜져. 지금 몇 시야?
-      intentKo: 시계가 9시 30분을 가리켜요. 알려 주세요.
+      intentKo: 내 휴대폰에는 9시 30분이라고 떠요.
       reply: Son las nueve y media. | 9시 반이야.
       distractors:
         - A las nueve y media. | question_type | a las는 몇 시에 하느냐는 질문의 답이고 지금 시각은 son las로 말해요.

@@ -29,7 +29,7 @@ expressions:
     otherRegister: ¿Me llevas al aeropuerto? | 공항까지 데려다줄래?
     substitutions:
       - ¿Me lleva [a esta dirección]? | 이 주소로 | 이 주소로 가 주시겠어요?
-      - ¿Me lleva [al Zócalo]? | 소칼로로 | 소칼로까지 가 주시겠어요?
+      - ¿Me lleva [al Zócalo]? | 소칼로 광장으로 | 소칼로까지 가 주시겠어요?
       - ¿Me lleva [a mi hotel]? | 제 호텔로 | 제 호텔까지 가 주시겠어요?
     recallPrompt: beto | ¿Taxi? ¿A dónde va? | 택시요? 어디 가세요?
   - es: Me bajo en [la esquina].
@@ -62,7 +62,7 @@ dialogues:
       - beto | ¿Mande? ¡Ah, sí! ¡Súbale! | 네? 아, 가요! 타세요!
       - mina | ¿Cuánto cuesta [el pasaje]? | 차비는 얼마예요?
       - beto | Ocho pesos. La música es gratis. | 8페소요. 음악은 공짜고요.
-      - mina | Aquí están. ¿Y queda muy lejos? | 여기요. 많이 먼가요?
+      - mina | Aquí tiene. ¿Y está muy lejos? | 여기요. 많이 먼가요?
       - beto | A cinco canciones. Yo le aviso. | 노래 다섯 곡 거리예요. 내가 알려 줄게요.
       - mina | ¡Me gusta [este camión]! | 이 버스 마음에 드네요!
     question: 버스 요금은 얼마일까요? | 8페소 | Ocho pesos
@@ -125,11 +125,11 @@ dialogues:
       - junho | ¡Por fin! ¿Este camión va [al estadio]? | 드디어 왔네! 이 버스 경기장으로 가요?
       - raul | No, joven. Viene del estadio. | 아뇨. 경기장에서 오는 버스예요.
       - junho | ¿Entonces cuál tomo? | 그럼 어느 걸 타요?
-      - raul | El verde, ahí enfrente. | 저기 맞은편에서 초록색 버스요.
+      - raul | El azul, ahí enfrente. | 저기 맞은편에서 파란색 버스요.
       - junho | ¿Ese que ya se va? | 지금 떠나는 저거요?
       - raul | Ese. Pasa otro en veinte minutos. | 그거요. 20분 뒤에 또 와요.
       - junho | Bueno, hay tiempo para un taco. | 뭐, 타코 하나 먹을 시간은 생겼네요.
-    question: 준호는 무슨 색 버스를 타야 할까요? | 초록색 | El verde
+    question: 준호는 무슨 색 버스를 타야 할까요? | 파란색 | El azul
     fast:
       titleKo: 무슨 색 버스를 탈까?
       changes:
@@ -146,7 +146,7 @@ dialogues:
     lines:
       - lucia | ¡Mina! ¿No pasa tu camión? Traigo carro. | 미나야! 버스가 안 와? 나 차 가져왔어.
       - mina | Señorita taxista, ¿me lleva [al museo]? | 기사님, 박물관까지 가 주시겠어요?
-      - lucia | Te llevo, pero soy muy cara. | 태워 줄게. 근데 나 되게 비싸.
+      - lucia | Te llevo, pero no es gratis. | 태워 줄게. 근데 공짜는 아니야.
       - mina | ¿Cuánto cuesta [el viaje]? | 요금이 얼만데?
       - lucia | Dos tacos al pastor. | 파스토르 타코 두 개.
       - mina | ¡Qué [barato]! Y de propina, un churro. | 싸다! 팁으로 추로스도 하나 줄게.

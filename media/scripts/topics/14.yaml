@@ -61,7 +61,7 @@ dialogues:
       - mina | Tengo una reservación a nombre de [Kim]. | 김이라는 이름으로 예약했어요.
       - elena | Sí, tres noches. Su cuarto es el doce. | 네, 3박이네요. 방은 12호예요.
       - mina | Gracias. ¡Qué [rico huele]! | 고맙습니다. 냄새가 정말 좋네요!
-      - elena | Es chocolate. Hay gratis todas las tardes. | 핫초코예요. 오후마다 무료로 드려요.
+      - elena | Es chocolate. En las tardes es gratis. | 핫초코예요. 오후에는 무료예요.
       - mina | ¿Puedo vivir aquí? | 저 여기서 살아도 돼요?
     question: 미나의 방은 몇 호일까요? | 12호 | el doce
     fast:
@@ -82,7 +82,7 @@ dialogues:
       - junho | ¡Qué [temprano]! Prefiero [dormir]. | 너무 이르네요! 그냥 잘래요.
       - diego | Mañana hay chilaquiles con queso. | 내일은 치즈 올린 칠라킬레스가 나오는데요.
       - junho | ¿Puede [llamarme a las siete]? | 7시에 전화 좀 주시겠어요?
-      - diego | Con gusto. Nunca falla. | 그럼요. 이 말은 늘 통한다니까요.
+      - diego | Con gusto. Todos dicen lo mismo. | 그럼요. 다들 그렇게 말씀하세요.
     question: 조식은 어디에서 먹을까요? | 테라스 | en la terraza
     fast:
       titleKo: 조식은 어디서 먹을까?
@@ -144,7 +144,7 @@ dialogues:
       - mina | ¿A qué hora [sale del hotel]? | 호텔에서 몇 시에 출발해?
       - lucia | A las diez. Son [seiscientos] pesos. | 10시에. 600페소야.
       - mina | ¿Incluye [comida]? | 점심 포함이야?
-      - lucia | Sí, mole negro. Y un guía, y el museo. | 응, 몰레 네그로. 가이드도 있고 박물관도 가.
+      - lucia | Sí, mole negro. Y también el museo. | 응, 몰레 네그로. 박물관도 포함이고.
       - mina | ¿Mole? No digas más. ¡Vamos! | 몰레? 더 말할 것도 없어. 가자!
     question: 투어 요금은 얼마일까요? | 600페소 | seiscientos
     fast:
@@ -197,6 +197,6 @@ mission:
         - Oye, dame otro cuarto. | register | oye와 dame는 tú에게 하는 명령이라 존대하던 직원에게는 거칠게 들려요.
         - ¿Le doy otro cuarto? | person | le doy는 내가 직원에게 방을 준다는 뜻이에요.
   registerNote:
-    noteKo: 직원이 말하는 su cuarto는 손님의 방이에요. usted에게는 su, tú에게는 tu를 써요. su는 제삼자의 것도 가리켜서 문맥으로 가려요.
+    noteKo: 직원이 말하는 su cuarto는 손님의 방이에요. usted에게는 su, tú에게는 tu를 써요. su는 제삼자의 것도 가리켜서 문맥으로 구별해요.
     casual: Tu cuarto ya está listo. | 네 방 준비 다 됐어.
     polite: Su cuarto ya está listo. | 손님 방이 준비됐어요.

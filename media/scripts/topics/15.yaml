@@ -18,7 +18,7 @@ expressions:
     substitutions:
       - Vengo de [trabajo]. | 일 | 일 때문에 왔어요.
       - Vengo de [luna de miel]. | 신혼여행 | 신혼여행으로 왔어요.
-      - Vengo de [intercambio]. | 교환 유학 | 교환 학생으로 왔어요.
+      - Vengo de [intercambio]. | 교환 학생 | 교환 학생으로 왔어요.
     recallPrompt: raul | ¿Cuál es el motivo de su viaje? | 여행 목적이 뭔가요?
   - es: Me voy a quedar [diez días].
     ko: 열흘 머물 거예요.
@@ -103,7 +103,7 @@ dialogues:
     icon: passport
     cast: [junho, raul]
     lines:
-      - junho | Buenas noches. Aquí tiene [mi pasaporte]. | 안녕하세요. 여권 여기 있어요.
+      - junho | Buenas tardes. Aquí tiene [mi pasaporte]. | 안녕하세요. 여권 여기 있어요.
       - raul | ¿Este es usted? ¿Con el pelo azul? | 이게 본인이에요? 파란 머리인데요?
       - junho | Sí, la foto es de hace ocho años. | 네, 8년 전 사진이에요.
       - raul | Mire a la cámara. ¿Es cantante? | 카메라를 보세요. 가수세요?
@@ -193,7 +193,7 @@ mission:
       intentKo: 심사관 말대로 일할 계획은 없어요.
       reply: No, no vengo a trabajar. | 네, 일하러 온 게 아니에요.
       distractors:
-        - Sí, oficial, vengo a trabajar. | korean_transfer | 한국어로는 네라고 하지만, 일하지 않는다면 스페인어로는 no라고 답해요.
+        - Sí, oficial, vengo a trabajar. | korean_transfer | 한국어의 네와 달리 sí, vengo는 일하러 왔다는 뜻이라 no로 답해야 해요.
         - No, no vienes a trabajar. | person | vienes는 네가 온다는 뜻이라 내 얘기는 vengo로 해요.
     - line: Listo. Su maleta sale en la banda trece. | 다 됐습니다. 짐은 13번 벨트에서 나와요.
       intentKo: 짐이 나오는 벨트 번호를 되짚고 인사해요.

@@ -16,7 +16,7 @@ expressions:
     noteKo: 티셔츠는 멕시코에서 playera예요. 구경만 할 때는 Solo estoy viendo라고 해요.
     patternNoteKo: buscando 뒤에 전치사 없이 물건을 바로 붙여요.
     substitutions:
-      - Estoy buscando [un sombrero]. | 챙 모자 | 챙 모자를 찾고 있어요.
+      - Estoy buscando [un sombrero]. | 챙 넓은 모자 | 챙 넓은 모자를 찾고 있어요.
       - Estoy buscando [una chamarra]. | 점퍼 | 점퍼를 찾고 있어요.
       - Estoy buscando [un regalo]. | 선물 | 선물을 찾고 있어요.
     recallPrompt: rosa | Pásele. ¿Qué anda buscando? | 들어오세요. 뭐 찾으세요?
@@ -52,7 +52,7 @@ localReplies:
     - Se lo puede probar aquí atrás. | 이 뒤에서 입어 보셔도 돼요.
     - A ver, ¿cómo le quedó? | 어디 봐요. 잘 맞으세요?
 dialogues:
-  - titleKo: 이미 타코가 있는 옷
+  - titleKo: 살사가 튄 티셔츠
     situationKo: 점심을 먹다 옷에 살사를 흘린 준호가 가게에 들러요.
     noteKo: ¿De qué color?는 색을 묻는 말이에요. 색 이름만 답해도 돼요.
     icon: tshirt-crew
@@ -106,7 +106,7 @@ dialogues:
       - mina | Está un poquito cara. ¿Es lo menos? | 조금 비싸네요. 더 싸게는 안 되나요?
       - rosa | La hizo mi mamá. Tardó dos semanas. | 우리 어머니가 만드셨어요. 2주 걸렸죠.
       - mina | Entonces, sin descuento. Me llevo [esta]. | 그럼 안 깎을게요. 이걸로 살게요.
-      - rosa | ¡Le va a dar mucho gusto! | 들으면 정말 기뻐하실 거예요!
+      - rosa | ¡Le va a dar mucho gusto! | 들으시면 정말 기뻐하실 거예요!
     question: 블라우스를 만드는 데 얼마나 걸렸을까요? | 2주 | dos semanas
     fast:
       titleKo: 누가 만든 옷일까?

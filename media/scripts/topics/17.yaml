@@ -62,7 +62,7 @@ dialogues:
       - lucia | ¡Qué [bueno]! ¿Y qué pediste? | 잘했다! 뭐 시켰는데?
       - mina | Dos tamales. Pero me dieron doce. | 타말 두 개. 근데 열두 개를 주더라.
       - lucia | ¿Y qué vas a hacer con tanta comida? | 그 많은 걸 다 어쩌려고?
-      - mina | Pues, celebrar contigo. ¿Quieres uno? | 너랑 파티해야지. 하나 먹을래?
+      - mina | Pues, compartir. ¿Quieres uno? | 나눠 먹어야지. 하나 먹을래?
     question: 미나는 실제로 몇 개를 받았을까요? | 열두 개 | me dieron doce
     fast:
       titleKo: 몇 개를 받았을까?
@@ -89,7 +89,7 @@ dialogues:
       titleKo: 근처에서 뭘 팔까?
       changes:
         4: Desde las once de la mañana. | 오전 11시부터.
-        5: ¡Con razón! Mira, ahí venden tortas. | 어쩐지! 봐, 저기 샌드위치 판다.
+        5: ¡Con razón! Mira, ahí venden tortas. | 어쩐지! 봐, 저기 토르타 샌드위치 판다.
       questions:
         - 근처에서 파는 음식은 뭘까요? | 토르타 샌드위치 | tortas
         - 준호는 몇 시부터 굶었을까요? | 오전 11시 | las once de la mañana
@@ -105,20 +105,20 @@ dialogues:
       - mina | ¿A ti? ¿En serio? | 네가? 진짜?
       - sofia | Ayer le dije pescado a mi maestro. | 어제는 선생님한테 생선님이라고 했어.
       - mina | ¡No! ¿Y qué hizo? | 세상에! 그래서 어떻게 하셨어?
-      - sofia | Se rio y me dio un chocolate. | 웃으면서 초콜릿을 주셨어.
+      - sofia | Nada, me dio un chocolate. | 그냥 초콜릿을 주셨어.
       - mina | ¡Entonces voy a hablar más! | 그럼 나도 말 많이 해야겠다!
     question: 선생님은 소피아에게 뭘 줬을까요? | 초콜릿 | un chocolate
     fast:
       titleKo: 선생님은 뭘 줬을까?
       changes:
         5: El lunes le dije pescado a mi maestro. | 월요일엔 선생님한테 생선님이라고 했어.
-        7: Se rio y me dio una manzana. | 웃으면서 사과를 하나 주셨어.
+        7: Nada, me dio una manzana. | 그냥 사과를 하나 주셨어.
       questions:
         - 선생님은 소피아에게 뭘 줬을까요? | 사과 한 개 | una manzana
         - 소피아는 언제 말실수를 했을까요? | 월요일 | El lunes
-  - titleKo: 집이 그리운 저녁
+  - titleKo: 집이 그리운 날
     situationKo: 가족 생일에 전화가 연결되지 않아 준호가 풀이 죽었어요.
-    noteKo: 한국은 멕시코시티보다 15시간 빨라요. 이곳 오후는 한국의 새벽이에요.
+    noteKo: 한국은 멕시코시티보다 15시간 빨라요. no contesta는 안 받는다는 말이에요.
     icon: earth
     cast: [junho, lucia]
     lines:
@@ -130,7 +130,7 @@ dialogues:
       - lucia | ¡Junho! Tu regalo es dejarla dormir. | 준호야! 주무시게 두는 게 선물이야.
     question: 한국은 지금 몇 시일까요? | 아침 6시 | seis de la mañana
     fast:
-      titleKo: 누구의 생일일까?
+      titleKo: 누구에게 전화했을까?
       changes:
         1: Estoy muy [triste]. Mi abuela no contesta. | 너무 속상해. 할머니가 전화를 안 받으셔.
         5: A ver. Son las [cinco de la mañana]. | 어디 보자. 새벽 5시네.
@@ -148,7 +148,7 @@ dialogues:
       - mina | Hoy vi cuatro museos. Tengo [mucho sueño]. | 오늘 박물관을 네 군데 봤어요. 너무 졸려요.
       - ernesto | Descanse. La despierto en diez minutos. | 좀 쉬어요. 10분 뒤에 깨워 줄게요.
       - mina | ¡Qué [amable]! ¿Don Ernesto? | 친절하셔라! 할아버지?
-      - ernesto | ¿Eh? Perdón, ya me estaba durmiendo. | 어? 미안해요, 내가 먼저 졸았네요.
+      - ernesto | ¿Eh? Perdón, yo también tengo [sueño]. | 어? 미안해요, 나도 졸려서 그만.
     question: 미나는 박물관을 몇 군데 봤을까요? | 네 군데 | cuatro museos
     fast:
       titleKo: 박물관을 몇 곳 봤을까?

@@ -122,7 +122,7 @@ dialogues:
       - mina | Me duele [el pie]. ¿Está el doctor? | 발이 아파요. 의사 선생님 계세요?
       - elena | Salió a comer. Regresa a las cuatro. | 식사하러 가셨어요. 4시에 돌아오실 거예요.
       - mina | Lo espero. Ayer subí una pirámide. | 기다릴게요. 어제 피라미드에 올라갔거든요.
-      - elena | Hay una doctora en el último piso. | 맨 위층에 다른 선생님도 계세요.
+      - elena | También hay una doctora aquí arriba. | 바로 위층에 다른 선생님도 계세요.
       - mina | ¿Hay elevador? | 엘리베이터 있어요?
       - elena | Solo escaleras. | 계단뿐이에요.
       - mina | Gracias. Aquí estoy muy [bien]. | 고맙지만 저는 여기가 딱 좋아요.
@@ -164,7 +164,7 @@ mission:
   partnerKo: 처음 보는 40대 약사
   turns:
     - line: Buenas tardes. ¿Se siente mal? ¿Qué le duele? | 안녕하세요. 몸이 안 좋으세요? 어디가 아프세요?
-      intentKo: 속이 탈이 났어요. 아픈 곳을 알려요.
+      intentKo: 뭘 잘못 먹고 체했어요. 아픈 곳을 알려요.
       reply: Me duele el estómago. | 배가 아파요.
       distractors:
         - Le duele el estómago. | person | 질문의 le를 그대로 쓰면 내가 아닌 다른 사람이 아프다는 뜻이에요.
@@ -174,7 +174,7 @@ mission:
       reply: Desde ayer. | 어제부터요.
       distractors:
         - En el mercado. | question_type | desde cuándo는 시작된 때를 묻는 말인데 장소로 답했어요.
-        - Hasta mañana. | word_choice | hasta mañana는 내일 보자는 인사이고, 어제부터는 desde ayer예요.
+        - Desde mañana. | word_choice | mañana는 내일이고 어제는 ayer예요.
     - line: Entiendo. ¿Tiene alguna otra molestia? | 그렇군요. 또 불편한 데 있으세요?
       intentKo: 밤새 콜록거렸어요. 그 약도 부탁해요.
       reply: Sí, necesito algo para la tos. | 네, 기침약이 필요해요.

@@ -17,9 +17,9 @@ expressions:
     patternNoteKo: 잃어버린 것이 하나면 mi, 여러 개면 mis를 붙여요.
     substitutions:
       - Perdí [mi pasaporte]. | 제 여권 | 여권을 잃어버렸어요.
-      - Perdí [mis llaves]. | 제 열쇠들 | 열쇠를 잃어버렸어요.
+      - Perdí [mis llaves]. | 제 열쇠 여러 개 | 열쇠를 잃어버렸어요.
       - Perdí [mi tarjeta]. | 제 카드 | 카드를 잃어버렸어요.
-    recallPrompt: raul | ¿Se le perdió algo? | 뭘 잃어버리셨어요?
+    recallPrompt: raul | ¿Se le perdió algo? | 뭐 잃어버린 거 있으세요?
   - es: Me robaron [el celular].
     ko: 휴대폰을 도둑맞았어요.
     pattern: Me robaron + 도둑맞은 것
@@ -171,7 +171,7 @@ mission:
       distractors:
         - Me robé el celular. | person | robé는 내가 훔쳤다는 뜻이라 경찰 앞에서 자백하는 말이 돼요.
         - Me dieron el celular. | word_choice | me dieron은 누가 내게 줬다는 뜻이고 도둑맞은 건 me robaron이에요.
-    - line: Lo siento mucho. ¿Dónde fue? | 정말 안됐네요. 어디서 그랬나요?
+    - line: Lo siento mucho. ¿Dónde fue? | 저런, 속상하시겠어요. 어디서 그랬나요?
       intentKo: 3시에 지하철에서 검은 휴대폰을 뺏겼어요. 물은 것만 답해요.
       reply: Fue en el metro. | 지하철에서요.
       distractors:

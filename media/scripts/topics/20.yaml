@@ -41,7 +41,7 @@ expressions:
       - Me quedé sin [pila]. | 배터리 | 배터리가 다 떨어졌어요.
       - Me quedé sin [saldo]. | 선불 잔액 | 잔액이 다 떨어졌어요.
       - Me quedé sin [efectivo]. | 현금 | 현금이 다 떨어졌어요.
-    recallPrompt: diego | ¿No tiene internet? ¿Qué pasó? | 인터넷이 안 되세요? 왜요?
+    recallPrompt: diego | ¿No tiene internet? ¿Qué pasó? | 인터넷이 안 되나요? 무슨 일이에요?
 localReplies:
   speaker: diego
   noteKo: recarga는 선불 요금 충전이에요. 통신사, 금액, 번호를 물어봐요.

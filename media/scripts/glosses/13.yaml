@@ -1,0 +1,77 @@
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~로 (a + el) | centro = 시내
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~으로 (a + el) | metro = 지하철 (역)
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | a = ~로 | la = 그 (여성 정관사) | terminal = 터미널
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | a = ~으로 | Coyoacán = 코요아칸 (동네 이름)
+- Súbale (subir) = 어서 타세요 | hay (haber) = 있어요 | lugares (lugar) = 자리
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | aeropuerto = 공항
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | a = ~로 | esta (este) = 이 | dirección = 주소
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~로 (a + el) | Zócalo = 소칼로 (중앙 광장 이름)
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | a = ~로 | mi = 제 | hotel = 호텔
+- Taxi = 택시
+- A = ~로 | dónde = 어디 | va (ir) = 가세요
+- Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | la = 그 (여성 정관사) | esquina = 모퉁이
+- Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | la = 그 (여성 정관사) | próxima (próximo) = 다음 | parada = 정류장
+- Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | el = 그 (남성 정관사) | semáforo = 신호등
+- Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | el = 그 (남성 정관사) | parque = 공원
+- Usted = 손님은 (상대를 높이는 말) | dónde = 어디서 | se baja (bajarse) = 내리세요
+- Súbale (subir) = 어서 타세요 | todavía = 아직 | hay (haber) = 있어요 | lugares (lugar) = 자리
+- No = 아뇨 | tome (tomar) = 타세요 | el = 그것 (버스) | de = ~에 있는 | enfrente = 맞은편
+- Hay (haber) = 있어요 | mucho = 심한 | tráfico = 교통 체증 | a = ~에는 | esta (este) = 이 | hora = 시간
+- Yo = 제가 | le = 손님께 | aviso (avisar) = (제가) 알려 드릴게요 | dónde = 어디서 ~할지 | bajar = 내리다
+- Mande (mandar) = 네? (공손하게 되묻는 말)
+- Ah = 아 | sí = 네
+- Súbale (subir) = 어서 타세요
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | el = 그 (남성 정관사) | pasaje = 차비
+- Ocho = 8 | pesos (peso) = 페소
+- La = 그 (여성 정관사) | música = 음악 | es (ser) = (그건) ~예요 | gratis = 공짜
+- Aquí tiene = 여기 있어요 (건네며 하는 말)
+- Y = 그런데 | está (estar) = (그곳은) 있어요 | muy = 많이 | lejos = 멀리
+- A = ~ 떨어진 곳에 | cinco = 다섯 (곡) | canciones (canción) = 노래
+- Yo = 내가 | le = 손님께 | aviso (avisar) = (내가) 알려 줄게요
+- Me = 저에게 | gusta (gustar) = (그것이) 마음에 들어요 | este = 이 | camión = 버스
+- Diez = 10 | pesos (peso) = 페소
+- A = ~ 떨어진 곳에 | siete = 일곱 (곡) | canciones (canción) = 노래
+- Son (ser) = (요금이) ~예요 | doscientos = 200 | pesos (peso) = 페소
+- Y = 그런데 ~은요 | su = 손님의 | maleta = 여행 가방
+- No = 안 | tengo (tener) = (제가) 가지고 있어요
+- Voy por (ir por) = (제가) ~를 데리러 가요 | mi = 우리 | mamá = 엄마
+- Desde = ~에서부터 | Corea = 한국
+- Y = 그런데 | va (ir) = 가세요 | sin = ~ 없이 | flores (flor) = 꽃
+- Uy = 아차
+- Hay (haber) = 있어요 | un = 한 (곳) | mercado = 시장 | por aquí = 이 근처에
+- Primero = 먼저 | las (la) = 그 (여성 복수 정관사) | flores (flor) = 꽃
+- Son (ser) = (요금이) ~예요 | trescientos = 300 | pesos (peso) = 페소
+- Voy por (ir por) = (제가) ~를 데리러 가요 | mi = 우리 | papá = 아빠
+- Hasta = ~까지 | dónde = 어디 | va (ir) = 가세요 | señorita = 아가씨
+- Está (estar) = (그곳은) 있어요 | cerca = 가까이
+- Son (ser) = (모두) ~이에요 | cuatro = 네 (4) | paradas (parada) = 정거장
+- Yo = 나 | también = ~도 | voy (ir) = (내가) 가요 | ahí = 거기
+- Entonces = 그럼 | le = 아주머니를 | ayudo (ayudar) = (제가) 도와드릴게요 | con = ~ 드는 것을 | la = 그 (여성 정관사) | canasta = 바구니
+- Qué = 정말 (감탄) | amable = 친절한
+- Son (ser) = (이것들은) ~이에요 | tamales (tamal) = 타말 (옥수수 반죽 찜) | calientitos (calientito) = 따끈따끈한
+- Uy = 어머 | no sé (no saber) = (저는) 모르겠어요 | si = ~할지 | van a (ir a) = (타말이) ~할 거예요 | llegar = 도착하다 | todos (todo) = 전부
+- Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | la = 그 (여성 정관사) | catedral = 대성당
+- Son (ser) = (모두) ~이에요 | seis = 여섯 | paradas (parada) = 정거장
+- Por fin = 드디어
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~으로 (a + el) | estadio = 경기장
+- No = 아뇨 | joven = 청년 (젊은이를 부르는 말)
+- Viene (venir) = (버스가) 와요 | del = ~에서 (de + el) | estadio = 경기장
+- Entonces = 그럼 | cuál = 어느 것을 | tomo (tomar) = (제가) 타요
+- El = 그것 (버스) | azul = 파란색 | ahí = 저기 | enfrente = 맞은편에서
+- Ese = 저것 | que = ~하는 (꾸미는 말을 이어요) | ya = 지금 막 | se va (irse) = (버스가) 떠나요
+- Ese = 그거요
+- Pasa (pasar) = (버스가) 와요, 지나가요 | otro = 또 한 대 | en = ~ 뒤에 | veinte = 20 | minutos (minuto) = 분
+- Bueno = 뭐, 그럼 | hay (haber) = 있어요 | tiempo = 시간 | para = ~를 먹을 | un = 한 (개) | taco = 타코
+- El = 그것 (버스) | rojo = 빨간색 | ahí = 저기 | enfrente = 맞은편에서
+- Pasa (pasar) = (버스가) 와요, 지나가요 | otro = 또 한 대 | en = ~ 뒤에 | quince = 15 | minutos (minuto) = 분
+- Mina = 미나 (이름)
+- No = 안 | pasa (pasar) = (버스가) 와, 지나가 | tu = 네가 탈 | camión = 버스
+- Traigo (traer) = (내가) 가져왔어 | carro = 자동차
+- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | museo = 박물관
+- Te = 너를 | llevo (llevar) = (내가) 태워 줄게 | pero = 근데 | no es (no ser) = (그건) ~가 아니야 | gratis = 공짜
+- Cuánto = 얼마 | cuesta (costar) = (값이) ~야 | el = 그 (남성 정관사) | viaje = 한 번 타고 가는 것
+- Dos = 두 (개) | tacos (taco) = 타코 | al pastor = 파스토르 (양념 돼지고기 구이)
+- Qué = 정말 (감탄) | barato = 값이 싼
+- Y = 그리고 | de = ~으로 | propina = 팁 | un = 한 (개) | churro = 추로스
+- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | mercado = 시장
+- Un = 한 (잔) | café con leche = 카페라테 (우유 넣은 커피)

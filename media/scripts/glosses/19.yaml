@@ -1,0 +1,74 @@
+- Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | cartera = 지갑
+- Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | pasaporte = 여권
+- Perdí (perder) = (제가) 잃어버렸어요 | mis (mi) = 제 (여러 개일 때) | llaves (llave) = 열쇠
+- Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | tarjeta = 카드
+- Se = 뜻하지 않게 일어났음을 나타내는 말 | le = 본인에게서 (상대를 높이는 말) | perdió (perderse) = (물건이) 없어졌어요 | algo = 뭔가
+- Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | el = 그 (남성 정관사) | celular = 휴대폰
+- Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | la = 그 (여성 정관사) | mochila = 배낭
+- Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | el = 그 (남성 정관사) | dinero = 돈
+- Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | la = 그 (여성 정관사) | cámara = 카메라
+- Un = 한 (건) | robo = 도난
+- Qué = 무엇을 | le = 본인에게서 (상대를 높이는 말) | quitaron (quitar) = (누군가) 빼앗아 갔어요
+- Llame (llamar) = 불러 주세요 | a = ~를 (부르는 대상 앞에) | una (un) = 한 (대) | ambulancia = 구급차 | por favor = 부탁해요
+- Llame (llamar) = 불러 주세요 | a = ~을 (부르는 대상 앞에) | la = 그 (여성 정관사) | policía = 경찰 | por favor = 부탁해요
+- Llame (llamar) = 불러 주세요 | a = ~를 (부르는 대상 앞에) | un = 한 (명) | doctor = 의사 | por favor = 부탁해요
+- Llame (llamar) = 전화해 주세요 | a = ~에 | la = 그 (여성 정관사) | embajada = 대사관 | de = ~의 | Corea = 한국 | por favor = 부탁해요
+- El = 그 (남성 정관사) | señor = 남자분 | no = 안 | despierta (despertar) = (그분이) 깨어나요
+- Qué = 무엇을 | hago (hacer) = (제가) 해야 하죠
+- Con calma = 차분하게, 천천히 | dígame (decir) = (제게) 말씀하세요 | qué = 무슨 일이 | pasó (pasar) = 생겼어요
+- Dónde = 어디서 | y = 그리고 | a qué hora = 몇 시에 | fue (ser) = (그 일이) 있었어요
+- Cómo = 어떤 모양 | es (ser) = (그건) ~이에요
+- De = ~으로 된 | qué = 무슨 | color = 색
+- Quiere (querer) = ~하시겠어요 | hacer = 하다 | una (un) = 한 (건) | denuncia = 신고
+- Oficial = 경찰관님
+- Es (ser) = (그건) ~이에요 | negra (negro) = 검은색
+- Me = 저에게 | trajeron (traer) = (누군가) 가져왔어요 | una (uno) = 하나 (지갑)
+- Qué = 무엇이 | tiene (tener) = (지갑에) 들어 있어요 | adentro = 안에
+- Doscientos = 200 | pesos (peso) = 페소 | y = ~하고 | un = 한 (장) | cupón = 쿠폰 | de = ~를 주는 | tacos (taco) = 타코
+- Es (ser) = (이건) ~이에요 | la suya (suyo) = 본인 것 (상대를 높이는 말)
+- Aquí = 여기 | está (estar) = (그게) 있어요 | el = 그 (남성 정관사) | dinero = 돈
+- Y = 그럼 ~은요 | el = 그 (남성 정관사) | cupón = 쿠폰
+- También = 그것도 (있어요) | joven = 청년 (젊은이를 부르는 말)
+- Ya = 이제 | puede (poder) = ~하셔도 돼요 | respirar = 숨 쉬다
+- Es (ser) = (그건) ~이에요 | verde = 초록색
+- Quinientos = 500 | pesos (peso) = 페소 | y = ~하고 | un = 한 (장) | cupón = 쿠폰 | de = ~를 주는 | tacos (taco) = 타코
+- Siéntese (sentarse) = 앉으세요
+- Dígame (decir) = (제게) 말씀하세요 | qué = 무슨 일이 | pasó (pasar) = 생겼어요
+- Lo siento = 저런, 안타깝네요
+- En = ~에서 | el = 그 (남성 정관사) | metro = 지하철 | como = 대략, ~쯤 | a las = ~시에 | dos = 2
+- Sí = 네 | pero = 그런데 | tengo (tener) = (저는) 느껴요 | un poco de = 약간의 | miedo = 두려움
+- Yo = 제가 | la = 본인과 (존대하는 여성) | acompaño (acompañar) = (제가) 같이 갈게요
+- No = ~ 아니에요 | está (estar) = ~로 계세요 | sola (solo) = 혼자
+- En = ~에서 | el = 그 (남성 정관사) | camión = 버스 | como = 대략, ~쯤 | a las = ~시에 | doce = 12
+- Qué = 무슨 일이 | pasó (pasar) = 생겼어요 | señorita = 젊은 여성을 부르는 말
+- Un = 어떤 | señor = 남자 어르신 | se cayó (caerse) = (그분이) 넘어졌어요 | enfrente del (enfrente de) = ~ 앞에서 | banco = 은행
+- Está (estar) = (그분은) ~ 상태예요 | despierto = 깨어 있는
+- Sí = 네 | pero = 그런데 | le = 그분은 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 아파요 | mucho = 많이 | la = 그 (여성 정관사) | pierna = 다리
+- Ya = 지금 | viene (venir) = (구급대가) 오고 있어요 | la = 그 (여성 정관사) | ayuda = 도움 (구급대)
+- Lo = 그 일을 | hizo (hacer) = 하셨어요 | muy = 정말 | bien = 잘
+- Vamos (ir) = (우리) 가요 | es (ser) = (가는 길은) ~이에요 | por aquí = 이쪽
+- Un = 어떤 | señor = 남자 어르신 | se cayó (caerse) = (그분이) 넘어졌어요 | enfrente del (enfrente de) = ~ 앞에서 | mercado = 시장
+- Sí = 네 | pero = 그런데 | le = 그분은 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 아파요 | mucho = 많이 | la = 그 (여성 정관사) | cabeza = 머리
+- Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | mochila = 배낭 | en = ~에서 | el = 그 (남성 정관사) | parque = 공원
+- Es (ser) = (그게) ~인가요 | esta (este) = 이것 | la = 그것 (배낭) | de = ~ 그림이 있는 | princesas (princesa) = 공주
+- Está (estar) = (보기에) ~하네요 | bonita (bonito) = 예쁜 | pero = 하지만 | la mía (mío) = 제 것 | es (ser) = (그건) ~이에요 | gris = 회색
+- Hay (haber) = 있어요 | una (uno) = 하나 (배낭) | así = 그렇게 생긴 | en = ~에 | la = 그 (여성 정관사) | otra (otro) = 다른 | oficina = 사무소
+- Qué alivio = 다행이다
+- Puedo (poder) = (제가) ~해도 돼요 | ir = 가다 | ahorita = 지금 바로
+- Sí = 네 | pero = 근데 | corra (correr) = 뛰세요
+- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | cinco = 5
+- Está (estar) = (보기에) ~하네요 | bonita (bonito) = 예쁜 | pero = 하지만 | la mía (mío) = 제 것 | es (ser) = (그건) ~이에요 | azul = 파란색
+- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | siete = 7
+- Junho = 준호 (이름)
+- Qué = 무엇을 | haces (hacer) = (너는) 해 | aquí = 여기서
+- Me = 나에게서 | robaron (robar) = (누군가) 훔쳐 갔어 | los (el) = 그 (남성 복수 정관사) | lentes de sol = 선글라스 | en = ~에서 | el = 그 (남성 정관사) | café = 카페
+- Estás (estar) = (너는) ~해 | seguro = 확신하는
+- Sí = 응
+- Estoy (estar) = (나는) ~하고 있어 | buscando (buscar) = 찾는 중 | a = ~을 (사람 앞에) | un = 한 (명) | policía = 경찰관
+- Y = 그럼 | qué = 무엇을 | traes (traer) = (네가) 쓰고 있어 | en = ~에 | la = 그 (여성 정관사) | cabeza = 머리
+- Ay = 앗
+- Vámonos (irse) = (우리) 가자, 여길 뜨자
+- Me = 나에게 | da (dar) = (그 일이) 느끼게 해 | pena = 창피함 | estar = 있기 | aquí = 여기
+- Caso = 사건 | cerrado = 종결된
+- Me = 나에게서 | robaron (robar) = (누군가) 훔쳐 갔어 | los (el) = 그 (남성 복수 정관사) | lentes de sol = 선글라스 | en = ~에서 | el = 그 (남성 정관사) | museo = 박물관
+- Y = 그럼 | qué = 무엇을 | traes (traer) = (네가) 들고 있어 | en = ~에 | la = 그 (여성 정관사) | mano = 손

@@ -1,0 +1,77 @@
+- Cuál = 무엇 | es (ser) = (그건) ~이에요 | la = 그 (여성 정관사) | contraseña = 비밀번호
+- Cuál = 어느 것 | es (ser) = (그건) ~이에요 | la = 그 (여성 정관사) | red = 네트워크
+- Cuál = 무엇 | es (ser) = (그건) ~이에요 | mi = 제 | número = 번호
+- Cuál = 무엇 | es (ser) = (그건) ~이에요 | la = 그 (여성 정관사) | dirección = 주소
+- Sí = 네 | tenemos (tener) = (저희에게) 있어요 | wifi = 와이파이 | gratis = 무료인
+- Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | comprar = 사다 | un = 한 (개) | chip = 유심
+- Dónde = 어디서 | puedo (poder) = (내가) ~할 수 있어요 | cargar = (배터리를) 충전하다 | mi = 내 | celular = 휴대폰
+- Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | hacer = 하다 | una (un) = 한 (번) | recarga = 요금 충전
+- Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | sacar = 뽑다 | dinero = 돈
+- Necesita (necesitar) = 필요하세요 | un = 한 (개) | número = 전화번호 | mexicano = 멕시코의
+- Me quedé sin (quedarse sin) = (저는) ~가 다 떨어졌어요 | datos (dato) = 데이터
+- Me quedé sin (quedarse sin) = (저는) ~가 다 떨어졌어요 | pila = 배터리
+- Me quedé sin (quedarse sin) = (저는) ~이 다 떨어졌어요 | saldo = 선불 잔액
+- Me quedé sin (quedarse sin) = (저는) ~이 다 떨어졌어요 | efectivo = 현금
+- No tiene (no tener) = 없으세요 | internet = 인터넷 (연결)
+- Qué = 무슨 일이 | pasó (pasar) = 생겼어요
+- De = ~의 것 | qué = 어느 | compañía = 통신사 | es (ser) = (그건) ~이에요 | su = 손님의 | chip = 유심
+- De = ~어치로 | cuánto = 얼마 | quiere (querer) = 원하세요 | la = 그 (여성 정관사) | recarga = 요금 충전
+- Me = 저에게 | repite (repetir) = 다시 말해 주시겠어요 | su = 손님의 | número = 번호
+- Ahorita = 곧 | le = 손님께 | llega (llegar) = (문자가) 도착해요 | un = 한 (통) | mensaje = 문자
+- Hay (haber) = 있어요 | wifi = 와이파이
+- Compre (comprar) = 사세요 | un = 한 (잔) | café = 커피
+- Bueno = 알겠어요 | uno = 하나 | chico = 작은
+- Cuánto = 얼마 | es (ser) = (값이) ~예요
+- Son (ser) = (값이) ~예요 | veinte = 20 | pesos (peso) = 페소
+- Gracias = 고맙습니다
+- Ahora sí = 자, 이제는 | me = 저에게 | la = 그것을 (비밀번호) | dice (decir) = 말해 주실래요
+- Ya = 벌써 | se (le) = 손님께 | la = 그것을 (비밀번호) | dije (decir) = (제가) 말했어요
+- Compre (comprar) = 사세요 | un = 한 (잔) | café = 커피 | todo junto = 다 붙여서
+- Qué = 정말 (감탄) | buen (bueno) = 잘되는, 좋은 | negocio = 장사
+- Compre (comprar) = 사세요 | un = 한 (개) | jugo = 주스
+- Son (ser) = (값이) ~예요 | quince = 15 | pesos (peso) = 페소
+- Compre (comprar) = 사세요 | un = 한 (개) | jugo = 주스 | todo junto = 다 붙여서
+- Oiga (oír) = 저기요 | dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | comprar = 사다 | un = 한 (개) | chip = 유심
+- Aquí = 여기 | en = ~에서 | la = 그 (여성 정관사) | caja = 계산대
+- Cuesta (costar) = (값이) ~예요 | cien = 100 | pesos (peso) = 페소
+- Me = 저를 | ayuda (ayudar) = 도와주시겠어요 | a = ~하는 것을 | ponerlo (poner) = 그것을 끼우다
+- Listo = 다 됐어요
+- Uy = 어머 | tiene (tener) = (손님께) 와 있어요 | treinta = 30 (개) | mensajes (mensaje) = 메시지
+- Todos (todo) = 전부 | son (ser) = (그것들은) ~예요 | de = ~가 보낸 | mi = 우리 | mamá = 엄마
+- Es (ser) = (그게) ~이에요 | una (un) = 어떤 | emergencia = 급한 일
+- Sí = 네
+- Pregunta (preguntar) = (엄마가) 물어봐요 | si = ~는지 | ya = 벌써 | comí (comer) = (제가) 밥을 먹었어요
+- Cuesta (costar) = (값이) ~예요 | ochenta = 80 | pesos (peso) = 페소
+- Uy = 어머 | tiene (tener) = (손님께) 와 있어요 | cuarenta = 40 (개) | mensajes (mensaje) = 메시지
+- Me quedé sin (quedarse sin) = (저는) ~가 다 떨어졌어요 | datos (dato) = 데이터 | en = ~에서 | el = 그 (남성 정관사) | final = 마지막 회 | de = ~의 | la = 그 (여성 정관사) | novela = 드라마, 연속극
+- No me diga = 저런, 설마요
+- De = ~어치로 | doscientos = 200 (페소) | por favor = 부탁해요
+- Ya está = 다 됐어요
+- Le = 손님께 | dura (durar) = (충전분이) ~ 동안 가요 | un = 한 | mes = 달
+- Por fin = 드디어 | voy a (ir a) = (제가) ~할 거예요 | ver = 보다 | la = 그 (여성 정관사) | boda = 결혼식
+- Cuál = 무슨 | boda = 결혼식
+- Ay = 아이고 | yo = 나는 | no = 안 | dije (decir) = (내가) 말했어요 | nada = 아무것도
+- De = ~어치로 | cincuenta = 50 (페소) | por favor = 부탁해요
+- Le = 손님께 | dura (durar) = (충전분이) ~ 동안 가요 | una (un) = 한 | semana = 주
+- No = 안 | llegó (llegar) = (충전이) 들어왔어요 | mi = 제 | recarga = 요금 충전
+- Cuál = 무엇 | es (ser) = (그건) ~이에요 | el = 그 (남성 정관사) | número = 번호 | que = ~한 (꾸미는 말을 이어요) | puso (poner) = 입력하셨어요
+- Termina (terminar) = (번호가) 끝나요 | en = ~으로 | sesenta = 60
+- El mío (mío) = 제 것 (번호) | termina (terminar) = (번호가) 끝나요 | en = ~으로 | setenta = 70
+- Perdón = 죄송해요 | oí (oír) = (제가) 들었어요 | mal = 잘못
+- Le = 손님께 | pongo (poner) = (제가) 넣어 드릴게요 | otros (otro) = 다시, 추가로 | cien = 100 | pesos (peso) = 페소
+- Y = 그럼 ~은요 | la = 그 (여성 정관사) | otra (otro) = 다른 (먼저 한) | recarga = 요금 충전
+- Hoy = 오늘 | alguien = 누군가 | está (estar) = (그 사람은 지금) ~해요 | muy = 아주 | feliz = 행복한
+- Termina (terminar) = (번호가) 끝나요 | en = ~으로 | cincuenta = 50
+- El mío (mío) = 제 것 (번호) | termina (terminar) = (번호가) 끝나요 | en = ~으로 | cuarenta = 40
+- Le = 손님께 | pongo (poner) = (제가) 넣어 드릴게요 | otros (otro) = 다시, 추가로 | treinta = 30 | pesos (peso) = 페소
+- Mateo = 마테오 (이름)
+- Hay (haber) = 있어 | un = 한 (개) | enchufe = 콘센트 | al lado de = ~ 옆에 | los (el) = 그 (남성 복수 정관사) | helados (helado) = 아이스크림
+- Ay = 아 | no = 안 | sirve (servir) = (그게) 작동해 | mi = 내 | cable = 케이블
+- Usa (usar) = (너) 써 | el mío (mío) = 내 것
+- Me voy (irse) = (나는) 갈 거야 | en = ~ 뒤에 | veinte = 20 | minutos (minuto) = 분
+- Muchas gracias = 정말 고마워 | por = ~해 줘서 | salvarme (salvar) = 나를 살리다
+- De nada = 뭘, 천만에
+- Acepto (aceptar) = (나는) 받아 | helados (helado) = 아이스크림
+- Hay (haber) = 있어 | un = 한 (개) | enchufe = 콘센트 | al lado de = ~ 옆에 | las (la) = 그 (여성 복수 정관사) | donas (dona) = 도넛
+- Me voy (irse) = (나는) 갈 거야 | en = ~ 뒤에 | media hora = 30분
+- Acepto (aceptar) = (나는) 받아 | donas (dona) = 도넛
