@@ -81,7 +81,7 @@ dialogues:
     lines:
       - diego | ¿Esa es tu casa? ¿Vives solo? | 그게 너희 집이야? 혼자 살아?
       - junho | No, vivo con [mis papás]. ¿Y tu familia? | 아니, 부모님이랑 살아. 너희 가족은?
-      - diego | Mira, en Oaxaca somos nueve. | 봐, 오악사카 집은 아홉 식구야.
+      - diego | Mira, en Oaxaca somos nueve. | 봐, 오아하카 집은 아홉 식구야.
       - junho | ¿Tantos? ¿Y cuántos baños hay? | 그렇게 많아? 화장실은 몇 개인데?
       - diego | Uno. Allá me baño a las cinco. | 하나. 거기선 다섯 시에 씻어.
       - junho | ¡Por eso tomas tanto café! | 그래서 커피를 그렇게 마시는구나!
@@ -89,7 +89,7 @@ dialogues:
     fast:
       titleKo: 식구가 몇 명일까?
       changes:
-        3: Mira, en Oaxaca somos doce. | 봐, 오악사카 집은 열두 식구야.
+        3: Mira, en Oaxaca somos doce. | 봐, 오아하카 집은 열두 식구야.
         5: Uno. Allá me baño a las cuatro. | 하나. 거기선 네 시에 씻어.
       questions:
         - 디에고네 식구는 모두 몇 명일까요? | 12명 | somos doce
@@ -117,7 +117,7 @@ dialogues:
         - 사진 속 남동생은 뭘 먹고 있을까요? | 초콜릿 | chocolate
   - titleKo: 마테오의 기분 좋은 착각
     situationKo: 마테오가 준호의 가족사진을 보며 누군지 맞혀 봐요.
-    noteKo: sesenta는 60, setenta는 70이에요. 가운데 소리를 들어 보세요.
+    noteKo: 숫자 앞의 unos는 ‘쯤’이에요. 여기서 nada는 ‘수영한다’예요.
     icon: account-question
     cast: [junho, mateo]
     lines:
@@ -146,13 +146,13 @@ dialogues:
       - mina | Disculpe, [¿Lorenzo es su esposo?] | 실례지만, 로렌소가 남편분이세요?
       - carmen | ¡No, es mi perico! Tiene veinte años. | 아뇨, 우리 앵무새예요! 스무 살이죠.
       - mina | ¿Y habla español? | 스페인어도 해요?
-      - carmen | Solo dice hola. Usted ya le gana. | 올라밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
+      - carmen | Solo dice hola. Usted ya le gana. | ‘안녕’밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
     question: 카르멘과 같이 사는 로렌소는 누구일까요? | 앵무새 | mi perico
     fast:
       titleKo: 로렌소는 몇 살일까?
       changes:
         4: ¡No, es mi perico! Tiene treinta años. | 아뇨, 우리 앵무새예요! 서른 살이죠.
-        6: Solo dice gracias. Usted ya le gana. | 그라시아스밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
+        6: Solo dice gracias. Usted ya le gana. | ‘고마워요’밖에 못 해요. 미나 씨가 벌써 한 수 위네요.
       questions:
         - 앵무새 로렌소는 몇 살일까요? | 30살 | treinta años
         - 앵무새 로렌소가 할 줄 아는 말은 뭘까요? | 고마워요 | gracias

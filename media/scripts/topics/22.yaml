@@ -31,7 +31,7 @@ expressions:
       - Trabajo en [un banco]. | 은행 | 은행에서 일해요.
       - Trabajo en [una escuela]. | 학교 | 학교에서 일해요.
       - Trabajo en [casa]. | 집 | 집에서 일해요.
-    recallPrompt: ernesto | ¿Y usted dónde trabaja? | 그쪽은 어디서 일해요?
+    recallPrompt: ernesto | ¿Y usted dónde trabaja? | 그럼 어디서 일하세요?
   - es: Tengo que [trabajar mañana].
     ko: 내일 일해야 해요.
     pattern: Tengo que + 동사 원형
@@ -47,7 +47,7 @@ localReplies:
   speaker: ernesto
   noteKo: 직업은 ¿En qué trabaja?로도 물어요. chamba는 일을 뜻하는 멕시코 입말이에요.
   lines:
-    - Y usted, ¿en qué trabaja allá? | 그쪽은 거기서 무슨 일 해요?
+    - Y usted, ¿en qué trabaja allá? | 그럼 거기서는 무슨 일 하세요?
     - ¿Viene por trabajo o de paseo? | 일하러 왔어요, 놀러 왔어요?
     - Yo ya estoy jubilado. | 나는 이제 은퇴했어요.
     - Ahorita hay mucha chamba. | 요즘 일이 많아요.
@@ -79,20 +79,20 @@ dialogues:
     cast: [junho, ernesto]
     lines:
       - ernesto | Usted es ingeniero, ¿verdad? | 엔지니어라고 했지요?
-      - junho | Sí. Trabajo en [una fábrica de barcos]. | 네. 배 만드는 공장에서 일해요.
+      - junho | Sí. Trabajo en [una compañía de barcos]. | 네. 선박 회사에서 일해요.
       - ernesto | ¡Qué [suerte]! No sirve [mi celular]. | 마침 잘됐네요! 내 휴대폰이 안 돼요.
       - junho | A ver. Lo apago, lo prendo y listo. | 어디 볼게요. 껐다 켜면, 됐습니다.
       - ernesto | ¿Y así le hace en su trabajo? | 회사에서도 그렇게 고쳐요?
       - junho | Sí, pero es un secreto. | 네, 그런데 비밀이에요.
-    question: 준호는 뭘 만드는 곳에서 일할까요? | 배 | barcos
+    question: 준호는 어떤 회사에서 일할까요? | 선박 회사 | barcos
     fast:
       titleKo: 뭐가 고장 났을까?
       changes:
-        2: Sí. Trabajo en [una fábrica de carros]. | 네. 자동차 공장에서 일해요.
+        2: Sí. Trabajo en [una compañía de carros]. | 네. 자동차 회사에서 일해요.
         3: ¡Qué [suerte]! No sirve [mi reloj]. | 마침 잘됐네요! 내 시계가 안 돼요.
       questions:
         - 에르네스토의 어떤 물건이 고장 났을까요? | 시계 | mi reloj
-        - 준호는 뭘 만드는 곳에서 일할까요? | 자동차 | carros
+        - 준호는 어떤 회사에서 일할까요? | 자동차 회사 | carros
   - titleKo: 휴가 중에 온 연락
     situationKo: 미나가 버스에서 노트북을 펴자 카르멘이 말을 걸어요.
     noteKo: 푸에블라 가는 길에는 포포카테페틀 화산(volcán)이 보여요.
@@ -104,7 +104,7 @@ dialogues:
       - carmen | ¿Y qué hora es en Corea? | 한국은 지금 몇 시인데요?
       - mina | Son las [tres de la mañana]. | 새벽 세 시예요.
       - carmen | El jefe está dormido. ¡El volcán no! | 상사는 자고 있겠네요. 저 화산은 깨어 있고요!
-      - mina | ¡Qué [grande]! Mejor trabajo después. | 정말 크네요! 일은 나중에 할래요.
+      - mina | ¡Qué [grande]! Mejor trabajo luego. | 정말 크네요! 일은 나중에 할래요.
     question: 한국은 지금 몇 시일까요? | 새벽 3시 | tres de la mañana
     fast:
       titleKo: 보낼 메일은 몇 통일까?
@@ -126,7 +126,7 @@ dialogues:
       - junho | ¿No? ¿A qué se dedica [usted]? | 네? 무슨 일을 하시는데요?
       - elena | Curo caballos. Pero traigo té. | 말을 치료해요. 그래도 차는 있어요.
       - junho | Si es para personas, sí, gracias. | 사람이 마시는 거라면, 감사히 받을게요.
-    question: 옆자리 승객은 누구를 치료할까요? | 말 | caballos
+    question: 옆자리 승객은 누구를 치료할까요? | 말(동물) | caballos
     fast:
       titleKo: 준호는 어디가 아플까?
       changes:
@@ -143,10 +143,10 @@ dialogues:
     lines:
       - mina | ¿De quién es tanta tarea? | 그 많은 숙제는 누구 거야?
       - mateo | De mis alumnos. Trabajo en [una primaria]. | 우리 반 애들 거. 나 초등학교에서 일해.
-      - mina | ¡Qué [lindo]! ¿Cuántos son? | 귀엽겠다! 몇 명이야?
+      - mina | ¡Qué [bonito]! ¿Cuántos son? | 멋지다! 몇 명이야?
       - mateo | Treinta. ¿Vienes el lunes a hablar de Corea? | 서른 명. 월요일에 와서 한국 얘기 해 줄래?
       - mina | Me da pena [hablar en público]. | 사람들 앞에서 말하는 건 쑥스러운데.
-      - mateo | Con dulces, te van a amar. | 사탕만 있으면 다들 널 좋아할걸.
+      - mateo | Con dulces, te van a querer. | 사탕만 있으면 다들 널 좋아할걸.
       - mina | Bueno, llevo un kilo. | 좋아, 일 킬로 가져갈게.
     question: 마테오의 학생은 몇 명일까요? | 30명 | Treinta
     fast:
@@ -196,7 +196,7 @@ mission:
       intentKo: 내리기 전에 초대해 주신 데 감사드려요.
       reply: Muchas gracias por su invitación. | 초대해 주셔서 정말 감사합니다.
       distractors:
-        - Gracias por tu invitación. | register | tu는 말을 놓는 사이에 쓰니 처음 뵌 어르신께는 su라고 해요.
+        - Muchas gracias por tu invitación. | register | tu는 말을 놓는 사이에 쓰니 처음 뵌 어르신께는 su라고 해요.
         - Perdón por su invitación. | word_choice | perdón은 사과하는 말이고, 고마울 때는 gracias예요.
   registerNote:
     noteKo: 스페인어에는 제삼자를 높이는 -시-가 없어요. 어머니가 일하셔도 동생이 일해도 trabaja예요. 듣는 사람에 따라 tu와 su만 바뀌어요.

@@ -63,7 +63,7 @@ dialogues:
       - junho | Estoy aprendiendo [español con telenovelas]. | 연속극으로 스페인어를 배우고 있거든.
       - mateo | ¿Cuántas horas al día? | 하루에 몇 시간씩?
       - junho | Tres, amor mío. | 세 시간, 내 사랑.
-      - mateo | Desde hoy, mejor practicas conmigo. | 오늘부터는 그냥 나랑 연습하자.
+      - mateo | Desde hoy, mejor practicamos tú y yo. | 오늘부터는 그냥 나랑 연습하자.
     question: 준호는 하루에 몇 시간 공부할까요? | 3시간 | Tres
     fast:
       titleKo: 뭘로 공부하고 있을까?
@@ -75,7 +75,7 @@ dialogues:
         - 준호는 하루에 몇 시간 공부할까요? | 5시간 | Cinco
   - titleKo: 단어 하나에 수업 한 번
     situationKo: 미나가 한국어 시험을 앞둔 소피아와 나란히 공부해요.
-    noteKo: beca는 장학금이에요. Trato hecho는 그렇게 하기로 했다는 말이에요.
+    noteKo: beca는 장학금이에요. para 뒤에는 무엇을 위한 일인지가 나와요.
     icon: translate
     cast: [mina, sofia]
     lines:
@@ -83,14 +83,14 @@ dialogues:
       - sofia | Cuaderno. Ahora ayúdame tú. | 쿠아데르노, 공책이야. 이제 날 도와줘.
       - mina | ¿Cuándo es tu examen de coreano? | 한국어 시험이 언제야?
       - sofia | El viernes. Es para una beca en Seúl. | 금요일. 서울 가는 장학금이 걸렸어.
-      - mina | Yo te enseño y tú pagas los tacos. | 내가 가르쳐 줄 테니 타코는 네가 사.
-      - sofia | ¡Trato hecho, maestra! | 거래 성립, 선생님!
+      - mina | Yo te ayudo y tú pagas los tacos. | 내가 도와줄 테니 타코는 네가 사.
+      - sofia | ¡Claro que sí, maestra! | 물론이죠, 선생님!
     question: 소피아의 시험은 무슨 요일일까요? | 금요일 | El viernes
     fast:
       titleKo: 시험은 언제일까?
       changes:
         4: El martes. Es para una beca en Seúl. | 화요일. 서울 가는 장학금이 걸렸어.
-        5: Yo te enseño y tú pagas el café. | 내가 가르쳐 줄 테니 커피는 네가 사.
+        5: Yo te ayudo y tú pagas el café. | 내가 도와줄 테니 커피는 네가 사.
       questions:
         - 소피아의 시험은 무슨 요일일까요? | 화요일 | El martes
         - 소피아는 수업료로 뭘 사기로 했을까요? | 커피 | el café
@@ -117,7 +117,7 @@ dialogues:
         - 루시아는 언제 연습하라고 했을까요? | 밤마다 | cada noche
   - titleKo: 하나도 안 들리는 수업
     situationKo: 무료 수업을 듣고 나온 준호가 풀이 죽어 사서에게 가요.
-    noteKo: Con razón은 이유를 알고 나서 하는 말로, 어쩐지와 같아요.
+    noteKo: Con razón은 이유를 알고 나서 하는 말로, ‘어쩐지’와 같아요.
     icon: door-open
     cast: [junho, elena]
     lines:
@@ -191,7 +191,7 @@ mission:
       intentKo: 선생님 없이 앱으로 공부한다고 답해요.
       reply: No, estudio con una aplicación. | 응, 앱으로 공부해.
       distractors:
-        - Sí, sí, estudio con una aplicación. | korean_transfer | Sí는 선생님이 있다는 말로 들리니, 없으면 No로 답해요.
+        - Sí, estudio con una aplicación. | korean_transfer | Sí는 선생님이 있다는 말로 들리니, 없으면 No로 답해요.
         - No, estudias con una aplicación. | person | estudias는 네가 공부한다는 뜻이라서 estudio라고 해요.
     - line: Pues yo te ayudo. Vengo los jueves a las seis. | 그럼 내가 도와줄게. 난 목요일마다 여섯 시에 와.
       intentKo: 짝이 오는 요일과 시각을 확인하며 약속해요.

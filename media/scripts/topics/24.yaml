@@ -14,7 +14,7 @@ expressions:
     pattern: ¿Qué haces + 때?
     register: casual
     noteKo: 취미가 뭐냐고 직접 묻기보다 이렇게 묻는 게 자연스러워요. 주말은 줄여서 el fin이에요.
-    patternNoteKo: 요일 앞에 los를 붙이면 그 요일마다라는 뜻이에요.
+    patternNoteKo: 요일 앞에 los를 붙이면 ‘그 요일마다’라는 뜻이에요.
     otherRegister: ¿Qué hace los fines de semana? | 주말에는 보통 뭐 하세요?
     substitutions:
       - ¿Qué haces [los domingos]? | 일요일마다 | 일요일에는 보통 뭐 해?
@@ -54,25 +54,25 @@ localReplies:
     - ¿Te late si rentamos unas bicis? | 자전거 빌리는 거 어때?
 dialogues:
   - titleKo: 루시아의 스케치북
-    situationKo: 미나가 호숫가에 앉아 있는 루시아를 만나요.
+    situationKo: 미나가 공원에 앉아 있는 루시아를 만나요.
     noteKo: No te muevas는 움직이지 말라는 말이에요. 사진 찍을 때도 써요.
     icon: draw
     cast: [mina, lucia]
     lines:
       - mina | Lucía, ¿qué haces [los fines de semana]? | 루시아, 주말에는 보통 뭐 해?
-      - lucia | Vengo temprano al lago a dibujar patos. | 아침 일찍 호수에 와서 오리를 그려.
+      - lucia | Vengo aquí temprano a dibujar patos. | 아침 일찍 여기 와서 오리를 그려.
       - mina | ¿Y nunca dibujas personas? | 사람은 안 그려?
       - lucia | Solo a mi familia. Oye, no te muevas. | 우리 가족만 그려. 잠깐, 움직이지 마.
       - mina | ¿Me vas a dibujar a mí? | 나를 그리려고?
       - lucia | Claro, hermana. Dame diez minutos. | 당연하지, 언니. 십 분만 줘.
-    question: 루시아는 호수에서 주로 뭘 그릴까요? | 오리 | patos
+    question: 미나를 그리는 데 얼마나 걸릴까요? | 10분 | diez minutos
     fast:
       titleKo: 루시아는 뭘 그릴까?
       changes:
-        2: Vengo temprano al lago a dibujar flores. | 아침 일찍 호수에 와서 꽃을 그려.
+        2: Vengo aquí temprano a dibujar perros. | 아침 일찍 여기 와서 강아지를 그려.
         6: Claro, hermana. Dame media hora. | 당연하지, 언니. 삼십 분만 줘.
       questions:
-        - 루시아는 호수에서 주로 뭘 그릴까요? | 꽃 | flores
+        - 루시아는 공원에서 주로 뭘 그릴까요? | 강아지 | perros
         - 미나를 그리는 데 얼마나 걸릴까요? | 30분 | media hora
   - titleKo: 결말은 말하지 마
     situationKo: 아침 달리기를 하러 나온 소피아가 하품만 해요.
@@ -124,7 +124,7 @@ dialogues:
     lines:
       - mina | ¿Y ese uniforme? ¿Qué haces [los domingos]? | 웬 유니폼이야? 일요일마다 뭐 해?
       - mateo | Juego futbol, pero hoy no vino el portero. | 축구해. 근데 오늘 골키퍼가 안 왔어.
-      - mina | ¿A qué hora [es el partido]? | 경기가 몇 시인데?
+      - mina | ¿A qué hora [van a jugar]? | 몇 시에 경기하는데?
       - mateo | A las once. Vamos a perder. | 열한 시. 우린 질 거야.
       - mina | Yo fui portera cuatro años. | 나 골키퍼 사 년 했어.
       - mateo | ¿En serio? ¡Toma los guantes! | 진짜? 여기 장갑 받아!
@@ -183,10 +183,10 @@ mission:
         - ¿Seis capítulos? ¡Qué bárbaro! | misheard_detail | seis는 6이고, 친구는 7인 siete라고 했어요.
         - ¿Siete libros? ¡Qué bárbaro! | misheard_detail | 친구가 본 건 책(libros)이 아니라 드라마 회차(capítulos)예요.
     - line: ¿Oyes esa música? ¡Es salsa! | 저 음악 들려? 살사야!
-      intentKo: 친구가 춤을 배운 적이 있는지 궁금해요.
+      intentKo: 친구가 춤을 좀 추는 사람인지 궁금해요.
       reply: ¿Sabes bailar? | 춤출 줄 알아?
       distractors:
-        - ¿Conoces bailar? | korean_transfer | 한국어로는 둘 다 알다지만, 할 줄 아는 것은 conocer가 아니라 saber예요.
+        - ¿Conoces bailar? | korean_transfer | 한국어로는 둘 다 ‘알다’지만, 할 줄 아는 것은 conocer가 아니라 saber예요.
         - ¿Usted sabe bailar? | register | usted sabe는 격식을 차리는 말이라서 친구에게는 sabes를 써요.
     - line: ¡Claro! Ven, vamos. ¿Qué pasa, no sabes? | 당연하지! 자, 가자. 왜 그래, 출 줄 몰라?
       intentKo: 춤은 못 추지만 배울 마음은 있다고 해요.

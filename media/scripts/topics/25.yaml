@@ -45,7 +45,7 @@ expressions:
     recallPrompt: diego | Ya estoy aquí. ¿Cuánto te falta? | 난 벌써 왔어. 얼마나 남았어?
 localReplies:
   speaker: lucia
-  noteKo: 멕시코의 여보세요는 ¿Bueno?예요. 상대에게 가는 중일 때는 voy를 써요.
+  noteKo: 멕시코의 ‘여보세요’는 ¿Bueno?예요. 상대에게 가는 중일 때는 voy를 써요.
   lines:
     - ¿Bueno? ¿Sí me escuchas bien? | 여보세요? 내 말 잘 들려?
     - Hoy no puedo. ¿Qué tal mañana? | 오늘은 안 돼. 내일은 어때?
@@ -75,7 +75,7 @@ dialogues:
         - 루시아는 몇 시에 데리러 올까요? | 8시 | a las ocho
   - titleKo: 마테오만 모르는 작전
     situationKo: 준호와 디에고가 셋이 먹을 저녁 약속을 잡아요.
-    noteKo: dile는 그 사람에게 말하라는 뜻이고, a tiempo는 제시간에라는 뜻이에요.
+    noteKo: dile는 그 사람에게 말하라는 뜻이고, a tiempo는 ‘제시간에’라는 뜻이에요.
     icon: account-clock
     cast: [junho, diego]
     lines:
@@ -111,11 +111,11 @@ dialogues:
     fast:
       titleKo: 실제로는 얼마나 걸릴까?
       changes:
-        1: Mateo, ya estoy en el teatro. ¿Y tú? | 마테오, 나 극장에 왔어. 너는?
+        1: Mateo, ya estoy en el teatro. ¿Y tú? | 마테오, 나 공연장에 왔어. 너는?
         4: Bueno, llego en [una hora]. | 알았어, 한 시간 뒤에 도착해.
       questions:
         - 마테오는 실제로 얼마 뒤에 올까요? | 1시간 | una hora
-        - 미나는 어디에서 마테오를 기다릴까요? | 극장 | en el teatro
+        - 미나는 어디에서 마테오를 기다릴까요? | 공연장 | en el teatro
   - titleKo: 용기 내서 건 전화
     situationKo: 준호가 용기를 내어 루시아에게 전화를 걸어요.
     noteKo: Híjole는 난처하거나 놀랐을 때 나오는 멕시코식 감탄사예요.
@@ -149,7 +149,7 @@ dialogues:
       - mina | ¡Qué [linda]! Nos vemos [a las diez]. | 다정하셔라! 열 시에 봬요.
       - carmen | Con cuidado. Y póngase el suéter. | 조심히 와요. 스웨터 챙겨 입고요.
       - mina | Habla igual que mi mamá. | 저희 엄마랑 똑같이 말씀하시네요.
-    question: 카르멘은 뭘 남겨 뒀을까요? | 수프 | sopa
+    question: 미나는 몇 시에 들어간다고 했을까요? | 10시 | a las diez
     fast:
       titleKo: 뭘 남겨 뒀을까?
       changes:

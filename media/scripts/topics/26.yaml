@@ -58,7 +58,7 @@ dialogues:
     icon: thermometer
     cast: [mina, sofia]
     lines:
-      - sofia | Espera, se te olvida la chamarra. | 잠깐, 점퍼 두고 간다.
+      - sofia | Espera, Mina, llévate la chamarra. | 잠깐, 미나, 점퍼 챙겨 가.
       - mina | ¿Para qué? Hace mucho [calor]. | 뭐 하러? 날이 너무 더운데.
       - sofia | En la noche baja a diez grados. | 밤에는 십 도까지 떨어져.
       - mina | ¿Verano e invierno el mismo día? | 하루에 여름과 겨울이 다 있다고?
@@ -123,7 +123,7 @@ dialogues:
     lines:
       - junho | Hace mucho [calor]. ¡Vamos a la alberca! | 너무 덥다. 수영장 가자!
       - mateo | Espérate. ¿Oyes eso? Es granizo. | 잠깐. 저 소리 들려? 우박이야.
-      - junho | ¿Cae hielo? ¿Con este calor? | 얼음이 떨어진다고? 이 더위에?
+      - junho | ¿Llueve hielo? ¿Con este calor? | 얼음이 내린다고? 이 더위에?
       - mateo | Sí, pero se quita en veinte minutos. | 응, 그래도 이십 분이면 그쳐.
       - junho | Yo solo quería algo frío. | 난 시원한 걸 바랐을 뿐인데.
       - mateo | Pues el cielo te escuchó. | 하늘이 소원을 들어줬네.
@@ -144,15 +144,15 @@ dialogues:
     lines:
       - carmen | ¿Sale así, mija? Parece que [va a llover]. | 그러고 나가요? 비가 올 것 같은데.
       - mina | Mi celular dice que no. | 제 휴대폰은 안 온다는데요.
-      - carmen | Me duele [la rodilla], y nunca falla. | 내 무릎이 쑤셔요. 틀린 적이 없죠.
-      - mina | ¡Ay, una gota! ¡Qué [increíble]! | 앗, 빗방울! 정말 용하네요!
+      - carmen | Me duele [la rodilla], y ella sí sabe. | 내 무릎이 쑤셔요. 날씨는 얘가 더 잘 알죠.
+      - mina | ¡Ay, ya empezó! ¡Qué [increíble]! | 앗, 벌써 내려요! 정말 용하네요!
       - carmen | Le presto mi paraguas amarillo. | 내 노란 우산 빌려줄게요.
       - mina | Gracias. Mañana se lo devuelvo. | 감사해요. 내일 돌려드릴게요.
     question: 카르멘은 어디가 아프면 비를 예감할까요? | 무릎 | la rodilla
     fast:
       titleKo: 어디가 쑤신다고 했을까?
       changes:
-        3: Me duele [la espalda], y nunca falla. | 내 등이 쑤셔요. 틀린 적이 없죠.
+        3: Me duele [la espalda], y ella sí sabe. | 내 등이 쑤셔요. 날씨는 얘가 더 잘 알죠.
         6: Gracias. El lunes se lo devuelvo. | 감사해요. 월요일에 돌려드릴게요.
       questions:
         - 카르멘은 어디가 쑤신다고 했을까요? | 등 | la espalda
@@ -185,7 +185,7 @@ mission:
       intentKo: 나도 우산이 없다고 답해요.
       reply: No, yo tampoco traigo. | 응, 나도 없어.
       distractors:
-        - No, yo también traigo. | korean_transfer | 한국어로는 똑같이 나도지만, 없을 때는 también이 아니라 tampoco예요.
+        - No, yo también traigo. | korean_transfer | 한국어로는 똑같이 ‘나도’지만, 없을 때는 también이 아니라 tampoco예요.
         - No, tú tampoco traes. | person | tú traes는 친구 얘기라서 내 얘기는 yo traigo로 해요.
     - line: En la farmacia venden. Cuestan setenta pesos. | 약국에서 팔아. 칠십 페소야.
       intentKo: 들은 값을 확인하고 내가 하나 사겠다고 해요.
@@ -200,6 +200,6 @@ mission:
         - Sí, vamos al parque. | misheard_detail | 공원은 otro día, 다음에 가자고 했어요.
         - Sí, mejor vamos al cine. | misheard_detail | 친구가 제안한 곳은 영화관(cine)이 아니라 museo예요.
   registerNote:
-    noteKo: 너와 함께는 con tú가 아니라 contigo라는 한 단어예요. usted는 모양이 바뀌지 않아 con usted이고, 나와 함께는 conmigo예요.
+    noteKo: ‘너와 함께’는 con tú가 아니라 contigo라는 한 단어예요. usted는 모양이 바뀌지 않아 con usted이고, ‘나와 함께’는 conmigo예요.
     casual: ¿Puedo ir contigo? | 너랑 같이 가도 돼?
     polite: ¿Puedo ir con usted? | 같이 가도 될까요?

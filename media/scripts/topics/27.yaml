@@ -124,7 +124,7 @@ dialogues:
       - junho | Dos boletos para [el globo], por favor. | 열기구 표 두 장 주세요.
       - elena | Hoy ya no hay. Salen a las seis. | 오늘은 끝났어요. 여섯 시에 뜨거든요.
       - junho | ¡Qué [bueno]! Me dan miedo las alturas. | 다행이다! 높은 데가 무섭거든요.
-      - elena | Pero hay lugar el domingo. | 그런데 일요일에는 자리가 있어요.
+      - elena | Pero sí hay para el domingo. | 그런데 일요일에는 자리가 있어요.
       - junho | Ay. Está bien, es el sueño de mi amiga. | 아아. 주세요, 친구 소원이라서요.
       - elena | Usted solo cierre los ojos. | 손님은 눈만 꼭 감고 계세요.
     question: 열기구는 무슨 요일에 자리가 있을까요? | 일요일 | el domingo
@@ -132,7 +132,7 @@ dialogues:
       titleKo: 열기구는 언제 탈까?
       changes:
         2: Hoy ya no hay. Salen a las siete. | 오늘은 끝났어요. 일곱 시에 뜨거든요.
-        4: Pero hay lugar el martes. | 그런데 화요일에는 자리가 있어요.
+        4: Pero sí hay para el martes. | 그런데 화요일에는 자리가 있어요.
       questions:
         - 열기구는 무슨 요일에 자리가 있을까요? | 화요일 | el martes
         - 열기구는 몇 시에 뜰까요? | 7시 | a las siete
@@ -143,8 +143,8 @@ dialogues:
     cast: [mina, diego]
     lines:
       - mina | ¡Diego! ¿Hay [un animal] por aquí? | 디에고! 이 근처에 동물이 있어?
-      - diego | Es mi silbato. Suena como jaguar. | 내 피리야. 재규어 소리가 나.
-      - mina | ¡Qué [susto]! ¿Se puede [llevar en el avión]? | 깜짝이야! 비행기에 갖고 타도 돼?
+      - diego | Es mi silbato. Hace como jaguar. | 내 피리야. 재규어 소리가 나.
+      - mina | ¡Qué [miedo]! ¿Se puede [llevar en el avión]? | 무서워라! 비행기에 갖고 타도 돼?
       - diego | Claro. Ahí los venden a cien pesos. | 그럼. 저기서 백 페소에 팔아.
       - mina | Quiero uno para despertar a mi papá. | 아빠 깨울 때 쓰게 하나 사야겠다.
       - diego | ¡Pobre señor! | 아버님 불쌍해서 어떡해!

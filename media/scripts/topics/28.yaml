@@ -76,12 +76,12 @@ dialogues:
         - 미나가 꼽은 도시의 제일 좋은 점은 뭘까요? | 타말 | Los tamales
   - titleKo: 디에고가 그리는 내 가게
     situationKo: 테라스를 둘러보던 디에고가 준호에게 꿈을 털어놓아요.
-    noteKo: Algún día는 언젠가라는 뜻으로, 꿈을 이야기할 때 꺼내는 말이에요.
+    noteKo: Algún día는 ‘언젠가’라는 뜻으로, 꿈을 이야기할 때 꺼내는 말이에요.
     icon: storefront-outline
     cast: [junho, diego]
     lines:
       - junho | Oye, [este lugar] está muy padre. | 야, 여기 정말 멋지다.
-      - diego | Algún día voy a abrir un café así, en Oaxaca. | 언젠가 오악사카에 이런 카페를 열 거야.
+      - diego | Algún día voy a abrir un café así, en Oaxaca. | 언젠가 오아하카에 이런 카페를 열 거야.
       - junho | ¿Igual de grande? | 이만큼 크게?
       - diego | No, de cinco mesas. ¿Estoy loco? | 아니, 테이블 다섯 개짜리. 무모한가?
       - junho | Para nada. Yo reservo una. | 전혀. 하나는 내가 예약할게.
@@ -119,7 +119,7 @@ dialogues:
         - 소피아는 몇 월에 서울에 갈까요? | 2월 | en febrero
   - titleKo: 너무 솔직했던 감상
     situationKo: 준호가 시장에서 산 모자를 디자이너 루시아에게 보여 줘요.
-    noteKo: Pensándolo bien은 다시 생각해 보니라는 뜻으로, 말을 바꿀 때 써요.
+    noteKo: Pensándolo bien은 ‘다시 생각해 보니’라는 뜻으로, 말을 바꿀 때 써요.
     icon: hat-fedora
     cast: [junho, lucia]
     lines:
@@ -128,7 +128,7 @@ dialogues:
       - junho | Ay. Me costó trescientos pesos. | 이런. 삼백 페소 줬는데.
       - lucia | Y además te queda chico. | 게다가 너한테 작잖아.
       - junho | Es que no es para mí. Es para ti. | 내 거 아니거든. 너 주려고 산 거야.
-      - lucia | Pensándolo bien, ¡es mi color favorito! | 다시 보니 내가 제일 좋아하는 색이네!
+      - lucia | Pensándolo bien, ¡es mi color favorito! | 다시 생각해 보니 내가 제일 좋아하는 색이네!
     question: 모자는 무슨 색일까요? | 초록색 | verde
     fast:
       titleKo: 모자는 얼마였을까?
@@ -171,7 +171,7 @@ mission:
       distractors:
         - Este lugar está muy papá. | word_choice | 멋지다는 뜻은 padre에만 있고, papá는 아빠라는 뜻뿐이에요.
         - Este lugar está muy feo. | word_choice | feo는 볼품없다는 뜻이라 칭찬이 되지 않아요.
-    - line: Yo soy de Oaxaca. Vine a la ciudad a estudiar. | 난 오악사카 출신이잖아. 이 도시엔 공부하러 왔어.
+    - line: Yo soy de Oaxaca. Vine a la ciudad a estudiar. | 난 오아하카 출신이잖아. 이 도시엔 공부하러 왔어.
       intentKo: 타지에서 온 친구는 이곳을 어떻게 생각하는지 물어요.
       reply: ¿Y qué te parece la ciudad? | 이 도시 어떤 것 같아?
       distractors:
@@ -182,7 +182,7 @@ mission:
       reply: A mí tampoco me gusta el tráfico. | 나도 교통 체증은 싫어.
       distractors:
         - A mí tampoco me gusta la comida. | misheard_detail | 음식은 me encanta, 정말 좋다고 했고 싫은 건 tráfico예요.
-        - A mí también me gusta el tráfico. | korean_transfer | 부정하는 말에 나도라고 할 때는 también이 아니라 tampoco를 써요.
+        - A mí también me gusta el tráfico. | korean_transfer | 부정하는 말에 ‘나도’라고 할 때는 también이 아니라 tampoco를 써요.
     - line: Oye, ¿cómo regresamos? ¿En taxi o en metro? | 참, 우리 어떻게 돌아갈까? 택시, 아니면 지하철?
       intentKo: 다리가 아파서 차를 타는 쪽이 더 좋다고 해요.
       reply: Prefiero ir en taxi. | 난 택시가 더 좋아.

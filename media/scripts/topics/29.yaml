@@ -76,13 +76,13 @@ dialogues:
         - 미나의 송별회는 몇 시에 시작할까요? | 8시 | A las ocho
   - titleKo: 상자에 담지 못한 선물
     situationKo: 빈손으로 온 듯한 준호가 생일을 맞은 루시아에게 다가가요.
-    noteKo: ¿Bailamos?처럼 우리 형태로 물으면 같이 하자는 말이 돼요.
+    noteKo: ¿Bailamos?처럼 ‘우리’ 형태로 물으면 같이 하자는 말이 돼요.
     icon: party-popper
     cast: [junho, lucia]
     lines:
       - junho | ¡Feliz [cumpleaños], Lucía! | 생일 축하해, 루시아!
       - lucia | ¡Gracias! Oye, ¿por qué tan nervioso? | 고마워! 근데 왜 그렇게 긴장했어?
-      - junho | Tu regalo es una cumbia. ¿Bailamos? | 선물이 쿰비아 한 곡이거든. 출까?
+      - junho | Tu regalo es una cumbia. ¿Bailamos? | 선물이 쿰비아 한 곡이거든. 같이 출까?
       - lucia | ¡Hasta das vueltas! ¿Cuánto practicaste? | 턴까지 하네! 얼마나 연습한 거야?
       - junho | Tres semanas, con Diego. | 삼 주. 디에고랑.
       - lucia | Con razón camina tan raro. ¡Otra, otra! | 어쩐지 걔 걸음이 이상하더라. 한 곡 더!
@@ -100,7 +100,7 @@ dialogues:
     icon: gift-open
     cast: [mina, lucia]
     lines:
-      - mina | Toma. Te traje [un regalo de Corea]. | 받아. 너 주려고 한국 선물 가져왔어.
+      - mina | Toma. Te traje [un regalo de Corea]. | 받아. 한국에서 온 선물이야. 너 주려고 가져왔어.
       - lucia | ¡Un sello! ¿Qué dice aquí? | 도장이다! 여기 뭐라고 써 있어?
       - mina | Tu nombre. Es para firmar tus dibujos. | 네 이름. 그림에 찍으라고.
       - lucia | ¿Y cómo lo conseguiste? | 이걸 어떻게 구했어?
@@ -152,10 +152,10 @@ dialogues:
     fast:
       titleKo: 로사는 뭘 만들었을까?
       changes:
-        1: Muchas gracias por [el pastel]. ¡Qué [rico]! | 케이크 정말 잘 먹었어요. 너무 맛있어요!
+        1: Muchas gracias por [el pollo]. ¡Qué [rico]! | 닭 요리 정말 잘 먹었어요. 너무 맛있어요!
         4: Gracias, pero tengo que [lavar los vasos]. | 고마워요. 그런데 컵을 씻어야 해서.
       questions:
-        - 미나가 맛있게 먹은 로사의 음식은 뭘까요? | 케이크 | el pastel
+        - 미나가 맛있게 먹은 로사의 음식은 뭘까요? | 닭 요리 | el pollo
         - 로사는 뭘 씻어야 한다고 했을까요? | 컵 | los vasos
 mission:
   titleKo: 친구 생일 축하하기

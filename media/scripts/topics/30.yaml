@@ -19,7 +19,7 @@ expressions:
       - Me la pasé [increíble]. | 믿기지 않을 만큼 좋게 | 꿈처럼 즐거웠어요.
       - Me la pasé [padrísimo]. | 끝내주게 | 끝내주게 재미있었어요.
       - Me la pasé [de maravilla]. | 더할 나위 없이 | 더할 나위 없이 좋았어요.
-    recallPrompt: lucia | ¿Cómo te la pasaste en México? | 멕시코에서 어떻게 보냈어?
+    recallPrompt: lucia | ¿Cómo te la pasaste en México? | 멕시코에서 지내 보니 어땠어?
   - es: Pásame [tu número].
     ko: 네 번호 좀 알려 줘.
     pattern: Pásame + 받고 싶은 것
@@ -36,7 +36,7 @@ expressions:
     ko: 네가 보고 싶을 거야.
     pattern: Te voy a + 동사 원형
     register: casual
-    noteKo: 멕시코에서는 그리워하다를 extrañar라고 해요. 친구와 가족에게도 흔히 써요.
+    noteKo: 멕시코에서는 ‘그리워하다’를 extrañar라고 해요. 친구와 가족에게도 흔히 써요.
     patternNoteKo: voy a 뒤에 동사 원형을 붙여 앞으로의 일을 말해요. te는 맨 앞에 둬요.
     otherRegister: La voy a extrañar. | 아주머니가 보고 싶을 거예요.
     substitutions:
@@ -101,7 +101,7 @@ dialogues:
     icon: image-frame
     cast: [mina, lucia]
     lines:
-      - lucia | Terminé tu dibujo. Me tomó dos semanas. | 네 그림 다 그렸어. 이 주 걸렸어.
+      - lucia | Terminé tu dibujo. Me tomó dos semanas. | 네 초상화 다 그렸어. 이 주 걸렸어.
       - mina | ¡Soy yo, comiendo un churro! | 나잖아, 추로 먹고 있는!
       - lucia | ¡Mina! ¡Te salió la erre! | 미나! 방금 rr 발음 됐어!
       - mina | ¿Justo hoy? Ay, te voy a [extrañar]. | 하필 오늘? 아, 네가 보고 싶을 거야.
@@ -111,7 +111,7 @@ dialogues:
     fast:
       titleKo: 둘은 언제 다시 만날까?
       changes:
-        1: Terminé tu dibujo. Me tomó un mes. | 네 그림 다 그렸어. 한 달 걸렸어.
+        1: Terminé tu dibujo. Me tomó un mes. | 네 초상화 다 그렸어. 한 달 걸렸어.
         5: No por mucho. Ya tengo boleto para octubre. | 잠깐만 참아. 나 시월 비행기표 샀어.
       questions:
         - 루시아는 몇 월에 한국에 갈까요? | 10월 | octubre
@@ -139,7 +139,7 @@ dialogues:
         - 디에고가 준 작별 선물은 뭘까요? | 몰레 | mole
   - titleKo: 돌려주지 못한 우산
     situationKo: 첫날 아침을 차려 준 카르멘 아주머니와 마지막 인사를 해요.
-    noteKo: 어른이 정이 들어 tú로 바꿔도, 젊은 쪽은 usted를 계속 쓰곤 해요.
+    noteKo: 어른이 정을 담아 tú로 불러도, 젊은 쪽은 usted를 계속 쓰곤 해요.
     icon: umbrella-closed
     cast: [mina, carmen]
     lines:
@@ -186,7 +186,7 @@ mission:
       intentKo: 내 비행기는 오후 2시예요. 친구가 제대로 알고 있는지 듣고 답해요.
       reply: No, es a las dos de la tarde. | 아니, 오후 두 시야.
       distractors:
-        - Sí, es a las doce del día. | misheard_detail | 친구가 말한 doce는 12시라서 2시인 dos로 바로잡아야 해요.
+        - Sí, es a las dos de la tarde. | misheard_detail | 친구는 dos가 아니라 12시인 doce라고 했으니 No로 바로잡아야 해요.
         - No, es en la terminal dos. | question_type | 친구는 시각을 확인했는데 터미널 번호를 답했어요.
     - line: Ah, bueno. La casa va a estar muy sola sin ti. | 아, 그렇구나. 네가 없으면 집이 너무 허전할 거야.
       intentKo: 친구가 많이 그리울 거라고 마음을 전해요.
