@@ -60,7 +60,9 @@ const LINE_SCORES: Record<string, (line: Line) => number | boolean> = {
     step.subtitleMode === "hidden" && cue.es.length + 2 * (step.question?.ko.length ?? 0),
   slow: ({ cue }) => cue.isSlow,
   longest: ({ cue, step }) =>
-    cue.pattern !== null && cue.es.length + cue.ko.length + (step.noteKo?.length ?? 0),
+    step.subtitleMode === "full" &&
+    cue.pattern !== null &&
+    cue.es.length + cue.ko.length + (step.noteKo?.length ?? 0),
 };
 
 for (const [name, getScore] of Object.entries(LINE_SCORES)) {

@@ -147,6 +147,14 @@ test("a corrupt video shows an error, and a retry plays it", async () => {
   expect(getControl("일시정지")).toBeOnTheScreen();
 });
 
+test("the error screen leads to the library", async () => {
+  fakeVideo.corruptPaths.add(catalog.episodes.getById("short_001").video);
+  const app = await openPlayer("short_001");
+  await pressControl("다른 에피소드 보기");
+
+  expect(app.getPathname()).toBe("/episodes");
+});
+
 test("a link to a locked episode opens the Unlock screen and loads no video", async () => {
   const app = await openPlayer("short_016");
 

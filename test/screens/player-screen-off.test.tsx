@@ -5,7 +5,7 @@ import { getPathSteps } from "@/src/lib/data/course-path";
 import { isStepLocked } from "@/src/lib/rules/course-outline";
 import { fakeVideo } from "@/test/fakes/fake-expo-video";
 import { buildSettings, TODAY } from "@/test/fixtures/records";
-import { advanceTime, setAppState } from "@/test/support/app";
+import { setAppState } from "@/test/support/app";
 import { openPlayer, playUntil, watchToEnd } from "@/test/support/player";
 import { getControl, getText, pressControl } from "@/test/support/queries";
 

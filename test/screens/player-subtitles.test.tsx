@@ -176,6 +176,18 @@ test("only the word being spoken is highlighted", async () => {
   expect(getText(secondWord.text)).toHaveStyle(highlight);
 });
 
+test("a time update within a line renders no control but the seek bar", async () => {
+  await openPlayer(episode.id);
+  await playUntil(cues[0].startSec);
+  const previousProps = queryAllControls(/./).map(({ props }) => props);
+  await advanceTime(500);
+
+  const renderedControls = queryAllControls(/./).filter(
+    ({ props }) => !previousProps.includes(props),
+  );
+  expect(renderedControls.map(({ props }) => props["aria-label"])).toEqual(["재생 위치"]);
+});
+
 test("tapping a word pauses until the learner continues", async () => {
   await openPlayer(episode.id);
   fireEvent.press(queryAllControls(WORD_LABEL)[0]);

@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import type { WatchedSegment } from "@/src/lib/schemas/records";
 import { buildEpisodeProgress } from "@/test/fixtures/records";
 import { getProgressPercent, getWatchedSeconds, mergeWatchedSegments } from "./watched-segments";

@@ -11,7 +11,6 @@ import { useRecords } from "@/src/lib/contexts/records-context";
 import { findNextEpisode, findStepAfter, getStepRoute } from "@/src/lib/data/course-path";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
-import type { PathStep } from "@/src/lib/rules/course-outline";
 import { getFirstUnwatchedPosition } from "@/src/lib/rules/episode-progress";
 import EpisodeExpressionsCard from "./episode-expressions-card";
 import NextStepCard from "./next-step-card";
@@ -36,37 +35,23 @@ function ReplayButton({ episodeId }: { episodeId: string }): ReactNode {
   );
 }
 
-function NextStepButton({ step }: { step: PathStep | undefined }): ReactNode {
-  const { t } = useTranslation();
-  const isUnlocked = useIsUnlocked();
-  const runGuarded = useTapGuard();
-  if (step === undefined) {
-    return (
-      <Button
-        title={t("player.end.openHome")}
-        onPress={() => router.dismissTo("/")}
-        style={styles.button}
-      />
-    );
-  }
-  return (
-    <Button
-      title={t(`player.end.next.${step.kind}`)}
-      onPress={() => runGuarded(() => router.replace(getStepRoute(step, isUnlocked)))}
-      style={styles.button}
-    />
-  );
-}
-
 export default function EndPanel(): ReactNode {
+  const { t } = useTranslation();
+  const runGuarded = useTapGuard();
   const episode = usePlayback((state) => state.episode);
   const isUnlocked = useIsUnlocked();
   const nextStep = findStepAfter(episode.id, isUnlocked);
   const isLastFreeEpisode = !isUnlocked && findNextEpisode(episode.id, isUnlocked) === undefined;
+
+  function openNextStep(): void {
+    if (nextStep === undefined) router.dismissTo("/");
+    else runGuarded(() => router.replace(getStepRoute(nextStep, isUnlocked)));
+  }
+
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <NextStepCard step={nextStep} />
+        <NextStepCard step={nextStep} onPress={openNextStep} />
         {isLastFreeEpisode && <UnlockLink />}
         <EpisodeExpressionsCard expressionIds={episode.expressionIds} />
       </ScreenScrollView>
@@ -74,7 +59,13 @@ export default function EndPanel(): ReactNode {
         <SeekBar />
         <View style={styles.buttons}>
           <ReplayButton episodeId={episode.id} />
-          <NextStepButton step={nextStep} />
+          <Button
+            title={t(
+              nextStep === undefined ? "player.end.openHome" : `player.end.next.${nextStep.kind}`,
+            )}
+            onPress={openNextStep}
+            style={styles.button}
+          />
         </View>
       </BottomPanel>
     </>

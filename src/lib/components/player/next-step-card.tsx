@@ -2,20 +2,23 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Card from "@/src/lib/components/card";
-import { formatStepCaption } from "@/src/lib/components/course/format-step-caption";
+import Card, { useCardStyle } from "@/src/lib/components/card";
+import { formatStepCaption } from "@/";
 import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
 import Icon from "@/src/lib/components/icon";
+import Touchable from "@/src/lib/components/touchable";
 import { getStepTitle } from "@/src/lib/data/course-path";
 import type { PathStep } from "@/src/lib/rules/course-outline";
 
 type Props = {
   /** `undefined` after the last episode of the course. */
   step: PathStep | undefined;
+  onPress: () => void;
 };
 
-export default function NextStepCard({ step }: Props): ReactNode {
+export default function NextStepCard({ step, onPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const cardStyle = useCardStyle();
 
   if (step === undefined) {
     return (
@@ -31,20 +34,29 @@ export default function NextStepCard({ step }: Props): ReactNode {
     );
   }
 
+  const caption = t("player.end.nextCaption", { caption: formatStepCaption(step) });
+  const title = getStepTitle(step);
   return (
-    <Card style={styles.card}>
+    <Touchable label={`${caption}, ${title}`} onPress={onPress} style={[cardStyle, styles.card]}>
       <StepThumbnail step={step} />
       <View style={styles.text}>
         <AppText variant="caption" color="textTertiary">
-          {t("player.end.nextCaption", { caption: formatStepCaption(step) })}
+          {caption}
         </AppText>
-        <AppText isBold>{getStepTitle(step)}</AppText>
+        <AppText isBold>{title}</AppText>
       </View>
-    </Card>
+      <Icon name="chevron-right" size={22} color="outline" />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 12,
+    paddingRight: 10,
+  },
   text: { flex: 1 },
 });

@@ -18,8 +18,8 @@ function HeaderActions(): ReactNode {
   return (
     <>
       <IconButton
-        icon={isScreenOffListeningOn ? "headphones" : "headphones-off"}
-        color={isScreenOffListeningOn ? "primaryText" : "textSecondary"}
+        icon="headphones"
+        variant={isScreenOffListeningOn ? "tonal" : undefined}
         label={t(isScreenOffListeningOn ? "player.screenOff.labelOn" : "player.screenOff.labelOff")}
         onPress={() => setOpenSheet("screenOff")}
       />
