@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card, { useCardStyle } from "@/src/lib/components/card";
-import { formatStepCaption } from "@/";
+import { getStepText } from "@/src/lib/components/course/step-text";
 import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
-import { getStepTitle } from "@/src/lib/data/course-path";
 import type { PathStep } from "@/src/lib/rules/course-outline";
 
 type Props = {
@@ -34,16 +33,19 @@ export default function NextStepCard({ step, onPress }: Props): ReactNode {
     );
   }
 
-  const caption = t("player.end.nextCaption", { caption: formatStepCaption(step) });
-  const title = getStepTitle(step);
+  const { headline, caption, label } = getStepText(step);
   return (
-    <Touchable label={`${caption}, ${title}`} onPress={onPress} style={[cardStyle, styles.card]}>
+    <Touchable
+      label={t("player.end.nextCaption", { caption: label })}
+      onPress={onPress}
+      style={[cardStyle, styles.card]}
+    >
       <StepThumbnail step={step} />
       <View style={styles.text}>
         <AppText variant="caption" color="textTertiary">
-          {caption}
+          {t("player.end.nextCaption", { caption })}
         </AppText>
-        <AppText isBold>{title}</AppText>
+        <AppText isBold>{headline}</AppText>
       </View>
       <Icon name="chevron-right" size={22} color="outline" />
     </Touchable>
