@@ -66,7 +66,7 @@ describe("a fresh install", () => {
         const episode = episodes.findLast((candidate) => candidate.type === type)!;
         await navigateTo(`/player/${episode.id}`);
         await playUntil(1);
-        expect(fakeVideo.getPlayer().source?.assetId).toBe(episode.video);
+        expect(fakeVideo.getPlayer().source?.uri).toBe(episode.video);
         expect(fakeVideo.getPlayer().currentTime).toBeGreaterThanOrEqual(1);
         await pressControl("뒤로");
       }

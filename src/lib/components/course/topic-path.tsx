@@ -36,7 +36,7 @@ function Connector({ isRightward, isCompleted }: ConnectorProps): ReactNode {
       <Path
         d={isRightward ? CONNECTOR_PATHS.rightward : CONNECTOR_PATHS.leftward}
         fill="none"
-        stroke={isCompleted ? colors.primary : colors.outline}
+        stroke={isCompleted ? colors.success : colors.outline}
         strokeWidth={3}
         strokeLinecap="round"
         strokeDasharray={isCompleted ? undefined : "0.1 8"}

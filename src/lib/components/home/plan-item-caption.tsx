@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import AppText from "@/src/lib/components/app-text";
 
-type Props = { action: string; caption: string };
+type Props = { action: string | null; caption: string };
 
 export default function PlanItemCaption({ action, caption }: Props): ReactNode {
   return (
@@ -9,7 +9,7 @@ export default function PlanItemCaption({ action, caption }: Props): ReactNode {
       <AppText variant="caption" color="primaryText" isBold>
         {action}
       </AppText>
-      {` · ${caption}`}
+      {action === null ? caption : ` · ${caption}`}
     </AppText>
   );
 }

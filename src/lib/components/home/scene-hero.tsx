@@ -22,7 +22,6 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
   const cardStyle = useCardStyle();
   const { step, positionSec } = item;
   const { action, caption, headline, label } = getPlanItemText(item);
-  const overline = positionSec > 0 ? action : t("home.hero.current");
   return (
     <Touchable
       label={t("home.nextStepLabel", { description: label })}
@@ -35,7 +34,7 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
       )}
       <View style={styles.footer}>
         <View style={styles.text}>
-          <PlanItemCaption action={overline} caption={caption} />
+          <PlanItemCaption action={action ?? t("home.hero.current")} caption={caption} />
           <AppText variant="title">{headline}</AppText>
         </View>
         <View style={[styles.play, { backgroundColor: colors.primary }]}>
