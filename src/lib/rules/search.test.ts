@@ -105,9 +105,8 @@ describe("Spanish", () => {
     expect(searchTexts("espanol")).toEqual([SPANISH]);
   });
 
-  test("the middle of a word matches only if no word starts with the query", () => {
-    expect(searchTexts("tos", ["sin datos", "para la tos"])).toEqual(["para la tos"]);
-    expect(searchTexts("tos", ["sin datos"])).toEqual(["sin datos"]);
+  test("a match cannot start inside a word", () => {
+    expect(searchTexts("hola", ["¿Pica mucho la salsa?"])).toEqual([]);
   });
 });
 

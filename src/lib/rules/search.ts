@@ -16,13 +16,24 @@ const PENALTIES = {
   laterWord: 1,
 };
 
+/** The ways to compare a query with a text, closest first. */
+const COMPARISONS = [
+  { textSpelling: "literal", querySpelling: "literal", penalty: 0 },
+  // The jamo of a half-typed word are a prefix of the word's jamo: 캎 and 카페.
+  { textSpelling: "jamo", querySpelling: "jamo", penalty: PENALTIES.partialSyllable },
+  // The query's jamo separate initials that the keyboard has merged: ㄳ and 감사.
+  { textSpelling: "initials", querySpelling: "jamo", penalty: PENALTIES.partialSyllable },
+  // A keypad passes through other syllables on its way: 감시 and 감사.
+  { textSpelling: "keypad", querySpelling: "keypad", penalty: PENALTIES.approximate },
+] as const;
+
 type SearchText = {
   /** Without case and accents. */
   foldedText: string;
   /** Without case, accents, spacing and sentence punctuation. */
   characters: Spellings[];
   spellings: Spellings;
-  /** The index in `characters` at which each word starts. */
+  /** Keyed by the index of the word's first character in `characters`. */
   wordsByStartIndex: Map<number, string>;
 };
 
@@ -72,11 +83,11 @@ function findStartIndices(text: SearchText, spelling: keyof Spellings, needle: s
   return startIndices;
 }
 
-function getPositionPenalty(text: SearchText, startIndex: number, literalQuery: string): number {
+function rankPosition(text: SearchText, startIndex: number, literalQuery: string): number {
   const word = text.wordsByStartIndex.get(startIndex);
   if (word === undefined) {
-    // Korean compounds contain words (아이스커피); the middle of a Spanish word rarely is one.
-    return LATIN_START_PATTERN.test(literalQuery) ? PENALTIES.approximate : PENALTIES.insideWord;
+    // Korean compounds contain words (아이스커피); a Spanish match must start a word.
+    return LATIN_START_PATTERN.test(literalQuery) ? Infinity : PENALTIES.insideWord;
   }
   const wordPenalty = literalQuery.startsWith(word) ? 0 : PENALTIES.partialWord;
   return wordPenalty + (startIndex === 0 ? 0 : PENALTIES.laterWord);
@@ -84,23 +95,16 @@ function getPositionPenalty(text: SearchText, startIndex: number, literalQuery: 
 
 /** Returns the rank of the best match of `query` in `text`, or `Infinity` if there is none. */
 function rankText(text: SearchText, query: SearchText): number {
-  const { literal, jamo, keypad } = query.spellings;
+  const { literal } = query.spellings;
   if (literal === "") return text.foldedText.includes(query.foldedText) ? 0 : Infinity;
 
-  function rankSpelling(spelling: keyof Spellings, needle: string): number {
-    const startIndices = findStartIndices(text, spelling, needle);
-    return Math.min(...startIndices.map((index) => getPositionPenalty(text, index, literal)));
+  for (const { textSpelling, querySpelling, penalty } of COMPARISONS) {
+    const startIndices = findStartIndices(text, textSpelling, query.spellings[querySpelling]);
+    if (startIndices.length > 0) {
+      return penalty + Math.min(...startIndices.map((index) => rankPosition(text, index, literal)));
+    }
   }
-
-  return Math.min(
-    rankSpelling("literal", literal),
-    // The jamo of a half-typed word are a prefix of the word's jamo: 캎 and 카페.
-    rankSpelling("jamo", jamo) + PENALTIES.partialSyllable,
-    // The query's jamo separate initials that the keyboard has merged: ㄳ and 감사.
-    rankSpelling("initials", jamo) + PENALTIES.partialSyllable,
-    // A keypad passes through other syllables on its way: 감시 and 감사.
-    rankSpelling("keypad", keypad) + PENALTIES.approximate,
-  );
+  return Infinity;
 }
 
 function rankEntry({ texts, keywords }: SearchEntry<unknown>, query: SearchText): number {
