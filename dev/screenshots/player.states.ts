@@ -5,7 +5,7 @@ import { catalog } from "@/src/lib/data/catalog";
 import { getEpisodeTimeline } from "@/src/lib/data/timelines";
 import { LAST_FREE_TOPIC_ID } from "@/src/lib/rules/access";
 import type { Episode } from "@/src/lib/schemas/content";
-import type { EpisodeProgress } from "@/src/lib/schemas/records";
+import { EMPTY_RECORDS, type EpisodeProgress } from "@/src/lib/schemas/records";
 import type { Cue, Step } from "@/src/lib/schemas/timeline";
 import { captureState } from "./capture";
 
@@ -32,7 +32,7 @@ async function openPlayer(
   page: Page,
   episode: Episode,
   positionSec: number,
-  { isUnlocked = true, skippedRatio = 0 } = {},
+  { isUnlocked = true, skippedRatio = 0, recallOn = true } = {},
 ): Promise<void> {
   const lastPositionSec = Math.max(Math.min(positionSec - 1, episode.durationSec - 6), 0);
   const progress: EpisodeProgress = {
@@ -43,7 +43,7 @@ async function openPlayer(
     updatedAt: new Date().toISOString(),
   };
   await openApp(page, `/player/${episode.id}`, {
-    records: { episodeProgress: [progress] },
+    records: { episodeProgress: [progress], settings: { ...EMPTY_RECORDS.settings, recallOn } },
     isUnlocked,
   });
 }
@@ -121,7 +121,7 @@ async function captureEnd(
   episode: Episode,
   options?: Parameters<typeof openPlayer>[3],
 ): Promise<void> {
-  await openPlayer(page, episode, episode.durationSec, options);
+  await openPlayer(page, episode, episode.durationSec, { ...options, recallOn: false });
   await page.getByRole("button", { name: "모두 복습에 담기" }).waitFor();
   await captureState(page, name);
 }

@@ -1,5 +1,5 @@
 import { expect, jest, test } from "@jest/globals";
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { catalog } from "@/src/lib/data/catalog";
 import { getPathSteps } from "@/src/lib/data/course-path";
 import { isStepLocked } from "@/src/lib/rules/course-outline";
@@ -126,7 +126,7 @@ test("unlocking the screen shows the episode that is playing", async () => {
   await advanceNativePlayback(65);
   await setAppState("active");
 
-  expect(getText(catalog.episodes.getById("short_002").titleKo)).toBeOnTheScreen();
+  expect(screen.getByLabelText(catalog.episodes.getById("short_002").titleKo)).toBeOnTheScreen();
 });
 
 test("playback stops after the last free episode, which offers the purchase", async () => {

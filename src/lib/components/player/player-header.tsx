@@ -7,6 +7,7 @@ import IconButton from "@/src/lib/components/icon-button";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
 import { navigateBack } from "@/src/lib/navigation";
+import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 import type { Episode } from "@/src/lib/schemas/content";
 import ScreenOffSheet from "./screen-off-sheet";
 import TranscriptSheet from "./transcript-sheet";
@@ -39,15 +40,16 @@ type Props = { episode: Episode; hasActions: boolean };
 export default function PlayerHeader({ episode, hasActions }: Props): ReactNode {
   const { t } = useTranslation();
   const topic = catalog.topics.getById(episode.topicId);
+  const { headline, caption } = splitEpisodeTitle(episode, topic.nameKo);
   return (
     <HeaderRow>
       <IconButton icon="arrow-left" color="text" label={t("common.back")} onPress={navigateBack} />
       <View style={styles.titles}>
-        <AppText role="heading" isBold numberOfLines={1}>
-          {episode.titleKo}
+        <AppText role="heading" aria-label={episode.titleKo} isBold numberOfLines={1}>
+          {headline}
         </AppText>
         <AppText variant="label" color="textTertiary" numberOfLines={1}>
-          {`${t(`common.episodeTypes.${episode.type}`)} · ${topic.nameKo}`}
+          {caption}
         </AppText>
       </View>
       {hasActions && <HeaderActions key={episode.id} />}
