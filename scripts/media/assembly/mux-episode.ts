@@ -34,7 +34,8 @@ function retimePacket(packet: EncodedPacket, index: number, durationSec: number)
 /** Returns an MP4 file that plays `edits` in order. Packets are copied, not re-encoded. */
 export async function muxEpisode(edits: Edit[]): Promise<Uint8Array> {
   const target = new BufferTarget();
-  const output = new Output({ format: new Mp4OutputFormat({ fastStart: "in-memory" }), target });
+  // Episodes are local files, so their index can come last. Fast start would build it repeatedly.
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
   const videoSource = new EncodedVideoPacketSource("avc");
   const audioSource = new EncodedAudioPacketSource("aac");
   output.addVideoTrack(videoSource);
