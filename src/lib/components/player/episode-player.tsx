@@ -52,7 +52,7 @@ export default function EpisodePlayer({ initialEpisode, onRetry }: Props): React
             <PlaybackError onRetry={() => onRetry(episode.id)} />
           ) : (
             <>
-              <VideoFrame>{isReady && <VideoOverlay />}</VideoFrame>
+              <VideoFrame posterPath={episode.thumbnail}>{isReady && <VideoOverlay />}</VideoFrame>
               {isReady ? <PlayerBody key={episode.id} /> : <LoadingPanel />}
             </>
           )}

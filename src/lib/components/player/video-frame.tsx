@@ -2,6 +2,7 @@ import { VideoView } from "expo-video";
 import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AssetImage from "@/src/lib/components/asset-image";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { usePlaybackController } from "@/src/lib/contexts/playback-context";
 
@@ -36,14 +37,20 @@ export function useVideoFrameSize(): { height: number; pictureHeight: number } {
   return { height, pictureHeight };
 }
 
+type Props = PropsWithChildren<{
+  /** The picture that shows until the first frame covers it. */
+  posterPath: string;
+}>;
+
 /** The video at full width, with `children` over it. A short window crops the picture. */
-export default function VideoFrame({ children }: PropsWithChildren): ReactNode {
+export default function VideoFrame({ posterPath, children }: Props): ReactNode {
   const colors = useColors();
   const { height, pictureHeight } = useVideoFrameSize();
   const marginTop = (height - pictureHeight) * TOP_CROP_RATIO;
   return (
     <View style={[styles.frame, { height, backgroundColor: colors.surfaceVariant }]}>
       <View aria-hidden style={{ height: pictureHeight, marginTop }}>
+        <AssetImage path={posterPath} style={StyleSheet.absoluteFill} />
         <EpisodeVideo />
       </View>
       {children}
@@ -53,5 +60,5 @@ export default function VideoFrame({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
-  video: { width: "100%", height: "100%" },
+  video: { position: "absolute", width: "100%", height: "100%" },
 });
