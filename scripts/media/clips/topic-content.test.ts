@@ -36,7 +36,7 @@ test.each(["carmen", "mateo"])("replies to %s use another voice", (partner) => {
   expect(getReplySpeakerId({ partner })).not.toBe(partner);
 });
 
-test("an expression's parts mark the text outside its slot", () => {
+test("an expression's parts mark the words outside its slot", () => {
   const expressions = [{ ...topic.expressions[0], es: "Hasta [luego]." }];
   const [{ parts }] = buildExpressions(
     course,
@@ -45,8 +45,7 @@ test("an expression's parts mark the text outside its slot", () => {
   );
   expect(parts).toEqual([
     { text: "Hasta ", isPattern: true },
-    { text: "luego", isPattern: false },
-    { text: ".", isPattern: true },
+    { text: "luego.", isPattern: false },
   ]);
 });
 

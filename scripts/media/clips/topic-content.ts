@@ -1,6 +1,10 @@
 import type { Course } from "@/scripts/media/sources/course";
 import { formatTopicId, getExpressionId } from "@/scripts/media/sources/expressions";
-import { removeBrackets, splitTextParts } from "@/scripts/media/sources/spanish-text";
+import {
+  extendSlotsOverPunctuation,
+  removeBrackets,
+  splitTextParts,
+} from "@/scripts/media/sources/spanish-text";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
 import { hashJson } from "@/scripts/media/speech/hash";
 import { createSpeechRequest, getReplySpeakerId } from "@/scripts/media/speech/requests";
@@ -24,7 +28,7 @@ export function buildExpressions(course: Course, topic: TopicScript, clips: Clip
       register,
       audio: addSpeechClip(clips, id, normalRequest),
       audioSlow: addSpeechClip(clips, `${id}_slow`, { ...normalRequest, pace: "slow" }),
-      parts: splitTextParts(es, "outside"),
+      parts: splitTextParts(extendSlotsOverPunctuation(es), "outside"),
       noteKo,
       otherRegister:
         otherRegister === undefined

@@ -14,7 +14,7 @@ export function drawLearnThumbnail(topic: TopicScript): string {
       { pose: "explain", mouth: "half", eyes: "open" },
       { centerX: 120, top: -4, scale: 0.95, isMirrored: false },
     ) +
-    drawBadge("lightbulb-on", { x: 556, y: 280, radius: 56 }, PALETTE.pink)
+    drawBadge("lightbulb-on", { x: 560, y: 78, radius: 56 }, PALETTE.pink)
   );
 }
 
@@ -47,7 +47,7 @@ export function drawListenThumbnail(topic: TopicScript): string {
       { pose: "rest", mouth: "closed", eyes: "closed" },
       { centerX: 320, top: 26, scale: 1.15, isMirrored: false },
     ) +
-    drawBadge("headphones", { x: 462, y: 284, radius: 54 }, PALETTE.blue)
+    drawBadge("headphones", { x: 178, y: 284, radius: 54 }, PALETTE.blue)
   );
 }
 

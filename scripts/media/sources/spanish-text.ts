@@ -67,6 +67,11 @@ export function getSlotText(text: string): string {
   return Array.from(text.matchAll(/\[(.*?)\]/g), (match) => match[1]).join(", ");
 }
 
+/** Moves the punctuation that touches a slot into it: "¿Dónde [vives]?" gives "¿Dónde [vives?]". */
+export function extendSlotsOverPunctuation(text: string): string {
+  return text.replace(/([¿¡]*)\[(.*?)\]([,.?!]*)/g, "[$1$2$3]");
+}
+
 /** Splits `text` at its brackets. `isPattern` is true for the parts on `patternSide` of them. */
 export function splitTextParts(text: string, patternSide: "inside" | "outside"): TextPart[] {
   const patternParity = patternSide === "inside" ? 1 : 0;
