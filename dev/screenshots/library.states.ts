@@ -35,6 +35,7 @@ test("library with the longest titles", async ({ page }) => {
   await openApp(page, "/episodes?type=nine", { isUnlocked: true });
   await page.getByRole("button", { name: "주제 선택" }).click();
   await page.getByRole("button", { name: "휴대폰과 인터넷", exact: true }).click();
+  await page.getByRole("button", { name: /^휴대폰과 인터넷 ②/ }).waitFor();
   await captureState(page, "library-longest");
 });
 

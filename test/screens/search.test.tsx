@@ -61,7 +61,7 @@ describe("search", () => {
 
   test("a result stays on screen while its syllables are half typed", async () => {
     await launchApp("/search");
-    for (const query of ["감", "감ㅅ", "감시", "감사", "감샇", "감사하", "감사합"]) {
+    for (const query of ["ㄱ", "감", "감ㅅ", "감시", "감사", "감샇", "감사하", "감사합"]) {
       await enterQuery(query);
       expect(getText(thanks.es)).toBeOnTheScreen();
     }
@@ -97,7 +97,7 @@ describe("search", () => {
     expect(app.getPathname()).toBe("/player/short_001");
   });
 
-  test("five results of a kind are listed until more are requested", async () => {
+  test("five expressions are listed until more are requested", async () => {
     await launchApp("/search", { isUnlocked: true });
     await enterQuery("por favor");
     expect(queryAllControls(/favor. 듣기$/)).toHaveLength(5);

@@ -5,5 +5,5 @@ import { episodeTypeSchema } from "@/src/lib/schemas/content";
 
 export default function EpisodesRoute(): ReactNode {
   const { type } = useLocalSearchParams<{ type?: string }>();
-  return <LibraryScreen selectedType={episodeTypeSchema.safeParse(type).data ?? "short"} />;
+  return <LibraryScreen linkedType={episodeTypeSchema.safeParse(type).data} />;
 }

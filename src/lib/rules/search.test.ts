@@ -147,11 +147,9 @@ describe("ranking", () => {
     ]);
   });
 
-  test("the first word ranks above a later word", () => {
-    expect(searchTexts("tengo", ["Yo tengo sed", "Tengo hambre"])).toEqual([
-      "Tengo hambre",
-      "Yo tengo sed",
-    ]);
+  test("equal matches keep their order", () => {
+    const texts = ["Yo tengo sed", "Tengo hambre"];
+    expect(searchTexts("tengo", texts)).toEqual(texts);
   });
 
   test("a whole syllable ranks above a half-typed one", () => {

@@ -8,12 +8,11 @@ const LATIN_START_PATTERN = /^[a-z]/;
 
 /** A match's rank is the sum of its penalties. Each one outweighs all that follow it. */
 const PENALTIES = {
-  approximate: 32,
-  partialSyllable: 16,
-  keyword: 8,
-  insideWord: 4,
-  partialWord: 2,
-  laterWord: 1,
+  approximate: 16,
+  partialSyllable: 8,
+  keyword: 4,
+  insideWord: 2,
+  partialWord: 1,
 };
 
 /** The ways to compare a query with a text, closest first. */
@@ -89,8 +88,7 @@ function rankPosition(text: SearchText, startIndex: number, literalQuery: string
     // Korean compounds contain words (아이스커피); a Spanish match must start a word.
     return LATIN_START_PATTERN.test(literalQuery) ? Infinity : PENALTIES.insideWord;
   }
-  const wordPenalty = literalQuery.startsWith(word) ? 0 : PENALTIES.partialWord;
-  return wordPenalty + (startIndex === 0 ? 0 : PENALTIES.laterWord);
+  return literalQuery.startsWith(word) ? 0 : PENALTIES.partialWord;
 }
 
 /** Returns the rank of the best match of `query` in `text`, or `Infinity` if there is none. */

@@ -14,7 +14,7 @@ export default function EpisodeList({ episodes }: Props): ReactNode {
     <FlatList
       data={episodes}
       renderItem={renderEpisode}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
       contentContainerStyle={styles.content}

@@ -11,7 +11,7 @@ type Kind = SearchResult["kind"];
 type Section = { key: Kind; resultCount: number };
 
 const KINDS: Kind[] = ["expression", "verbSentence", "episode"];
-const PREVIEW_RESULT_COUNT = 5;
+const PREVIEW_COUNTS: Record<Kind, number> = { expression: 5, verbSentence: 3, episode: 3 };
 
 type Props = { query: string; results: SearchResult[] };
 
@@ -25,7 +25,7 @@ export default function ResultList({ query, results }: Props): ReactNode {
     const kindResults = results.filter(({ kind }) => kind === key);
     const data = expandedKinds.includes(key)
       ? kindResults
-      : kindResults.slice(0, PREVIEW_RESULT_COUNT);
+      : kindResults.slice(0, PREVIEW_COUNTS[key]);
     return { key, resultCount: kindResults.length, data };
   }).filter(({ resultCount }) => resultCount > 0);
 
@@ -37,6 +37,8 @@ export default function ResultList({ query, results }: Props): ReactNode {
     <SectionList<SearchResult, Section>
       ref={listRef}
       sections={sections}
+      // Keys by position let a keystroke update the mounted rows instead of replacing them.
+      keyExtractor={(_result, index) => String(index)}
       renderSectionHeader={({ section: { key, resultCount } }) => (
         <View style={styles.header}>
           <SectionHeader
@@ -55,7 +57,7 @@ export default function ResultList({ query, results }: Props): ReactNode {
               kind: t(`search.kinds.${key}`),
               resultCount: resultCount - data.length,
             })}
-            variant="neutral"
+            variant="outlined"
             icon="chevron-down"
             isSmall
             onPress={() => setExpansion({ query, kinds: [...expandedKinds, key] })}

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import HeaderRow from "@/src/lib/components/header-row";
@@ -17,18 +17,16 @@ const INDEX_BUILD_DELAY_MS = 400;
 
 type BodyProps = { query: string; onSearch: (query: string) => void };
 
-const SearchBody = memo(function SearchBody({ query, onSearch }: BodyProps): ReactNode {
+function SearchBody({ query, onSearch }: BodyProps): ReactNode {
   if (isBlankQuery(query)) return <Phrasebook />;
   const results = searchEntries(getSearchIndex(), query);
   if (results.length === 0) return <NoResults onSearch={onSearch} />;
   return <ResultList query={query} results={results} />;
-});
+}
 
 export default function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  // The field renders each keystroke at once; the results follow in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
 
   useEffect(() => {
     const timer = setTimeout(getSearchIndex, INDEX_BUILD_DELAY_MS);
@@ -47,7 +45,7 @@ export default function SearchScreen(): ReactNode {
         <SearchField query={query} onChange={setQuery} />
       </HeaderRow>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <SearchBody query={deferredQuery} onSearch={setQuery} />
+        <SearchBody query={query} onSearch={setQuery} />
       </KeyboardAvoidingView>
     </Screen>
   );
