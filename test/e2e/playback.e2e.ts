@@ -23,7 +23,7 @@ test("acceptance 5: watching 0-30 s and 50-60 s reads 67% and is not completed",
   page,
 }) => {
   await openShort(page);
-  await pauseAt(page, 29.9);
+  await pauseAt(page, 30);
   await seekTo(page, 50);
   await resumePlayback(page);
 
