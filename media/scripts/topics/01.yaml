@@ -18,6 +18,7 @@ expressions:
     noteKo: 어른이나 처음 보는 분께 하는 인사예요. 멕시코에서는 용건보다 인사가 먼저예요.
     patternNoteKo: 정오까지는 días, 해 질 때까지는 tardes, 그 뒤는 noches예요.
     otherRegister: Buenos días, ¿cómo estás? | 좋은 아침! 잘 지내?
+    keywords: [굿모닝, 안부, 반가워요]
     substitutions:
       - "[Buenas tardes], ¿cómo está? | 오후 인사 | (오후에) 안녕하세요. 잘 지내세요?"
       - "[Buenas noches], ¿cómo está? | 저녁 인사 | (저녁에) 안녕하세요. 잘 지내세요?"
@@ -30,6 +31,7 @@ expressions:
     noteKo: 안부에 답한 뒤 ¿y usted?로 되물어요. usted는 상대를 높여 부르는 말이에요.
     patternNoteKo: 앞에는 내 상태를 넣고, 뒤의 ¿y usted?는 끝을 올려 말해요.
     otherRegister: Muy bien, ¿y tú? | 아주 잘 지내. 너는?
+    keywords: [잘 지내, 괜찮아요]
     substitutions:
       - "[Todo bien], ¿y usted? | 다 좋아요 | 다 좋아요. 어떻게 지내세요?"
       - "[Más o menos], ¿y usted? | 그저 그래요 | 그저 그래요. 어떻게 지내세요?"
@@ -41,6 +43,7 @@ expressions:
     register: neutral
     noteKo: 헤어질 때 누구에게나 써요. 다시 볼 일이 없는 가게를 나설 때도 이렇게 인사해요.
     patternNoteKo: hasta 뒤에 다시 만날 때를 넣어요. h는 소리 내지 않아요.
+    keywords: [안녕히 가세요, 안녕히 계세요, 잘 가, adiós]
     substitutions:
       - Hasta [mañana]. | 내일 | 내일 봬요.
       - Hasta [pronto]. | 곧 | 곧 또 봬요.

@@ -17,6 +17,7 @@ expressions:
     register: neutral
     noteKo: 친구에게도 어른에게도 똑같이 써요. llamo의 ll는 yo의 y와 같은 소리예요.
     patternNoteKo: 이름만 바꿔 넣어요. 성까지 말할 때는 이름이 먼저예요.
+    keywords: [자기소개, 성함, 반갑습니다, mucho gusto]
     substitutions:
       - Me llamo [Junho]. | 준호 | 제 이름은 준호예요.
       - Me llamo [Yumin Kim]. | 김유민 | 제 이름은 김유민이에요.
@@ -28,6 +29,7 @@ expressions:
     register: neutral
     noteKo: Corea라고만 하면 남쪽인지 북쪽인지 되묻곤 해요. del Sur가 "남쪽의"예요.
     patternNoteKo: de 뒤에는 나라도, 고향 도시도 넣을 수 있어요.
+    keywords: [국적, 출신, 한국인, 한국 사람]
     substitutions:
       - Soy de [Seúl]. | 서울 | 서울에서 왔어요.
       - Soy de [México]. | 멕시코 | 멕시코에서 왔어요.
@@ -40,6 +42,7 @@ expressions:
     noteKo: 지금 사는 곳을 묻는 말이에요. 출신을 묻는 ¿De dónde eres?와 구별해요.
     patternNoteKo: tú에게 묻는 현재형 동사는 s로 끝나요.
     otherRegister: ¿Dónde vive? | 어디 사세요?
+    keywords: [사는 곳, 집]
     substitutions:
       - ¿Dónde [trabajas]? | (네가) 일하다 | 어디서 일해?
       - ¿Dónde [estudias]? | (네가) 공부하다 | 어디서 공부해?

@@ -16,6 +16,7 @@ expressions:
     noteKo: por 뒤에 고마운 이유를 붙이면 진심이 더 잘 전해져요. 친구에게는 su 대신 tu를 써요.
     patternNoteKo: por 뒤에는 명사도, venir 같은 동사 원형도 올 수 있어요.
     otherRegister: Muchas gracias por tu ayuda. | 도와줘서 정말 고마워.
+    keywords: [고마워요, 고맙습니다, 감사해요, 땡큐]
     substitutions:
       - Muchas gracias por [su tiempo]. | 내주신 시간 | 시간 내 주셔서 정말 감사합니다.
       - Muchas gracias por [la comida]. | 식사 | 식사 정말 감사합니다.
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: 호의를 받았을 때 gracias와 짝지어 자주 써요. amable는 상대가 남자든 여자든 같아요.
     patternNoteKo: 여기서 qué는 "무엇"이 아니라 "정말 ~하네요"라는 감탄이에요.
+    keywords: [칭찬, 감탄]
     substitutions:
       - ¡Qué [rico]! | 맛있는 | 정말 맛있네요!
       - ¡Qué [bonito]! | 예쁜 | 정말 예쁘네요!
@@ -39,6 +41,7 @@ expressions:
     noteKo: que le vaya bien은 떠나는 사람에게 하는 인사예요. 가게를 나설 때마다 듣게 돼요.
     patternNoteKo: 이 que는 "~하길 바라요"라는 뜻이에요. 뒷말은 통째로 익혀요.
     otherRegister: De nada, que te vaya bien. | 뭘, 잘 가.
+    keywords: [천만에요, 괜찮아요]
     substitutions:
       - De nada, que [descanse]. | 푹 쉬시길 | 별말씀을요. 푹 쉬세요.
       - De nada, que [tenga buen día]. | 좋은 하루 보내시길 | 별말씀을요. 좋은 하루 보내세요.

@@ -16,6 +16,7 @@ expressions:
     noteKo: 직역하면 "할 수 있나요?"지만 정중한 부탁이에요. 알아들은 척하지 말고 바로 써 보세요.
     patternNoteKo: puede 뒤에는 ar, er, ir로 끝나는 동사 원형이 와요.
     otherRegister: ¿Puedes hablar más despacio? | 좀 더 천천히 말해 줄래?
+    keywords: [못 알아들었어요, 모르겠어요, 느리게, no entiendo]
     substitutions:
       - ¿Puede [repetir]? | 다시 말하다 | 다시 말씀해 주시겠어요?
       - ¿Puede [escribirlo aquí]? | 그것을 여기에 적다 | 여기에 적어 주시겠어요?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: 모르는 말은 들린 대로 넣어 물어요. ahorita는 "당장"도, "이따가"도 될 수 있어요.
     patternNoteKo: 터미널에서 자주 듣는 말이에요. significa는 fi에 힘을 줘요.
+    keywords: [의미, 단어, 몰라요]
     substitutions:
       - ¿Qué significa [andén]? | 안덴(승강장) | 안덴이 무슨 뜻이에요?
       - ¿Qué significa [taquilla]? | 타키야(매표소) | 타키야가 무슨 뜻이에요?
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 대화 첫머리에 말해 두면 상대가 속도를 맞춰 주기 쉬워요. hablo의 h는 소리가 없어요.
     patternNoteKo: un poco de는 "약간의"예요. 언어 이름은 소문자로 써요.
+    keywords: [못해요, 언어]
     substitutions:
       - Hablo un poco de [inglés]. | 영어 | 영어를 조금 해요.
       - Hablo un poco de [japonés]. | 일본어 | 일본어를 조금 해요.

@@ -16,6 +16,7 @@ expressions:
     noteKo: ocupado는 "차 있는"이에요. 대답이 no면 빈자리라는 뜻이니 앉아도 돼요.
     patternNoteKo: 모르는 사람에게 물을 때는 disculpe로 먼저 말을 걸어요.
     otherRegister: Disculpa, ¿está ocupado? | 미안한데, 여기 자리 있어?
+    keywords: [저기요, 실례합니다, 여기요, 좌석]
     substitutions:
       - Disculpe, [¿va a bajar?] | 내리세요? | 실례지만, 내리세요?
       - Disculpe, [¿qué estación es?] | 무슨 역이에요? | 실례지만, 무슨 역이에요?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: con permiso는 사람 사이를 지나가거나 먼저 자리를 뜰 때 미리 구하는 양해예요.
     patternNoteKo: 내가 해도 되는지는 puedo, 상대에게 부탁할 때는 puede예요.
+    keywords: [비켜 주세요, 실례합니다]
     substitutions:
       - Con permiso, ¿puedo [sentarme]? | 앉다 | 잠시만요, 앉아도 될까요?
       - Con permiso, ¿puedo [entrar]? | 들어가다 | 잠시만요, 들어가도 될까요?
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 폐를 끼쳤을 때 하는 사과예요. 발을 밟거나 부딪쳤을 때는 perdón 한마디면 돼요.
     patternNoteKo: gracias por처럼 por 뒤에 명사나 동사 원형을 넣어요.
+    keywords: [미안해요, 미안합니다, 죄송합니다, 사과, lo siento]
     substitutions:
       - Perdón por [el ruido]. | 소음 | 시끄럽게 해서 죄송해요.
       - Perdón por [llegar tarde]. | 늦게 도착하다 | 늦어서 죄송해요.

@@ -18,6 +18,7 @@ expressions:
     noteKo: 멕시코에서 아주 흔한 주문 표현이에요. 가게, 시장 어디서나 통해요.
     patternNoteKo: 남성 명사 앞에는 un, 여성 명사 앞에는 una를 써요.
     otherRegister: ¿Me das un café, por favor? | 커피 한 잔 줄래?
+    keywords: [주문, 주세요, 물, 생수, agua]
     substitutions:
       - ¿Me da [una concha], por favor? | 콘차 빵 하나 | 콘차 하나 주시겠어요?
       - ¿Me da [un té], por favor? | 차 한 잔 | 차 한 잔 주시겠어요?
@@ -29,6 +30,7 @@ expressions:
     register: neutral
     noteKo: quiero는 "원해요"예요. 뭘 마실지 질문받았을 때 por favor를 붙여 답하면 좋아요.
     patternNoteKo: 맛이나 온도를 나타내는 말은 음료 이름 뒤에 붙여요.
+    keywords: [주문, 음료, 맥주, cerveza]
     substitutions:
       - Quiero [un café frío], por favor. | 아이스커피 한 잔 | 아이스커피 한 잔으로 할게요.
       - Quiero [una limonada], por favor. | 레모네이드 한 잔 | 레모네이드 한 잔으로 할게요.
@@ -40,6 +42,7 @@ expressions:
     register: neutral
     noteKo: llevar는 "가져가다"예요. 식당에서 남은 음식을 싸 달라고 할 때도 써요.
     patternNoteKo: para 뒤에 어디서, 어떻게, 누가 먹을지를 넣어요.
+    keywords: [테이크아웃, 가져갈게요]
     substitutions:
       - Para [tomar aquí], por favor. | 여기서 마시다 | 여기서 마실게요.
       - Para [compartir], por favor. | 나눠 먹다 | 나눠 먹게 주세요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 시장 과일은 대개 킬로 단위로 팔아요. 가격표의 $는 달러가 아니라 페소예요.
     patternNoteKo: 물건이 하나면 cuesta, 여럿이면 cuestan이에요.
+    keywords: [가격, 값, 비싸요, precio]
     substitutions:
       - ¿Cuánto cuesta [la piña]? | 파인애플 | 파인애플은 얼마예요?
       - ¿Cuánto cuesta [esto]? | 이것 | 이거 얼마예요?
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 낼 돈을 알려 주는 말이에요. son과 pesos 사이의 숫자에 귀 기울여요.
     patternNoteKo: 40부터 90까지 십 단위는 모두 enta로 끝나니 앞부분을 들어요.
+    keywords: [금액, 숫자, 돈]
     substitutions:
       - Son [setenta] pesos. | 70 | 70페소예요.
       - Son [cuarenta y cinco] pesos. | 45 | 45페소예요.
@@ -38,6 +40,7 @@ expressions:
     noteKo: 작은 가게에는 거스름돈이 모자랄 때가 많아요. 큰 지폐는 내기 전에 물어보세요.
     patternNoteKo: de 뒤에 내가 낼 지폐의 금액을 넣어요. pesos는 빼도 돼요.
     otherRegister: ¿Tienes cambio de quinientos? | 500페소짜리인데 잔돈 있어?
+    keywords: [거스름돈, 동전]
     substitutions:
       - ¿Tiene cambio de [doscientos]? | 200 | 200페소짜리인데 잔돈 있으세요?
       - ¿Tiene cambio de [cincuenta]? | 50 | 50페소짜리인데 잔돈 있으세요?

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 개수와 재료만 말하면 주문 끝이에요. 노점에서는 대개 다 먹은 뒤에 계산해요.
     patternNoteKo: de 뒤에 속 재료를 넣어요. pastor는 양념한 돼지고기예요.
+    keywords: [주문, 개수]
     substitutions:
       - Tres tacos de [pastor], por favor. | 양념 돼지고기 | 파스토르 타코 세 개 주세요.
       - Tres tacos de [pollo], por favor. | 닭고기 | 닭고기 타코 세 개 주세요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: ¿Con todo?는 양파와 고수를 다 넣을지 묻는 말이에요. 뺄 것은 이때 말해요.
     patternNoteKo: sin은 "빼고", con은 "넣어서"예요. 뒤에 재료 이름만 붙여요.
+    keywords: [빼고, 없이]
     substitutions:
       - Sin [cebolla], por favor. | 양파 | 양파는 빼 주세요.
       - Sin [chile], por favor. | 고추 | 고추는 빼 주세요.
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 매운 정도는 색으로 알 수 없어요. 안 맵다는 답을 들어도 한 방울부터 맛보세요.
     patternNoteKo: la roja, la verde처럼 색깔만 말해도 살사인 줄 알아요.
+    keywords: [맵다, 맵나요, 안 맵게, 매운, picante]
     substitutions:
       - ¿Pica mucho [la roja]? | 빨간 살사 | 빨간 살사가 많이 매워요?
       - ¿Pica mucho [este chile]? | 이 고추 | 이 고추가 많이 매워요?

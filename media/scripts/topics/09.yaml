@@ -16,6 +16,7 @@ expressions:
     noteKo: 메뉴판이 낯설 때 써요. 백반집인 fonda의 점심은 보통 수프, 밥, 주요리 순서예요.
     patternNoteKo: de 뒤에 코스 이름이나 tomar(마시다) 같은 동사를 넣어요.
     otherRegister: ¿Qué me recomiendas de postre? | 디저트로 뭘 추천해?
+    keywords: [메뉴, 후식, 식당]
     substitutions:
       - ¿Qué me recomienda de [tomar]? | 마실 것 | 마실 걸로 뭘 추천하세요?
       - ¿Qué me recomienda de [entrada]? | 전채 | 전채로 뭘 추천하세요?
@@ -28,6 +29,7 @@ expressions:
     noteKo: 계산은 보통 앉은 자리에서 해요. 종업원과 눈을 맞추고 손을 살짝 들어 부탁하세요.
     patternNoteKo: 자리로 가져다 달라고 할 때는 me da 대신 me trae를 써 보세요.
     otherRegister: ¿Me traes la cuenta, por favor? | 계산서 좀 가져다줄래?
+    keywords: [계산할게요, 영수증, 식당]
     substitutions:
       - ¿Me trae [el menú], por favor? | 메뉴판 | 메뉴판 좀 가져다주시겠어요?
       - ¿Me trae [más tortillas], por favor? | 토르티야 더 | 토르티야 좀 더 가져다주시겠어요?
@@ -39,6 +41,7 @@ expressions:
     register: neutral
     noteKo: 작은 식당은 현금만 받기도 해요. solo efectivo라는 답은 "현금만요"예요.
     patternNoteKo: 가게 전체에 묻는 말이라 복수형 aceptan을 써요.
+    keywords: [결제, 신용카드]
     substitutions:
       - ¿Aceptan [efectivo]? | 현금 | 현금 되나요?
       - ¿Aceptan [dólares]? | 달러 | 달러 되나요?

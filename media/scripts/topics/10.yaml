@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 우리말 "나는 ~이 좋아요"처럼 좋아하는 대상이 주어예요. yo가 아니라 me로 시작해요.
     patternNoteKo: 명사에는 el이나 la를 붙이고, 동사는 원형 그대로 넣어요.
+    keywords: [취향]
     substitutions:
       - Me gusta [el picante]. | 매운맛 | 매운맛을 좋아해요.
       - Me gusta [la música]. | 음악 | 음악을 좋아해요.
@@ -27,6 +28,7 @@ expressions:
     noteKo: 타말은 옥수수 반죽을 잎에 싸서 찐 음식이에요. 좋아하면 Sí, me gustan으로 답해요.
     patternNoteKo: 좋아하는 대상이 복수면 gusta에 n을 붙여 gustan이 돼요.
     otherRegister: ¿Le gustan los tamales? | 타말 좋아하세요?
+    keywords: [취향]
     substitutions:
       - ¿Te gustan [los churros]? | 추로스 | 추로스 좋아해?
       - ¿Te gustan [las quesadillas]? | 케사디야 | 케사디야 좋아해?
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 권한 것을 부드럽게 사양할 때도 써요. agua de 뒤에 재료가 오면 달콤한 음료예요.
     patternNoteKo: gusta와 달리 대상이 하나든 여럿이든 prefiero 그대로예요.
+    keywords: [선호, 음료]
     substitutions:
       - Prefiero [la salsa verde]. | 초록 살사 | 초록 살사가 더 좋아요.
       - Prefiero [los tacos]. | 타코 | 타코가 더 좋아요.

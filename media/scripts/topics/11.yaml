@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 찾는 곳이 정해져 있을 때 써요. 길에서는 Disculpe로 먼저 말을 걸어요.
     patternNoteKo: 장소 앞에 el이나 la를 붙여요. 여러 곳이면 están을 써요.
+    keywords: [길 찾기, 위치]
     substitutions:
       - ¿Dónde está [el metro]? | 지하철역 | 지하철역이 어디예요?
       - ¿Dónde está [la catedral]? | 대성당 | 대성당이 어디예요?
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 있는지 없는지부터 모를 때 써요. por aquí는 이 근처라는 뜻이에요.
     patternNoteKo: hay 뒤에는 el, la가 아니라 un, una를 써요.
+    keywords: [ATM, 환전, 편의점, 가까운]
     substitutions:
       - ¿Hay [una farmacia] por aquí? | 약국 | 이 근처에 약국이 있어요?
       - ¿Hay [un mercado] por aquí? | 시장 | 이 근처에 시장이 있어요?
@@ -38,6 +40,7 @@ expressions:
     noteKo: 멕시코에서는 거리를 cuadra(블록)로 말해요. derecho는 직진, derecha는 오른쪽이에요.
     patternNoteKo: 블록 수를 말하거나, hasta(~까지) 뒤에 장소를 붙여요.
     otherRegister: Sigue derecho dos cuadras. | 두 블록 쭉 가.
+    keywords: [직진, 길 안내]
     substitutions:
       - Siga derecho [una cuadra]. | 한 블록 | 한 블록 쭉 가세요.
       - Siga derecho [hasta el semáforo]. | 신호등까지 | 신호등까지 쭉 가세요.

@@ -17,6 +17,7 @@ expressions:
     register: neutral
     noteKo: 어떤 일이 몇 시에 있는지 물어요. 지금 시각은 ¿Qué hora es?로 물어요.
     patternNoteKo: a qué hora 바로 뒤에 동사가 오고, 주어는 그다음이에요.
+    keywords: [영업시간, 오픈]
     substitutions:
       - ¿A qué hora [cierra el mercado]? | 시장이 닫다 | 시장은 몇 시에 닫아요?
       - ¿A qué hora [es el desayuno]? | 아침 식사가 있다 | 아침 식사는 몇 시예요?
@@ -28,6 +29,7 @@ expressions:
     register: neutral
     noteKo: 지금 시각을 말해요. 한 시만은 Es la una라고 해요.
     patternNoteKo: y media는 30분, y cuarto는 15분, en punto는 정각이에요.
+    keywords: [시간, 시각]
     substitutions:
       - Son las [ocho y cuarto]. | 8시 15분 | 8시 15분이에요.
       - Son las [doce en punto]. | 12시 정각 | 12시 정각이에요.
@@ -39,6 +41,7 @@ expressions:
     register: neutral
     noteKo: 영업시간을 말해요. de 뒤가 여는 시각, a 뒤가 닫는 시각이에요.
     patternNoteKo: de와 a로 시간대를 말할 때는 las를 흔히 빼요.
+    keywords: [영업시간, 운영 시간]
     substitutions:
       - Abre de [diez] a [cinco]. | 10시, 5시 | 10시부터 5시까지 열어요.
       - Abre de [siete] a [tres]. | 7시, 3시 | 7시부터 3시까지 열어요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 멕시코에서는 버스를 camión이라고 해요. 타기 전에 기사님께 확인하세요.
     patternNoteKo: a와 el이 만나면 al이 돼요. a la는 줄이지 않아요.
+    keywords: [노선, 대중교통, autobús]
     substitutions:
       - ¿Este camión va [al metro]? | 지하철역으로 | 이 버스 지하철역으로 가요?
       - ¿Este camión va [a la terminal]? | 터미널로 | 이 버스 터미널로 가요?
@@ -27,6 +28,7 @@ expressions:
     noteKo: 택시에서 목적지를 말해요. 미터기가 없으면 타기 전에 요금부터 물어요.
     patternNoteKo: 발음이 어려우면 주소를 보여 주며 a esta dirección이라고 해요.
     otherRegister: ¿Me llevas al aeropuerto? | 공항까지 데려다줄래?
+    keywords: [택시, 우버, 기사님, taxi]
     substitutions:
       - ¿Me lleva [a esta dirección]? | 이 주소로 | 이 주소로 가 주시겠어요?
       - ¿Me lleva [al Zócalo]? | 소칼로 광장으로 | 소칼로까지 가 주시겠어요?
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 내릴 곳을 미리 알려요. 벨이 없는 버스에서는 ¡Bajan!이라고 외쳐요.
     patternNoteKo: 내리는 곳 앞에는 a가 아니라 en을 써요.
+    keywords: [하차, 세워 주세요, 택시]
     substitutions:
       - Me bajo en [la próxima parada]. | 다음 정류장 | 다음 정류장에서 내릴게요.
       - Me bajo en [el semáforo]. | 신호등 | 신호등에서 내릴게요.

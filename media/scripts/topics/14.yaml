@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 호텔과 식당에서 모두 써요. 멕시코에서는 예약을 주로 reservación이라고 해요.
     patternNoteKo: a nombre de 뒤에 예약한 사람을 넣어요. 성만 말해도 돼요.
+    keywords: [호텔, 숙소, 체크인, hotel]
     substitutions:
       - Tengo una reservación a nombre de [Mina]. | 미나 | 미나라는 이름으로 예약했어요.
       - Tengo una reservación a nombre de [mi amigo]. | 제 친구 | 친구 이름으로 예약했어요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 요금에 무엇이 들어 있는지 물어요. 숙소, 투어, 세트 메뉴에 두루 써요.
     patternNoteKo: 주어는 요금이라서 뒤에 복수가 와도 incluye 그대로예요.
+    keywords: [호텔, 아침 식사]
     substitutions:
       - ¿Incluye [impuestos]? | 세금 | 세금 포함이에요?
       - ¿Incluye [toallas]? | 수건 | 수건도 포함이에요?
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 멕시코에서 고장 났다고 할 때 흔히 쓰는 말이에요. 샤워기는 regadera예요.
     patternNoteKo: 고장 난 물건을 뒤에 붙여요. 여러 개면 no sirven이에요.
+    keywords: [고장, 호텔]
     substitutions:
       - No sirve [la llave]. | 열쇠 | 열쇠가 안 돼요.
       - No sirve [el aire acondicionado]. | 에어컨 | 에어컨이 안 돼요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 방문 목적을 말해요. de 뒤에 도시나 나라를 넣으면 출발지가 돼요.
     patternNoteKo: 목적을 말할 때는 관사 없이 써요. 휴가는 복수형 vacaciones예요.
+    keywords: [입국 심사, 방문 목적, 여행]
     substitutions:
       - Vengo de [trabajo]. | 일 | 일 때문에 왔어요.
       - Vengo de [luna de miel]. | 신혼여행 | 신혼여행으로 왔어요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 머물 기간을 말해요. 기간 대신 en un hotel을 넣으면 묵을 곳이 돼요.
     patternNoteKo: día는 일, semana는 주, mes는 달이에요. 기간만 바로 붙이면 돼요.
+    keywords: [입국 심사, 체류 기간]
     substitutions:
       - Me voy a quedar [una semana]. | 일주일 | 일주일 머물 거예요.
       - Me voy a quedar [un mes]. | 한 달 | 한 달 머물 거예요.
@@ -38,6 +40,7 @@ expressions:
     noteKo: 물건을 건네며 하는 말이에요. 돈을 낼 때는 Aquí tiene만 말해도 돼요.
     patternNoteKo: 받는 사람이 주어라서 건네는 것이 여러 개여도 tiene예요.
     otherRegister: Aquí tienes mi pasaporte. | 내 여권 여기 있어.
+    keywords: [입국 심사, 신분증]
     substitutions:
       - Aquí tiene [mi boleto de regreso]. | 제 귀국 항공권 | 귀국 항공권 여기 있어요.
       - Aquí tiene [la dirección]. | 주소 | 주소 여기 있어요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 티셔츠는 멕시코에서 playera예요. 구경만 할 때는 Solo estoy viendo라고 해요.
     patternNoteKo: buscando 뒤에 전치사 없이 물건을 바로 붙여요.
+    keywords: [옷, 기념품]
     substitutions:
       - Estoy buscando [un sombrero]. | 챙 넓은 모자 | 챙 넓은 모자를 찾고 있어요.
       - Estoy buscando [una chamarra]. | 점퍼 | 점퍼를 찾고 있어요.
@@ -27,6 +28,7 @@ expressions:
     noteKo: 옷 사이즈는 talla예요. 라벨의 CH, M, G는 chica, mediana, grande예요.
     patternNoteKo: talla가 여성 명사라서 chico가 아니라 chica라고 해요.
     otherRegister: ¿Tienes una talla más grande? | 더 큰 사이즈 있어?
+    keywords: [치수, 옷]
     substitutions:
       - ¿Tiene una talla más [chica]? | 작은 | 더 작은 사이즈 있으세요?
       - ¿Tiene una talla más [amplia]? | 넉넉한 | 더 넉넉한 사이즈 있으세요?
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 가져간다는 말이지만 가게에서는 사겠다는 뜻이에요.
     patternNoteKo: playera처럼 여성 명사면 esta, sombrero처럼 남성 명사면 este예요.
+    keywords: [구매, 살래요]
     substitutions:
       - Me llevo [la blanca]. | 흰 것 | 흰 걸로 살게요.
       - Me llevo [las dos]. | 둘 다 | 둘 다 살게요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 지금의 기분은 estoy로 말해요. feliz는 남녀 모두 같은 형태예요.
     patternNoteKo: triste도 남녀가 같아요. cansado는 여자가 말하면 cansada예요.
+    keywords: [기분, 기뻐요]
     substitutions:
       - Estoy muy [triste]. | 슬픈 | 너무 슬퍼요.
       - Estoy muy [a gusto]. | 편안한 | 아주 편안해요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 배고픔, 목마름, 졸음은 가지고 있다는 뜻의 tengo로 말해요.
     patternNoteKo: muy는 안 써요. hambre와 sed는 mucha, sueño는 mucho예요.
+    keywords: [배고파요, 목말라요]
     substitutions:
       - Tengo [mucha sed]. | 심한 갈증 | 목이 많이 말라요.
       - Tengo [mucho sueño]. | 심한 졸음 | 너무 졸려요.
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 멕시코에서 pena는 주로 부끄러움이에요. 스페인에서는 주로 안타까움이고요.
     patternNoteKo: 쑥스러운 행동을 동사 원형 그대로 붙여요.
+    keywords: [부끄러워요, 창피해요]
     substitutions:
       - Me da pena [bailar]. | 춤추기 | 춤추기가 쑥스러워요.
       - Me da pena [preguntar]. | 물어보기 | 물어보기가 쑥스러워요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: me가 이미 내 몸임을 알려 줘서, 아픈 곳 앞에는 보통 el이나 la를 써요.
     patternNoteKo: 아픈 곳이 주어예요. 두 발처럼 복수면 me duelen이에요.
+    keywords: [병원, 복통, 통증, 배탈]
     substitutions:
       - Me duele [la cabeza]. | 머리 | 머리가 아파요.
       - Me duele [la garganta]. | 목 | 목이 아파요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 약 이름을 몰라도 돼요. algo para 뒤에 증상만 말하세요.
     patternNoteKo: 증상 앞에 el이나 la를 붙여요. 멕시코에서 감기는 gripa예요.
+    keywords: [약, 약국, medicina]
     substitutions:
       - Necesito algo para [la gripa]. | 감기 | 감기약이 필요해요.
       - Necesito algo para [la diarrea]. | 설사 | 설사약이 필요해요.
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 약국과 식당에서 먼저 말하세요. 몰레나 살사에도 땅콩이 들어가곤 해요.
     patternNoteKo: 남성 명사는 al, 여성 명사는 a la, 남성 복수는 a los예요.
+    keywords: [알러지, 못 먹어요]
     substitutions:
       - Tengo alergia [a la penicilina]. | 페니실린에 | 페니실린 알레르기가 있어요.
       - Tengo alergia [a los mariscos]. | 해산물에 | 해산물 알레르기가 있어요.

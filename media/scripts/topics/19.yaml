@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 끝의 dí를 세게 읽어요. 버스나 비행기를 놓쳤을 때도 같은 말을 써요.
     patternNoteKo: 잃어버린 것이 하나면 mi, 여러 개면 mis를 붙여요.
+    keywords: [분실, 없어졌어요]
     substitutions:
       - Perdí [mi pasaporte]. | 제 여권 | 여권을 잃어버렸어요.
       - Perdí [mis llaves]. | 제 열쇠 여러 개 | 열쇠를 잃어버렸어요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 누가 훔쳤는지 모를 때는 범인이 한 명이어도 복수형 robaron을 써요.
     patternNoteKo: me가 내 일임을 알려 줘서 물건 앞에는 el, la만 써도 돼요.
+    keywords: [소매치기, 도난, 강도]
     substitutions:
       - Me robaron [la mochila]. | 배낭 | 배낭을 도둑맞았어요.
       - Me robaron [el dinero]. | 돈 | 돈을 도둑맞았어요.
@@ -38,6 +40,7 @@ expressions:
     noteKo: 멕시코의 긴급 전화는 911이에요. 흔히 nueve once라고 읽어요.
     patternNoteKo: llame a는 불러 달라는 뜻도, 전화해 달라는 뜻도 돼요.
     otherRegister: Llama a una ambulancia, por favor. | 구급차 좀 불러 줘.
+    keywords: [도와주세요, 살려 주세요, 응급, 병원, ayuda]
     substitutions:
       - Llame a [la policía], por favor. | 경찰 | 경찰을 불러 주세요.
       - Llame a [un doctor], por favor. | 의사 | 의사를 불러 주세요.

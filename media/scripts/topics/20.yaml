@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 번호나 주소를 물을 때는 cuál es예요. qué es는 그 말의 뜻을 묻는 거예요.
     patternNoteKo: 한국어로는 뭐예요지만 정보를 물을 때는 cuál을 써요.
+    keywords: [와이파이, 인터넷, 비번, wifi]
     substitutions:
       - ¿Cuál es [la red]? | 네트워크 | 네트워크 이름이 뭐예요?
       - ¿Cuál es [mi número]? | 제 번호 | 제 번호가 뭐예요?
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 멕시코에서는 유심을 chip이라고 해요. 편의점에서도 팔아요.
     patternNoteKo: puedo 뒤에는 하고 싶은 일을 동사 원형으로 붙여요.
+    keywords: [심카드, 구입, SIM]
     substitutions:
       - ¿Dónde puedo [cargar mi celular]? | 휴대폰 배터리 충전하기 | 휴대폰은 어디서 충전할 수 있어요?
       - ¿Dónde puedo [hacer una recarga]? | 요금 충전하기 | 요금은 어디서 충전할 수 있어요?
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 있던 것이 바닥났을 때 써요. quedé는 끝을 세게 읽어요.
     patternNoteKo: sin 뒤에 관사 없이 붙여요. pila는 배터리, saldo는 선불 잔액이에요.
+    keywords: [인터넷, 방전]
     substitutions:
       - Me quedé sin [pila]. | 배터리 | 배터리가 다 떨어졌어요.
       - Me quedé sin [saldo]. | 선불 잔액 | 잔액이 다 떨어졌어요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 언니도 누나도 hermana mayor예요. 평소에는 위아래 없이 hermana라고만 해요.
     patternNoteKo: 남자를 소개할 때는 Ella를 Él로 바꿔요. mi는 그대로예요.
+    keywords: [가족 소개, 자매]
     substitutions:
       - Ella es mi [mamá]. | 엄마 | 이분은 우리 엄마예요.
       - Ella es mi [abuelita]. | 할머니 | 이분은 우리 할머니예요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: mis papás는 아빠들이 아니라 부모님이에요. 강세를 앞에 두면 감자가 되니 조심하세요.
     patternNoteKo: 뒤에 오는 말이 하나면 mi, 여럿이면 mis를 써요.
+    keywords: [엄마, 아빠]
     substitutions:
       - Vivo con [mi pareja]. | 내 배우자·연인 | 배우자와 같이 살아요.
       - Vivo con [mis hijos]. | 우리 아이들 | 아이들과 같이 살아요.
@@ -38,6 +40,7 @@ expressions:
     noteKo: 나이는 tener 동사로 말해요. hermano는 형, 오빠, 남동생을 모두 가리켜요.
     patternNoteKo: 다른 사람의 나이는 tiene, 친구 본인의 나이는 tienes로 물어요.
     otherRegister: ¿Cuántos años tiene su hermano? | 남동생분은 몇 살이에요?
+    keywords: [나이]
     substitutions:
       - ¿Cuántos años tiene [tu hija]? | 네 딸 | 네 딸은 몇 살이야?
       - ¿Cuántos años tiene [tu abuelo]? | 너희 할아버지 | 너희 할아버지는 연세가 어떻게 되셔?

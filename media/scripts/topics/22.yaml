@@ -16,6 +16,7 @@ expressions:
     noteKo: 직업을 묻는 가장 무난한 말이에요. 학생이나 살림하는 분에게도 쓸 수 있어요.
     patternNoteKo: usted 자리에 다른 한 사람을 넣어도 se dedica는 그대로예요.
     otherRegister: ¿A qué te dedicas tú? | 넌 무슨 일 해?
+    keywords: [직업]
     substitutions:
       - ¿A qué se dedica [su hijo]? | 아드님 | 아드님은 무슨 일을 하세요?
       - ¿A qué se dedica [su esposa]? | 아내분 | 아내분은 무슨 일을 하세요?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: 회사원이라고 말하고 싶을 때 딱 맞아요. 직업 이름을 몰라도 일터만 말하면 통해요.
     patternNoteKo: 일터 앞에는 un이나 una를 붙이고, 집은 그냥 en casa라고 해요.
+    keywords: [직장, 회사원]
     substitutions:
       - Trabajo en [un banco]. | 은행 | 은행에서 일해요.
       - Trabajo en [una escuela]. | 학교 | 학교에서 일해요.
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 해야 할 일을 말해요. 권유를 사양할 때 이유로 덧붙이면 부드럽게 들려요.
     patternNoteKo: que 뒤에는 -ar, -er, -ir로 끝나는 동사 원형을 그대로 써요.
+    keywords: [바빠요, 출근]
     substitutions:
       - Tengo que [hacer una llamada]. | 전화 한 통 하다 | 전화 한 통 해야 해요.
       - Tengo que [salir temprano]. | 일찍 나가다 | 일찍 나가야 해요.

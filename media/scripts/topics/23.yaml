@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 요즘 배우는 중이라는 뜻이에요. 천천히 말해 달라고 부탁하기 전에 꺼내기 좋아요.
     patternNoteKo: 명사는 바로 붙이고, 동사 앞에는 a를 넣어요.
+    keywords: [공부, 학생]
     substitutions:
       - Estoy aprendiendo [inglés]. | 영어 | 영어를 배우고 있어요.
       - Estoy aprendiendo [a cocinar]. | 요리하는 법 | 요리를 배우고 있어요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 물건이나 사진을 가리키며 물으면 돼요. 대답은 흔히 Se dice로 시작해요.
     patternNoteKo: 내 가까이 있는 것은 esto, 상대 쪽에 있는 것은 eso예요.
+    keywords: [번역, 통역]
     substitutions:
       - ¿Cómo se dice [eso] en español? | 그것 | 그건 스페인어로 뭐라고 해요?
       - ¿Cómo se dice [este color] en español? | 이 색 | 이 색은 스페인어로 뭐라고 해요?
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 애써도 잘 안 된다는 말이에요. 여기서 trabajo는 직장이 아니라 수고를 뜻해요.
     patternNoteKo: 어려운 일을 동사 원형으로 붙여요. cuesta는 바뀌지 않아요.
+    keywords: [힘들어요]
     substitutions:
       - Me cuesta trabajo [entender]. | 알아듣다 | 알아듣기가 어려워요.
       - Me cuesta trabajo [hablar rápido]. | 빨리 말하다 | 빨리 말하기가 어려워요.

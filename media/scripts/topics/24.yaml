@@ -16,6 +16,7 @@ expressions:
     noteKo: 취미가 뭐냐고 직접 묻기보다 이렇게 묻는 게 자연스러워요. 주말은 줄여서 el fin이에요.
     patternNoteKo: 요일 앞에 los를 붙이면 ‘그 요일마다’라는 뜻이에요.
     otherRegister: ¿Qué hace los fines de semana? | 주말에는 보통 뭐 하세요?
+    keywords: [취미, 여가]
     substitutions:
       - ¿Qué haces [los domingos]? | 일요일마다 | 일요일에는 보통 뭐 해?
       - ¿Qué haces [en tu tiempo libre]? | 여가 시간에 | 시간 날 때 뭐 해?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: me gusta보다 훨씬 센 말이에요. 이미 아주 좋다는 뜻이라 mucho는 붙이지 않아요.
     patternNoteKo: 동사 원형이나 단수 명사에는 encanta, 복수 명사에는 encantan이에요.
+    keywords: [취미]
     substitutions:
       - Me encanta [viajar]. | 여행하다 | 여행을 정말 좋아해요.
       - Me encanta [tomar fotos]. | 사진을 찍다 | 사진 찍는 걸 정말 좋아해요.
@@ -39,6 +41,7 @@ expressions:
     noteKo: 배워서 할 줄 아는지 물어요. puedes는 지금 그럴 형편이 되는지 묻는 말이에요.
     patternNoteKo: sabes 뒤에 동사 원형을 바로 붙여요. 못하면 No sé라고 답해요.
     otherRegister: ¿Sabe bailar? | 춤출 줄 아세요?
+    keywords: [댄스, 할 줄 알아요]
     substitutions:
       - ¿Sabes [nadar]? | 수영하다 | 수영할 줄 알아?
       - ¿Sabes [andar en bici]? | 자전거를 타다 | 자전거 탈 줄 알아?

@@ -16,6 +16,7 @@ expressions:
     noteKo: 친구에게 뭔가 하자고 할 때 써요. 좋다는 대답은 흔히 ¡Va! 또는 ¡Sale!예요.
     patternNoteKo: 같이 하고 싶은 일을 동사 원형으로 붙여요. a와 el이 만나면 al이에요.
     otherRegister: ¿Quiere ir al cine? | 영화 보러 가실래요?
+    keywords: [데이트, 같이 가자]
     substitutions:
       - ¿Quieres [tomar un café]? | 커피를 마시다 | 커피 한잔할래?
       - ¿Quieres [ir a cenar]? | 저녁 먹으러 가다 | 저녁 먹으러 갈래?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: 약속을 마무리하는 말이에요. Nos vemos만 말하면 또 보자는 인사가 돼요.
     patternNoteKo: 시각 앞에는 a las, 요일 앞에는 el, 장소 앞에는 en을 써요.
+    keywords: [약속 시간]
     substitutions:
       - Nos vemos [el viernes]. | 금요일에 | 금요일에 만나요.
       - Nos vemos [en la entrada]. | 입구에서 | 입구에서 만나요.
@@ -38,6 +40,7 @@ expressions:
     register: neutral
     noteKo: 곧 일어날 일은 현재형으로 말해요. 강세를 뒤에 둔 llegó는 누가 도착했다는 뜻이에요.
     patternNoteKo: en 뒤에 시간을 넣으면 지금부터 그만큼 뒤라는 뜻이에요.
+    keywords: [늦어요, 지각, 가는 중]
     substitutions:
       - Llego en [cinco minutos]. | 5분 | 오 분 뒤에 도착해요.
       - Llego en [media hora]. | 30분 | 삼십 분 뒤에 도착해요.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 날씨가 더우면 Hace calor, 내 몸이 더우면 Tengo calor라고 해요.
     patternNoteKo: calor, frío, sol은 명사라서 muy가 아니라 mucho를 써요.
+    keywords: [덥다, 춥다, 기온]
     substitutions:
       - Hace mucho [frío]. | 추위 | 날이 너무 추워요.
       - Hace mucho [viento]. | 바람 | 바람이 많이 불어요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 보이는 걸로 짐작할 때 써요. 멕시코시티는 6월부터 9월까지 오후 소나기가 잦아요.
     patternNoteKo: que 뒤에 문장을 붙여요. va a와 동사 원형은 곧 일어날 일이에요.
+    keywords: [소나기, 일기 예보]
     substitutions:
       - Parece que [va a hacer frío]. | 추워질 것이다 | 추워질 것 같아요.
       - Parece que [ya no llueve]. | 이제 비가 안 온다 | 이제 비가 안 오는 것 같아요.
@@ -38,6 +40,7 @@ expressions:
     noteKo: 멕시코에서는 지금 몸에 지니고 있는지를 traer로 물어요. 있으면 Sí traigo예요.
     patternNoteKo: 있는지 없는지만 물을 때는 un, una 없이 물건 이름만 말해요.
     otherRegister: ¿Trae paraguas? | 우산 갖고 오셨어요?
+    keywords: [챙기다]
     substitutions:
       - ¿Traes [chamarra]? | 점퍼 | 점퍼 갖고 왔어?
       - ¿Traes [bloqueador]? | 선크림 | 선크림 갖고 왔어?

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 멕시코에서는 입장권도 차표도 boleto예요. 한 장이면 Un boleto라고 해요.
     patternNoteKo: para 뒤에는 날짜, 시각, 가려는 곳을 모두 넣을 수 있어요.
+    keywords: [티켓, 입장권, 매표소]
     substitutions:
       - Dos boletos para [mañana], por favor. | 내일 | 내일 표 두 장 주세요.
       - Dos boletos para [el museo], por favor. | 박물관 | 박물관 표 두 장 주세요.
@@ -26,6 +27,7 @@ expressions:
     register: neutral
     noteKo: 누구에게나 적용되는 규칙을 물어요. 안 되면 No se puede라는 답이 돌아와요.
     patternNoteKo: 하고 싶은 일을 동사 원형으로 붙여요. 상대가 누구든 형태는 같아요.
+    keywords: [가능, 허락]
     substitutions:
       - ¿Se puede [subir]? | 올라가다 | 올라가도 되나요?
       - ¿Se puede [pagar con tarjeta]? | 카드로 내다 | 카드로 내도 되나요?
@@ -37,6 +39,7 @@ expressions:
     register: neutral
     noteKo: 시작부터 끝까지의 시간을 물어요. 값을 묻는 ¿Cuánto cuesta?와 구별해 들으세요.
     patternNoteKo: 대답에서는 horas(시간)와 minutos(분) 앞의 숫자를 들으세요.
+    keywords: [소요 시간]
     substitutions:
       - ¿Cuánto dura [el viaje]? | 이동, 여정 | 가는 데 얼마나 걸려요?
       - ¿Cuánto dura [el vuelo]? | 비행 | 비행은 얼마나 걸려요?

@@ -16,6 +16,7 @@ expressions:
     noteKo: 감상을 물을 때도, 제안할 때도 써요. 좋으면 Me parece bien이라고 답해요.
     patternNoteKo: 묻는 대상이 하나면 parece, 여럿이면 parecen이에요.
     otherRegister: ¿Qué le parece la ciudad? | 이 도시 어떤 것 같으세요?
+    keywords: [어때요, 소감]
     substitutions:
       - ¿Qué te parece [la comida]? | 음식 | 음식 어떤 것 같아?
       - ¿Qué te parece [mi idea]? | 내 아이디어 | 내 아이디어 어떤 것 같아?
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: padre는 아버지지만 멕시코 입말로는 멋지다는 뜻이에요. 음식 맛에는 rico를 써요.
     patternNoteKo: padre는 남성 명사에도 여성 명사에도 같은 모양으로 써요.
+    keywords: [최고, 대박, 멋있어요]
     substitutions:
       - "[La vista] está muy padre. | 전망 | 전망이 정말 멋져요."
       - "[El museo] está muy padre. | 박물관 | 박물관이 정말 멋져요."
@@ -39,6 +41,7 @@ expressions:
     noteKo: Creo que를 앞에 붙이면 단정하지 않고 부드럽게 내 생각을 말할 수 있어요.
     patternNoteKo: que 뒤에는 문장이 와요. sí나 no만 붙여도 대답이 돼요.
     otherRegister: Creo que tiene razón. | 그 말씀이 맞는 것 같아요.
+    keywords: [맞아요, 동의]
     substitutions:
       - Creo que [es buena idea]. | 좋은 생각이다 | 좋은 생각인 것 같아.
       - Creo que [está muy caro]. | 너무 비싸다 | 너무 비싼 것 같아.

@@ -16,6 +16,7 @@ expressions:
     noteKo: 식사나 커피에 Te invito라고 하면 내가 사겠다는 뜻까지 담겨요.
     patternNoteKo: a 뒤에는 행사나 장소도, 동사 원형도 올 수 있어요.
     otherRegister: Lo invito a mi fiesta. | 제 파티에 초대할게요.
+    keywords: [초청]
     substitutions:
       - Te invito a [mi casa]. | 우리 집 | 우리 집에 초대할게.
       - Te invito a [cenar]. | 저녁을 먹다 | 내가 저녁 살게.
@@ -27,6 +28,7 @@ expressions:
     register: neutral
     noteKo: 보통 포옹과 함께 건네요. ¡Felicidades!는 생일, 합격, 결혼에 두루 써요.
     patternNoteKo: feliz는 남성 명사 앞에서도 여성 명사 앞에서도 모양이 같아요.
+    keywords: [생신]
     substitutions:
       - ¡Feliz [Navidad]! | 크리스마스 | 메리 크리스마스!
       - ¡Feliz [Año Nuevo]! | 새해 | 새해 복 많이 받으세요!
@@ -39,6 +41,7 @@ expressions:
     noteKo: 선물을 내밀며 하는 말이에요. traje는 traer의 과거형이니 통째로 익혀 두세요.
     patternNoteKo: 선물이 하나든 여럿이든 Te traje는 그대로예요.
     otherRegister: Le traje un regalo de Corea. | 드리려고 한국에서 선물을 가져왔어요.
+    keywords: [기념품]
     substitutions:
       - Te traje [unas flores]. | 꽃 몇 송이 | 너 주려고 꽃 가져왔어.
       - Te traje [un pastel]. | 케이크 | 너 주려고 케이크 가져왔어.

@@ -15,6 +15,7 @@ expressions:
     register: neutral
     noteKo: 모임이나 여행을 마치며 하는 말이에요. la는 따로 뜻이 없으니 통째로 익히세요.
     patternNoteKo: 뒤에는 bueno가 아니라 bien을 써요. 말하는 사람의 성별과는 상관없어요.
+    keywords: [재미있었어요, 재밌었어요]
     substitutions:
       - Me la pasé [increíble]. | 믿기지 않을 만큼 좋게 | 꿈처럼 즐거웠어요.
       - Me la pasé [padrísimo]. | 끝내주게 | 끝내주게 재미있었어요.
@@ -27,6 +28,7 @@ expressions:
     noteKo: 연락처나 사진을 보내 달라고 할 때도, 식탁에서 뭘 건네 달라고 할 때도 써요.
     patternNoteKo: 강세는 맨 앞 pá에 있어요. por favor를 붙이면 더 부드러워요.
     otherRegister: Páseme su número. | 번호 좀 알려 주세요.
+    keywords: [연락처, 전화번호, 왓츠앱]
     substitutions:
       - Pásame [las fotos]. | 사진들 | 사진 좀 보내 줘.
       - Pásame [tu correo]. | 네 이메일 주소 | 네 이메일 주소 좀 알려 줘.
@@ -39,6 +41,7 @@ expressions:
     noteKo: 멕시코에서는 ‘그리워하다’를 extrañar라고 해요. 친구와 가족에게도 흔히 써요.
     patternNoteKo: voy a 뒤에 동사 원형을 붙여 앞으로의 일을 말해요. te는 맨 앞에 둬요.
     otherRegister: La voy a extrañar. | 아주머니가 보고 싶을 거예요.
+    keywords: [그리울 거야, 보고 싶어, adiós]
     substitutions:
       - Te voy a [escribir]. | 메시지를 쓰다 | 너한테 메시지 보낼게.
       - Te voy a [llamar]. | 전화하다 | 너한테 전화할게.

@@ -49,6 +49,17 @@ test("an expression's parts mark the words outside its slot", () => {
   ]);
 });
 
+test("a substitution becomes an example without brackets", () => {
+  const substitutions = [{ es: "Hasta [mañana].", slotKo: "내일", ko: "내일 봬요." }];
+  const expressions = [{ ...topic.expressions[0], substitutions }];
+  const [{ examples }] = buildExpressions(
+    course,
+    { ...topic, expressions },
+    createClipSet("expressions"),
+  );
+  expect(examples).toMatchObject([{ es: "Hasta mañana.", ko: "내일 봬요." }]);
+});
+
 test("two clips with one path are an error", () => {
   const clips = createClipSet("missions");
   buildMission(course, topic, clips);

@@ -13,10 +13,14 @@ import { addSpeechClip, type ClipSet } from "./clip";
 
 const CHOICE_COUNT = 3;
 
+function splitPatternParts(es: string): Expression["parts"] {
+  return splitTextParts(extendSlotsOverPunctuation(es), "outside");
+}
+
 /** Returns the expressions of `topic`, and adds their audio to `clips`. */
 export function buildExpressions(course: Course, topic: TopicScript, clips: ClipSet): Expression[] {
   return topic.expressions.map((expression, expressionIndex) => {
-    const { es, pattern, ko, register, noteKo, otherRegister } = expression;
+    const { es, pattern, ko, register, noteKo, keywords, otherRegister } = expression;
     const id = getExpressionId(topic.id, expressionIndex);
     const normalRequest = createSpeechRequest(course, expression, "normal", topic);
     return {
@@ -28,8 +32,14 @@ export function buildExpressions(course: Course, topic: TopicScript, clips: Clip
       register,
       audio: addSpeechClip(clips, id, normalRequest),
       audioSlow: addSpeechClip(clips, `${id}_slow`, { ...normalRequest, pace: "slow" }),
-      parts: splitTextParts(extendSlotsOverPunctuation(es), "outside"),
+      parts: splitPatternParts(es),
       noteKo,
+      examples: expression.substitutions.map((substitution) => ({
+        es: removeBrackets(substitution.es),
+        ko: substitution.ko,
+        parts: splitPatternParts(substitution.es),
+      })),
+      keywords,
       otherRegister:
         otherRegister === undefined
           ? null

@@ -34,6 +34,8 @@ const expressionScriptSchema = z.strictObject({
   noteKo: textSchema,
   patternNoteKo: textSchema,
   otherRegister: translationSchema.optional(),
+  /** Search terms that occur in neither the expression nor its substitutions. */
+  keywords: z.array(textSchema).default([]),
   substitutions: z
     .array(createRowSchema({ es: textSchema, slotKo: textSchema, ko: textSchema }))
     .length(3),

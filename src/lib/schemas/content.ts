@@ -62,6 +62,9 @@ export const characterSchema = z.object({
   avatar: assetPathSchema,
 });
 
+/** `es` split into the fixed parts of the pattern and the replaceable slots. */
+const patternPartsSchema = z.array(z.object({ text: z.string(), isPattern: z.boolean() }));
+
 export const expressionSchema = z.object({
   /** `expr_06_1` is the first expression of topic 6. */
   id: z.string(),
@@ -72,9 +75,12 @@ export const expressionSchema = z.object({
   register: registerSchema,
   audio: assetPathSchema,
   audioSlow: assetPathSchema,
-  /** `es` split into the fixed parts of the pattern and the replaceable slots. */
-  parts: z.array(z.object({ text: z.string(), isPattern: z.boolean() })),
+  parts: patternPartsSchema,
   noteKo: z.string(),
+  /** The pattern with other words in its slots. Examples have no audio. */
+  examples: z.array(translationSchema.extend({ parts: patternPartsSchema })),
+  /** Synonyms and related terms, used by search only. */
+  keywords: z.array(z.string()),
   otherRegister: translationSchema
     .extend({ register: registerSchema, audio: assetPathSchema })
     .nullable(),
@@ -194,6 +200,7 @@ export type Unit = z.infer<typeof unitSchema>;
 export type Topic = z.infer<typeof topicSchema>;
 export type Character = z.infer<typeof characterSchema>;
 export type Expression = z.infer<typeof expressionSchema>;
+export type ExpressionExample = Expression["examples"][number];
 export type TextPart = Expression["parts"][number];
 export type PronWord = z.infer<typeof pronWordSchema>;
 export type ContrastSet = z.infer<typeof contrastSetSchema>;
