@@ -9,7 +9,7 @@ const QUIZ_KINDS = ["lab", "verb"] as const;
 export type PathStep = { id: string; topicId: number } & (
   | { kind: "episode"; episode: Episode }
   | { kind: "mission" }
-  | { kind: "quiz"; quizKind: (typeof QUIZ_KINDS)[number]; unitId: number }
+  | { kind: "quiz"; quizKind: (typeof QUIZ_KINDS)[number]; unitId: number; missionIds: string[] }
 );
 
 export type TopicOutline = { topic: Topic; steps: PathStep[] };
@@ -22,6 +22,11 @@ export type CourseOutline = {
   /** Every step, in the order of the syllabus. */
   steps: PathStep[];
 };
+
+/** The id is derived, so that building the path does not parse the missions. */
+function getMissionId(topicId: number): string {
+  return `mission_${String(topicId).padStart(2, "0")}`;
+}
 
 function createEpisodeStep(episode: Episode): PathStep {
   return { kind: "episode", id: episode.id, topicId: episode.topicId, episode };
@@ -42,8 +47,7 @@ function buildTopicOutline(topic: Topic, unitEpisodes: Episode[]): TopicOutline 
     ...shortSteps.slice(FIRST_ROUND_DIALOGUE_COUNT),
     ...createBlueprintSteps(episodes, "substitute"),
     ...speedSteps.slice(FIRST_ROUND_DIALOGUE_COUNT),
-    // The id is derived, so that building the path does not parse the missions.
-    { kind: "mission", id: `mission_${String(topic.id).padStart(2, "0")}`, topicId: topic.id },
+    { kind: "mission", id: getMissionId(topic.id), topicId: topic.id },
   ];
   return { topic, steps };
 }
@@ -58,6 +62,7 @@ function buildUnitOutline(unit: Unit, allTopics: Topic[], allEpisodes: Episode[]
     topicId: topicIds[0],
     quizKind,
     unitId: unit.id,
+    missionIds: topicIds.map(getMissionId),
   }));
   return {
     unit,

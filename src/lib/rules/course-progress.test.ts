@@ -22,11 +22,26 @@ test("a mission is completed whatever its score", () => {
   expect(listCompletedIds({ quizAttempts })).toEqual(["mission_02"]);
 });
 
-test("each lab quiz completes the lab quiz step of one more unit", () => {
-  expect(listCompletedIds({ labStats: { bestScore: 5, practiceCount: 2 } })).toEqual([
-    "lab_quiz_1",
-    "lab_quiz_2",
-  ]);
+test("retries of the lab quiz complete no further unit", () => {
+  const quizAttempts = Array.from({ length: 6 }, () => buildQuizAttempt({ kind: "lab" }));
+  const labStats = { bestScore: 6, practiceCount: 6 };
+  expect(listCompletedIds({ quizAttempts, labStats })).toEqual(["lab_quiz_1"]);
+});
+
+test("a quiz after a mission of unit 3 completes the quiz of unit 3, not of unit 2", () => {
+  const quizAttempts = [
+    buildQuizAttempt({ kind: "mission", refId: "mission_12" }),
+    buildQuizAttempt({ kind: "lab" }),
+  ];
+  expect(listCompletedIds({ quizAttempts })).toEqual(["lab_quiz_1", "mission_12", "lab_quiz_3"]);
+});
+
+test("a quiz before the first mission of a unit does not count for that unit", () => {
+  const quizAttempts = [
+    buildQuizAttempt({ kind: "lab" }),
+    buildQuizAttempt({ kind: "mission", refId: "mission_12" }),
+  ];
+  expect(listCompletedIds({ quizAttempts })).not.toContain("lab_quiz_3");
 });
 
 test("one verb quiz completes the verb quiz step of the first unit only", () => {

@@ -1,24 +1,35 @@
-import type { Records } from "@/src/lib/schemas/records";
+import type { QuizAttempt, Records } from "@/src/lib/schemas/records";
 import type { PathStep, TopicOutline } from "./course-outline";
 
+type QuizStep = Extract<PathStep, { kind: "quiz" }>;
+
 /**
- * Returns the ids of the completed `steps`. A mission is completed by any attempt. Quiz attempts
- * do not record a unit, so the quiz of unit n is completed by the nth attempt.
+ * Quiz attempts do not record a unit, so an attempt counts for the units reached before it: the
+ * first unit, and each unit with an earlier mission attempt. `attempts` is ordered oldest first.
  */
+function isQuizCompleted(
+  { quizKind, unitId, missionIds }: QuizStep,
+  attempts: QuizAttempt[],
+): boolean {
+  const startIndex =
+    unitId === 1
+      ? 0
+      : attempts.findIndex(({ refId }) => refId !== null && missionIds.includes(refId));
+  return (
+    startIndex !== -1 &&
+    attempts.some(({ kind }, index) => index >= startIndex && kind === quizKind)
+  );
+}
+
+/** Returns the ids of the completed `steps`. A mission is completed by any attempt. */
 export function getCompletedStepIds(steps: PathStep[], records: Records): Set<string> {
-  const { episodeProgress, quizAttempts, labStats } = records;
+  const { episodeProgress, quizAttempts } = records;
   const completedContentIds = new Set([
     ...episodeProgress.filter((progress) => progress.completed).map(({ episodeId }) => episodeId),
     ...quizAttempts.filter((attempt) => attempt.kind === "mission").map(({ refId }) => refId),
   ]);
-  const attemptCounts = {
-    lab: labStats.practiceCount,
-    verb: quizAttempts.filter((attempt) => attempt.kind === "verb").length,
-  };
   const completedSteps = steps.filter((step) =>
-    step.kind === "quiz"
-      ? attemptCounts[step.quizKind] >= step.unitId
-      : completedContentIds.has(step.id),
+    step.kind === "quiz" ? isQuizCompleted(step, quizAttempts) : completedContentIds.has(step.id),
   );
   return new Set(completedSteps.map((step) => step.id));
 }

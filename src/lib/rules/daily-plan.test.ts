@@ -117,3 +117,11 @@ test("after the course, the plan starts with the least recently played episode",
     step: { id: oldestProgress.episodeId },
   });
 });
+
+test("a replay that was left during its last tenth has the position at which it resumes", () => {
+  const records = buildCompletedRecords(getPathSteps(true), NOW);
+  const progress = records.episodeProgress.find(({ episodeId }) => episodeId === "nine_001")!;
+  progress.updatedAt = "2026-01-01T00:00:00.000Z";
+  progress.lastPositionSec = 490;
+  expect(buildPlan(records)[0]).toMatchObject({ step: { id: "nine_001" }, positionSec: 490 });
+});

@@ -27,13 +27,19 @@ export type PlanInput = {
 
 type ProgressById = Map<string, EpisodeProgress>;
 
-/** Returns 0 if there is nothing to resume, as when a completed episode was left near its end. */
+/** Returns the position at which the Player opens `step`. */
 function getStepPosition(step: PathStep, progressById: ProgressById): number {
+  if (step.kind !== "episode") return 0;
+  return getResumePosition(progressById.get(step.id), step.episode.durationSec);
+}
+
+/** A completed episode that was left near its end does not count as interrupted. */
+function isInterrupted(step: PathStep, progressById: ProgressById): boolean {
   const progress = progressById.get(step.id);
-  if (step.kind !== "episode" || progress === undefined) return 0;
-  const { durationSec } = step.episode;
-  const isNearEnd = (progress.lastPositionSec / durationSec) * 100 >= COMPLETION_PERCENT;
-  return progress.completed && isNearEnd ? 0 : getResumePosition(progress, durationSec);
+  if (step.kind !== "episode" || progress === undefined) return false;
+  const positionSec = getStepPosition(step, progressById);
+  const isNearEnd = (positionSec / step.episode.durationSec) * 100 >= COMPLETION_PERCENT;
+  return positionSec > 0 && !(progress.completed && isNearEnd);
 }
 
 /** Returns the episodes among `steps`, least recently played first. */
@@ -56,7 +62,7 @@ function* suggestSteps(input: PlanInput, progressById: ProgressById): Generator<
     ...pathSteps.filter((step) => isStepLocked(step, isUnlocked)).slice(0, 1),
   ];
   const lastStep = availableSteps.find((step) => step.id === records.settings.lastEpisodeId);
-  if (lastStep !== undefined && getStepPosition(lastStep, progressById) > 0) {
+  if (lastStep !== undefined && isInterrupted(lastStep, progressById)) {
     // An interrupted replay does not displace the next step of the path.
     if (completedStepIds.has(lastStep.id)) yield* upcomingSteps.slice(0, 1);
     yield lastStep;
