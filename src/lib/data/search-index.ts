@@ -1,7 +1,13 @@
-import { createSearchText, type SearchEntry } from "@/src/lib/rules/search";
+import { createSearchText, searchEntries, type SearchEntry } from "@/src/lib/rules/search";
+import type { ExpressionExample } from "@/src/lib/schemas/content";
 import { catalog } from "./catalog";
 
-export type SearchResult = { kind: "expression" | "verbSentence" | "episode"; id: string };
+export type SearchResult = {
+  kind: "expression" | "verbSentence" | "episode";
+  id: string;
+  /** Set if the expression was found through one of its examples. */
+  matchedExample?: ExpressionExample;
+};
 
 type Entry = SearchEntry<SearchResult>;
 
@@ -16,6 +22,28 @@ function createExpressionEntries(): Entry[] {
       keywords: [catalog.topics.getById(topicId).nameKo, ...otherForms].map(createSearchText),
     };
   });
+}
+
+/** Shorter examples come first, so that the simplest of equal matches is displayed. */
+function createExampleEntries(): Entry[] {
+  return catalog.expressions.getAll().flatMap(({ id, examples }) =>
+    [...examples]
+      .sort((first, second) => first.ko.length - second.ko.length)
+      .map((example) => ({
+        item: { kind: "expression", id, matchedExample: example },
+        texts: [example.es, example.ko].map(createSearchText),
+        keywords: [],
+      })),
+  );
+}
+
+/** Each entry repeats the expression's texts, so that a query can mix them with a synonym. */
+function createSynonymEntries(expressionEntries: Entry[]): Entry[] {
+  return expressionEntries.map(({ item, texts }) => ({
+    item,
+    texts: catalog.expressions.getById(item.id).keywords.map(createSearchText),
+    keywords: texts,
+  }));
 }
 
 function createVerbSentenceEntries(): Entry[] {
@@ -39,15 +67,26 @@ function createEpisodeEntries(expressionEntries: Entry[]): Entry[] {
   }));
 }
 
-/** Returns an entry for every expression, verb sentence and episode. The first call builds them. */
+/** Returns the entries of every expression, verb sentence and episode. The first call builds them. */
 export function getSearchIndex(): Entry[] {
   if (searchIndex === undefined) {
     const expressionEntries = createExpressionEntries();
     searchIndex = [
       ...expressionEntries,
+      ...createExampleEntries(),
+      ...createSynonymEntries(expressionEntries),
       ...createVerbSentenceEntries(),
       ...createEpisodeEntries(expressionEntries),
     ];
   }
   return searchIndex;
+}
+
+/** Returns the content that matches `query`, best first, each item once. */
+export function searchContent(query: string): SearchResult[] {
+  const resultsById = new Map<string, SearchResult>();
+  for (const result of searchEntries(getSearchIndex(), query)) {
+    if (!resultsById.has(result.id)) resultsById.set(result.id, result);
+  }
+  return [...resultsById.values()];
 }

@@ -161,3 +161,17 @@ describe("ranking", () => {
     expect(searchEntries(entries, "카페")).toEqual(["동네 북카페", "포장해 주세요"]);
   });
 });
+
+describe("several words", () => {
+  test.each(["카페 커피", "커피 카페", "카페 컾"])("%s matches without the particle", (query) => {
+    expect(searchTexts(query)).toEqual([CAFE]);
+  });
+
+  test("every word must match", () => {
+    expect(searchTexts("cuanto poco")).toEqual([]);
+  });
+
+  test("adjacent words rank above separate words", () => {
+    expect(searchTexts("커피 잔", ["커피 한 잔", "커피 잔"])).toEqual(["커피 잔", "커피 한 잔"]);
+  });
+});

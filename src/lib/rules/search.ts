@@ -8,7 +8,8 @@ const LATIN_START_PATTERN = /^[a-z]/;
 
 /** A match's rank is the sum of its penalties. Each one outweighs all that follow it. */
 const PENALTIES = {
-  approximate: 16,
+  approximate: 32,
+  separateWords: 16,
   partialSyllable: 8,
   keyword: 4,
   insideWord: 2,
@@ -38,7 +39,7 @@ type SearchText = {
 
 export type SearchEntry<Item> = {
   item: Item;
-  /** The texts that the item's row shows. */
+  /** The texts that name the item. */
   texts: SearchText[];
   /** Related texts. A match in one ranks below the same match in `texts`. */
   keywords: SearchText[];
@@ -112,14 +113,28 @@ function rankEntry({ texts, keywords }: SearchEntry<unknown>, query: SearchText)
   );
 }
 
+/** Returns the rank of the worst match among `words`, or `Infinity` unless each one matches. */
+function rankSeparateWords(entry: SearchEntry<unknown>, words: SearchText[]): number {
+  if (words.length < 2 || words.some((word) => rankEntry(entry, word) === Infinity))
+    return Infinity;
+  return PENALTIES.separateWords + Math.max(...words.map((word) => rankEntry(entry, word)));
+}
+
 /**
  * Returns the items that match `query`, best first; equal matches keep the order of `entries`.
+ * The words of `query` may match apart and in any order, since Korean queries omit particles.
  * Approximate matches are returned only if there is no other match.
  */
 export function searchEntries<Item>(entries: SearchEntry<Item>[], query: string): Item[] {
   const queryText = createSearchText(query);
+  const words = [...new Set(queryText.wordsByStartIndex.values())]
+    .filter((word) => word !== "")
+    .map(createSearchText);
   const matches = entries
-    .map((entry) => ({ item: entry.item, rank: rankEntry(entry, queryText) }))
+    .map((entry) => ({
+      item: entry.item,
+      rank: Math.min(rankEntry(entry, queryText), rankSeparateWords(entry, words)),
+    }))
     .filter(({ rank }) => rank < Infinity)
     .sort((first, second) => first.rank - second.rank);
   const closeMatches = matches.filter(({ rank }) => rank < PENALTIES.approximate);
