@@ -1,4 +1,4 @@
-import { test, type Locator, type Page } from "@playwright/test";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 import { openApp } from "@/dev/chromium/open-app";
 import { catalog } from "@/src/lib/data/catalog";
 import { buildLabQuestions } from "@/src/lib/rules/lab-questions";
@@ -131,6 +131,13 @@ test("mission list", async ({ page }) => {
     );
   await openApp(page, "/missions", { records: { quizAttempts } });
   await captureState(page, "missions-list");
+  const lastRow = page.getByText(catalog.missions.getById("mission_30").titleKo);
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(lastRow).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureState(page, "missions-list-end");
 });
 
 test("mission with the longest turn", async ({ page }) => {

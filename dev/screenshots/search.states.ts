@@ -11,6 +11,10 @@ test("search", async ({ page }) => {
   await captureState(page, "search-initials");
   await page.getByRole("searchbox").fill("vives");
   await captureState(page, "search-spanish");
+  await page.getByRole("searchbox").fill("안녕");
+  await captureState(page, "search-example");
+  await page.getByRole("searchbox").fill("배낭");
+  await captureState(page, "search-example-locked");
   await page.getByRole("searchbox").fill("우주 비행사");
   await captureState(page, "search-no-results");
 });
@@ -18,6 +22,8 @@ test("search", async ({ page }) => {
 test("expression", async ({ page }) => {
   await openApp(page, "/expressions/expr_01_1");
   await captureState(page, "expression-detail");
+  await page.getByRole("button", { name: "모두 보기" }).scrollIntoViewIfNeeded();
+  await captureState(page, "expression-examples");
   await page.getByRole("button", { name: "크게 보기" }).click();
   await captureState(page, "expression-large");
   await page.getByRole("button", { name: "닫기" }).click();

@@ -5,7 +5,7 @@ import { getCourseOutline } from "@/src/lib/data/course-path";
 import { isTopicLocked } from "@/src/lib/rules/access";
 import { serializeBackup } from "@/src/lib/rules/backup";
 import { TODAY } from "@/test/fixtures/records";
-import { advanceTime, launchApp, setAppState } from "@/test/support/app";
+import { advanceTime, launchApp, navigateTo, setAppState } from "@/test/support/app";
 import { playUntil, watchToEnd } from "@/test/support/player";
 import {
   getControl,
@@ -118,7 +118,8 @@ describe("a topic page", () => {
 
   test("continues with the next topic once it is finished", async () => {
     await launchApp("/course/1", { records: buildCompletedRecords(topics[0].steps, new Date()) });
-    expect(getControl(/^이어서 학습하기, 02-1/)).toBeOnTheScreen();
+    const headline = catalog.episodes.getById("short_006").titleKo.replace("02-1 ", "");
+    expect(getControl(`이어서 공부하기, ${headline}`)).toBeOnTheScreen();
   });
 
   test("opens Unlock from a step of a locked topic", async () => {
@@ -204,6 +205,25 @@ describe("milestones", () => {
     await pressAndWait("뒤로");
     expect(getControl(/^목표 달성/)).toBeOnTheScreen();
     expect(queryAllControls(DISMISS_LABEL)).toEqual([]);
+  });
+
+  test("a reset celebrates nothing", async () => {
+    await meetGoalInPlayer();
+    await navigateTo("/settings");
+    await pressAndWait("학습 기록 초기화");
+    await pressAndWait("모두 지우기");
+    await navigateTo("/");
+    await advanceTime(1000);
+    expect(queryText(GOAL_TITLE)).toBeNull();
+  });
+
+  test("a milestone waits while the Episode Library can open its sheet", async () => {
+    await meetGoalInPlayer();
+    await navigateTo("/episodes");
+    await advanceTime(1000);
+    expect(queryText(GOAL_TITLE)).toBeNull();
+    await pressAndWait("홈");
+    expect(getText(GOAL_TITLE)).toBeOnTheScreen();
   });
 
   test("lowering the goal celebrates nothing", async () => {

@@ -24,6 +24,13 @@ describe("Expression Detail", () => {
     }
   });
 
+  test("lists the pattern's examples", async () => {
+    await launchApp(expressionUrl);
+    const exampleTexts = expression.examples.flatMap(({ es, ko }) => [es, ko]);
+    for (const text of ["바꿔 말해 보세요", ...exampleTexts])
+      expect(getText(text)).toBeOnTheScreen();
+  });
+
   test("each play button plays its own clip", async () => {
     await launchApp(expressionUrl);
     await pressControl("듣기");

@@ -41,7 +41,7 @@ describe("a fresh install", () => {
 
   test("acceptance 1: Review shows its empty state", async () => {
     await launchApp();
-    await pressControl("오늘 복습 0장");
+    await pressControl("남은 복습 0장");
     expect(getText("지금은 복습할 카드가 없어요")).toBeOnTheScreen();
   });
 
@@ -135,7 +135,7 @@ describe("the date", () => {
     await passMidnight();
     expect(getControl("오늘 목표, 10분 중 0분")).toBeOnTheScreen();
     expect(getControl("연속 학습 1일")).toBeOnTheScreen();
-    expect(getControl("오늘 복습 1장")).toBeOnTheScreen();
+    expect(getControl("남은 복습 1장")).toBeOnTheScreen();
   });
 
   test("of a morning's study is the local date, not the UTC date", async () => {
@@ -183,7 +183,7 @@ describe("after westward travel moves the local date back", () => {
 describe("Stats", () => {
   test("the empty state opens the first lesson", async () => {
     const app = await launchApp("/stats");
-    await pressControl("첫 레슨 듣기");
+    await pressControl("첫 에피소드 듣기");
     expect(app.getPathname()).toBe("/player/short_001");
   });
 

@@ -144,7 +144,7 @@ describe("filters", () => {
     await launchApp("/episodes", { records: { episodeProgress } });
     await selectTopic(1);
     await pressControl(UNFINISHED_FILTER);
-    expect(getText("여기는 모두 다 들었어요!")).toBeOnTheScreen();
+    expect(getText("이 목록은 다 들었어요!")).toBeOnTheScreen();
   });
 
   test("the empty state clears every filter", async () => {

@@ -9,7 +9,7 @@ import { getControl, getText, pressControl, queryText } from "@/test/support/que
 const REVEAL = "정답 보고 듣기";
 const AGAIN = "다시 볼래요, 내일 복습";
 const GOT_IT = "기억했어요, 4일 뒤 복습";
-const UNDO = "방금 카드 되돌리기";
+const UNDO = "이전 카드로 돌아가기";
 const EMPTY_TITLE = "지금은 복습할 카드가 없어요";
 
 const [firstExpression, secondExpression] = catalog.expressions.getAll();

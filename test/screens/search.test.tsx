@@ -33,7 +33,7 @@ describe("the phrasebook", () => {
 
   test("opens an expression from its row", async () => {
     const app = await launchApp("/search");
-    await pressControl(`${greeting.es}, ${greeting.ko}`);
+    await pressControl(greeting.es);
     expect(app.getPathname()).toBe(`/expressions/${greeting.id}`);
   });
 
@@ -81,11 +81,25 @@ describe("search", () => {
     expect(app.getPathname()).toBe("/unlock");
   });
 
+  test("a result shows the example that matched", async () => {
+    await launchApp("/search");
+    await enterQuery("hola");
+    expect(getText("Hola, ¿cómo está?")).toBeOnTheScreen();
+  });
+
+  test("a locked result shows its example in Korean only", async () => {
+    const [example] = price.examples;
+    await launchApp("/search");
+    await enterQuery(example.ko);
+    expect(getText(example.ko)).toBeOnTheScreen();
+    expect(queryText(example.es)).toBeNull();
+  });
+
   test("a verb sentence opens the practice of its verb", async () => {
     const sentence = catalog.verbSentences.getById("tener_yo");
     await launchApp("/search");
     await enterQuery(sentence.meaningKo);
-    await pressControl(`${sentence.sentenceEs}, ${sentence.meaningKo}`);
+    await pressControl(sentence.sentenceEs);
     expect(getText(catalog.verbSentences.getById("tener_tu").meaningKo)).toBeOnTheScreen();
   });
 

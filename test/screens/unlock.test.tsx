@@ -65,7 +65,7 @@ describe("a purchase", () => {
     await navigateTo("/unlock");
     await pressControl(BUY_LABEL);
     expect(getText(SUCCESS_TITLE)).toBeOnTheScreen();
-    await pressControl("계속 공부하기");
+    await pressControl("이어서 공부하기");
     expect(app.getPathname()).toBe("/licenses");
   });
 

@@ -15,7 +15,7 @@ export type AppTextProps = TextProps & {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
-  /** Makes a screen reader use its Spanish voice. */
+  /** Makes the screen reader use its Spanish voice on iOS. Android has no equivalent. */
   isSpanish?: boolean;
 };
 

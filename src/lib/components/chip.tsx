@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { MIN_TOUCH_SIZE, RADII } from "@/src/lib/theme";
-import AppText from "./app-text";
+import AppText, { SPANISH_LANGUAGE_TAG } from "./app-text";
 import Icon, { type IconName } from "./icon";
 import Touchable from "./touchable";
 
@@ -11,6 +11,7 @@ type Props = {
   /** The accessibility label, if `title` is not enough. */
   label?: string;
   isSelected: boolean;
+  isSpanish?: boolean;
   onPress: () => void;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
@@ -20,6 +21,7 @@ export default function Chip({
   title,
   label = title,
   isSelected,
+  isSpanish = false,
   onPress,
   leadingIcon,
   trailingIcon,
@@ -30,7 +32,13 @@ export default function Chip({
     ? { backgroundColor: colors.text, borderColor: colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable label={label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={label}
+      accessibilityLanguage={isSpanish ? SPANISH_LANGUAGE_TAG : undefined}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, colorStyle]}>
         {leadingIcon !== undefined && <Icon name={leadingIcon} size={18} color={contentColor} />}
         <AppText color={contentColor} isBold={isSelected}>

@@ -10,6 +10,8 @@ export default function Overlay({ onDismiss, style, children }: Props): ReactNod
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <View
+        // Also prevents view flattening, which would keep the escape gesture from reaching this view.
+        accessibilityViewIsModal
         onAccessibilityEscape={onDismiss}
         style={[styles.container, { backgroundColor: colors.scrim }, style]}
       >

@@ -5,7 +5,7 @@ import { useColors } from "@/src/lib/contexts/colors-context";
 
 export type SafeAreaFrameProps = PropsWithChildren<{
   background?: "background" | "surface";
-  /** Pass false if the tab bar or a `BottomPanel` covers the bottom inset. */
+  /** Pass false if the tab bar, a `BottomPanel` or a list with `useEndPadding` covers the bottom inset. */
   hasBottomInset?: boolean;
 }>;
 

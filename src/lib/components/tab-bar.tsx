@@ -7,7 +7,7 @@ import { useDueCardCount } from "@/src/lib/hooks/use-due-card-count";
 import { RADII } from "@/src/lib/theme";
 import AppText from "./app-text";
 import Icon, { type IconName } from "./icon";
-import Touchable from "./touchable";
+import Touchable, { TAB_ROLE } from "./touchable";
 
 type Tab = {
   routeName: "index" | "episodes" | "review" | "stats";
@@ -42,7 +42,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             label={hasBadge ? t("common.tabs.reviewWithDueCards", { cardCount }) : title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}

@@ -1,6 +1,7 @@
 import { use, useState, type ReactNode } from "react";
 import {
   Animated,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -10,6 +11,9 @@ import {
 import { InputListenerContext } from "@/src/lib/contexts/input-listener-context";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
 import { DURATIONS_MS, EASING } from "@/src/lib/theme";
+
+/** iOS maps the "tab" role to no accessibility trait. */
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const PRESSED_SCALE = 0.97;
 

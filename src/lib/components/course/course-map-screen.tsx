@@ -34,9 +34,9 @@ export default function CourseMapScreen(): ReactNode {
   }
 
   return (
-    <Screen hasBottomInset={nextStep === undefined}>
+    <Screen hasBottomInset={false}>
       <StackHeader title={t("course.title")} />
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView coversBottomInset={nextStep === undefined} ref={scrollViewRef}>
         <CourseSummaryCard progress={progress} />
         <AppText variant="caption" color="textTertiary" isCentered>
           {t("course.map.advice")}

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import BottomPanel from "@/src/lib/components/bottom-panel";
 import Button from "@/src/lib/components/button";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
-import { getStepRoute, getStepTitle } from "@/src/lib/data/course-path";
+import { getStepRoute } from "@/src/lib/data/course-path";
 import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
+import { getStepText } from "./step-text";
 
 type Props = { step: PathStep; isFirstStep: boolean };
 
@@ -25,7 +26,7 @@ export default function NextStepFooter({ step, isFirstStep }: Props): ReactNode 
       ) : (
         <Button
           title={t(isFirstStep ? "course.start" : "course.continue")}
-          subtitle={getStepTitle(step)}
+          subtitle={getStepText(step).headline}
           onPress={openStep}
         />
       )}

@@ -33,12 +33,12 @@ export default function TopicScreen({ topicId }: Props): ReactNode {
   const nextStep =
     steps.find((step) => !progress.completedStepIds.has(step.id)) ?? progress.nextStep;
   return (
-    <Screen hasBottomInset={nextStep === undefined}>
+    <Screen hasBottomInset={false}>
       <StackHeader
         title={t("course.topicNumber", { topicId })}
         caption={`${t("course.unit", { unitId: unit.id })} · ${unit.nameKo}`}
       />
-      <ScreenScrollView>
+      <ScreenScrollView coversBottomInset={nextStep === undefined}>
         <TopicSceneCard topic={topic} summary={summarizeSteps(steps, progress)} />
         <SectionHeader title={t("course.topic.expressions")} />
         <TopicExpressions topicId={topicId} />

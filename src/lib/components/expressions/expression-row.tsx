@@ -8,14 +8,23 @@ import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { isExpressionLocked } from "@/src/lib/data/expression-episodes";
-import type { Expression } from "@/src/lib/schemas/content";
+import type { Expression, ExpressionExample } from "@/src/lib/schemas/content";
 import { MIN_TOUCH_SIZE, SPACING } from "@/src/lib/theme";
+import MatchedExample from "./matched-example";
 import SentenceRow from "./sentence-row";
 
-type Props = { expression: Expression; hasFavoriteButton?: boolean };
+type Props = {
+  expression: Expression;
+  matchedExample?: ExpressionExample;
+  hasFavoriteButton?: boolean;
+};
 
 /** A full-width row with its own margins. A locked row shows the Korean meaning only. */
-function ExpressionRow({ expression, hasFavoriteButton = false }: Props): ReactNode {
+function ExpressionRow({
+  expression,
+  matchedExample,
+  hasFavoriteButton = false,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const isLocked = isExpressionLocked(expression, useIsUnlocked());
   const favoriteButton = hasFavoriteButton && (
@@ -26,6 +35,7 @@ function ExpressionRow({ expression, hasFavoriteButton = false }: Props): ReactN
     return (
       <SentenceRow
         sentence={expression}
+        matchedExample={matchedExample}
         onPress={() => router.navigate(`/expressions/${expression.id}`)}
       >
         {favoriteButton}
@@ -36,6 +46,7 @@ function ExpressionRow({ expression, hasFavoriteButton = false }: Props): ReactN
     <View style={styles.row}>
       <Touchable
         label={`${expression.ko}, ${t("common.locked")}`}
+        accessibilityHint={matchedExample?.ko}
         onPress={() => router.navigate("/unlock")}
         style={styles.link}
       >
@@ -43,6 +54,7 @@ function ExpressionRow({ expression, hasFavoriteButton = false }: Props): ReactN
           <AppText color="textSecondary" isBold>
             {expression.ko}
           </AppText>
+          {matchedExample !== undefined && <MatchedExample example={matchedExample} isLocked />}
           <AppText variant="label" color="primaryText" isBold>
             {t("common.locked")}
           </AppText>

@@ -21,6 +21,7 @@ import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-t
 import type { Expression } from "@/src/lib/schemas/content";
 import { MIN_TOUCH_SIZE } from "@/src/lib/theme";
 import ExpressionEpisodes from "./expression-episodes";
+import ExpressionExamples from "./expression-examples";
 import ListenButtons from "./listen-buttons";
 import UsageCard from "./usage-card";
 
@@ -79,6 +80,7 @@ export default function ExpressionScreen({ expression }: Props): ReactNode {
       <ScreenScrollView>
         <ExpressionCard expression={expression} />
         <UsageCard expression={expression} />
+        <ExpressionExamples examples={expression.examples} />
         <ExpressionEpisodes expression={expression} />
       </ScreenScrollView>
       <ScreenFooter>

@@ -14,6 +14,7 @@ import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import StackHeader from "@/src/lib/components/stack-header";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { getFavoriteEpisodes, getFavoriteExpressions } from "@/src/lib/data/favorite-items";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import type { Favorite } from "@/src/lib/schemas/records";
 
 const KINDS: Favorite["kind"][] = ["episode", "expression"];
@@ -44,28 +45,32 @@ function FavoritesEmpty({ kind }: Pick<Favorite, "kind">): ReactNode {
 
 export default function FavoritesScreen(): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   const favorites = useRecords((records) => records.favorites);
   const episodes = getFavoriteEpisodes(favorites);
   const expressions = getFavoriteExpressions(favorites);
   const itemCounts = { episode: episodes.length, expression: expressions.length };
   const hasOnlyExpressions = episodes.length === 0 && expressions.length > 0;
   const [kind, setKind] = useState<Favorite["kind"]>(hasOnlyExpressions ? "expression" : "episode");
+  const isEmpty = itemCounts[kind] === 0;
 
   function renderList(): ReactNode {
-    if (itemCounts[kind] === 0) return <FavoritesEmpty kind={kind} />;
-    if (kind === "episode") return <EpisodeList episodes={episodes} />;
+    if (isEmpty) return <FavoritesEmpty kind={kind} />;
+    if (kind === "episode")
+      return <EpisodeList episodes={episodes} contentContainerStyle={endPadding} />;
     return (
       <FlatList
         data={expressions}
         renderItem={({ item }) => <ExpressionRow expression={item} hasFavoriteButton />}
         ItemSeparatorComponent={Divider}
         windowSize={5}
+        contentContainerStyle={endPadding}
       />
     );
   }
 
   return (
-    <Screen background="surface">
+    <Screen background="surface" hasBottomInset={isEmpty}>
       <StackHeader title={t("common.favorites")} />
       <CountTabs
         tabs={KINDS.map((id) => ({

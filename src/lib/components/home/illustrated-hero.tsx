@@ -5,6 +5,7 @@ import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
 import type { IconName } from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
+import { useIsLargeFont } from "@/src/lib/hooks/use-is-large-font";
 import { ART_COLORS, RADII } from "@/src/lib/theme";
 
 type Props = PropsWithChildren<{
@@ -16,7 +17,7 @@ type Props = PropsWithChildren<{
   onPress: () => void;
 }>;
 
-/** A headline and the primary button, beside the illustration in `children`. */
+/** A headline and the primary button, beside the illustration in `children` unless the font is large. */
 export default function IllustratedHero({
   overline,
   title,
@@ -27,12 +28,17 @@ export default function IllustratedHero({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const isLargeFont = useIsLargeFont();
   const colors = useColors();
   return (
     <View style={[styles.card, { backgroundColor: colors.accentContainer }]}>
-      <View style={styles.circle} />
-      <View style={styles.illustration}>{children}</View>
-      <View style={styles.content}>
+      {!isLargeFont && (
+        <>
+          <View style={styles.circle} />
+          <View style={styles.illustration}>{children}</View>
+        </>
+      )}
+      <View style={[styles.content, isLargeFont && styles.fullWidthContent]}>
         <AppText variant="caption" color="accentText" isBold>
           {overline}
         </AppText>
@@ -75,5 +81,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   content: { width: "55%", gap: 4, paddingLeft: 20, paddingVertical: 20 },
+  fullWidthContent: { width: "100%", paddingRight: 20 },
   button: { minHeight: 52, alignSelf: "flex-start", marginTop: 14, paddingHorizontal: 22 },
 });

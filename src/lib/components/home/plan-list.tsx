@@ -7,6 +7,7 @@ import { useCardStyle } from "@/src/lib/components/card";
 import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
+import { useIsLargeFont } from "@/src/lib/hooks/use-is-large-font";
 import type { PlanItem } from "@/src/lib/rules/daily-plan";
 import { MIN_TOUCH_SIZE, SPACING } from "@/src/lib/theme";
 import PlanItemCaption from "./plan-item-caption";
@@ -17,6 +18,7 @@ type Props = { title: string; items: PlanItem[]; onOpenItem: (item: PlanItem) =>
 /** The rest of today's plan. It scrolls sideways, so that a long plan does not push the tiles down. */
 export default function PlanList({ title, items, onOpenItem }: Props): ReactNode {
   const { t } = useTranslation();
+  const isLargeFont = useIsLargeFont();
   const cardStyle = useCardStyle();
   return (
     <>
@@ -56,7 +58,7 @@ export default function PlanList({ title, items, onOpenItem }: Props): ReactNode
               <StepThumbnail step={item.step} />
               <View style={styles.text}>
                 <PlanItemCaption action={text.action} caption={text.caption} />
-                <AppText isBold numberOfLines={1}>
+                <AppText isBold numberOfLines={isLargeFont ? undefined : 1}>
                   {text.headline}
                 </AppText>
               </View>

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import PracticeArt from "@/src/lib/components/course/practice-art";
+import { getStepText } from "@/src/lib/components/course/step-text";
 import Mascot from "@/src/lib/components/mascot";
 import { catalog } from "@/src/lib/data/catalog";
-import { getCourseOutline, getStepTitle } from "@/src/lib/data/course-path";
+import { getCourseOutline } from "@/src/lib/data/course-path";
 import type { PlanItem } from "@/src/lib/rules/daily-plan";
 import IllustratedHero from "./illustrated-hero";
 import SceneHero from "./scene-hero";
@@ -33,7 +34,7 @@ export default function StepHero({ item, onPress }: Props): ReactNode {
       <IllustratedHero
         overline={t("course.map.closingSteps", { unitId: step.unitId })}
         title={t(`home.hero.quiz.${step.quizKind}`)}
-        caption={getStepTitle(step)}
+        caption={getStepText(step).headline}
         actionTitle={t("home.hero.quiz.action")}
         onPress={onPress}
       >
@@ -46,7 +47,7 @@ export default function StepHero({ item, onPress }: Props): ReactNode {
       <IllustratedHero
         overline={t("home.hero.finished.overline")}
         title={t("home.hero.finished.title")}
-        caption={getStepTitle(step)}
+        caption={getStepText(step).headline}
         actionTitle={t("home.plan.replay")}
         actionIcon="replay"
         onPress={onPress}

@@ -6,9 +6,10 @@ import Card from "@/src/lib/components/card";
 import IconButton from "@/src/lib/components/icon-button";
 import QuestionLayout from "@/src/lib/components/quiz/question-layout";
 import { useClipPlayer, useIsClipPlaying } from "@/src/lib/hooks/use-clip-player";
+import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
 import { POSITION_CHOICES, type LabPrompt } from "@/src/lib/rules/lab-questions";
-import { getCurrentStep } from "@/src/lib/rules/quiz";
+import { getCurrentStep, isAnswerCorrect } from "@/src/lib/rules/quiz";
 import LabFeedback from "./lab-feedback";
 import WordWithMeaning from "./word-with-meaning";
 
@@ -43,7 +44,12 @@ type Props = { controller: QuizController<LabPrompt> };
 export default function LabQuestionView({ controller }: Props): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { prompt, choices } = getCurrentStep(controller.quiz).question;
+  const isCompactHeight = useIsCompactHeight();
+  const step = getCurrentStep(controller.quiz);
+  const { prompt, choices } = step.question;
+  // The feedback on an incorrect answer has its own audio buttons and needs the prompt's space.
+  const isPromptHidden =
+    isCompactHeight && step.selectedIndex !== undefined && !isAnswerCorrect(step);
   const textKey = prompt.target.contrast === "number" ? "number" : prompt.kind;
   const isPositionQuestion = prompt.kind === "position";
   return (
@@ -61,17 +67,19 @@ export default function LabQuestionView({ controller }: Props): ReactNode {
         <LabFeedback controller={controller} selectedIndex={selectedIndex} />
       )}
     >
-      <View style={[styles.prompt, { minHeight: height * PROMPT_HEIGHT_RATIO }]}>
-        {isPositionQuestion && (
-          <Card style={styles.target}>
-            <AppText variant="caption" color="textTertiary" isBold>
-              {t("lab.quiz.target")}
-            </AppText>
-            <WordWithMeaning word={prompt.target} />
-          </Card>
-        )}
-        <ReplayButton paths={prompt.playedWords.map((word) => word.audioMx)} />
-      </View>
+      {!isPromptHidden && (
+        <View style={[styles.prompt, { minHeight: height * PROMPT_HEIGHT_RATIO }]}>
+          {isPositionQuestion && (
+            <Card style={styles.target}>
+              <AppText variant="caption" color="textTertiary" isBold>
+                {t("lab.quiz.target")}
+              </AppText>
+              <WordWithMeaning word={prompt.target} />
+            </Card>
+          )}
+          <ReplayButton paths={prompt.playedWords.map((word) => word.audioMx)} />
+        </View>
+      )}
     </QuestionLayout>
   );
 }

@@ -7,14 +7,16 @@ import PracticeIntro from "@/src/lib/components/quiz/practice-intro";
 import Screen from "@/src/lib/components/screen";
 import StackHeader from "@/src/lib/components/stack-header";
 import { catalog } from "@/src/lib/data/catalog";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import { SPACING } from "@/src/lib/theme";
 import ReadingRuleCard from "./reading-rule-card";
 
 export default function ReadingGuideScreen(): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   const rules = catalog.readingRules.getAll();
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <PracticeTimer>
         <StackHeader title={t("lab.guide.title")} caption={t("lab.guide.caption")} />
         <FlatList
@@ -29,7 +31,7 @@ export default function ReadingGuideScreen(): ReactNode {
           }
           initialNumToRender={3}
           maxToRenderPerBatch={2}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, endPadding]}
         />
       </PracticeTimer>
     </Screen>
@@ -40,6 +42,5 @@ const styles = StyleSheet.create({
   list: {
     gap: SPACING.cardGap,
     paddingHorizontal: SPACING.screenMargin,
-    paddingBottom: SPACING.screenMargin,
   },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
 import Icon from "@/src/lib/components/icon";
 import PatternText from "@/src/lib/components/pattern-text";
@@ -20,7 +20,9 @@ function ExampleButton({ example }: ExampleButtonProps): ReactNode {
   const isPlaying = useIsClipPlaying(example.audio);
   return (
     <Touchable
-      label={t("common.listenTo", { text: `${example.es}, ${example.ko}` })}
+      label={example.es}
+      accessibilityLanguage={SPANISH_LANGUAGE_TAG}
+      accessibilityHint={t("common.listenTo", { text: example.ko })}
       onPress={() => playClips([example.audio])}
       style={[
         styles.example,

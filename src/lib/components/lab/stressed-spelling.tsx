@@ -1,10 +1,12 @@
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import type { PronWord } from "@/src/lib/schemas/content";
 import { FONT_FAMILIES } from "@/src/lib/theme";
+
+const ORDINALS = ["first", "second", "third"] as const;
 
 type Props = { word: PronWord };
 
@@ -13,10 +15,13 @@ export default function StressedSpelling({ word }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { spelling, syllables, stressIndex } = word;
+  const ordinal = t(`lab.ordinals.${ORDINALS[stressIndex]}`);
   return (
     <View
       accessible
-      aria-label={t("lab.stressLabel", { spelling, ordinal: stressIndex + 1 })}
+      aria-label={spelling}
+      accessibilityLanguage={SPANISH_LANGUAGE_TAG}
+      accessibilityHint={t("lab.stressLabel", { ordinal })}
       style={styles.row}
     >
       {syllables.map((syllable, index) => (

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Touchable from "@/src/lib/components/touchable";
+import Touchable, { TAB_ROLE } from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { SPACING } from "@/src/lib/theme";
 
@@ -27,7 +27,7 @@ export default function CountTabs<Id extends string>({
         return (
           <Touchable
             key={id}
-            role="tab"
+            role={TAB_ROLE}
             label={t("library.tabLabel", { title, itemCount })}
             aria-selected={isSelected}
             onPress={() => onSelect(id)}

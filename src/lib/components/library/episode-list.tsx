@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, type ViewStyle } from "react-native";
 import type { Episode } from "@/src/lib/schemas/content";
 import EpisodeRow from "./episode-row";
 
@@ -7,9 +7,9 @@ function renderEpisode({ item }: { item: Episode }): ReactElement {
   return <EpisodeRow episode={item} />;
 }
 
-type Props = { episodes: Episode[] };
+type Props = { episodes: Episode[]; contentContainerStyle?: ViewStyle };
 
-export default function EpisodeList({ episodes }: Props): ReactNode {
+export default function EpisodeList({ episodes, contentContainerStyle }: Props): ReactNode {
   return (
     <FlatList
       data={episodes}
@@ -17,7 +17,7 @@ export default function EpisodeList({ episodes }: Props): ReactNode {
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );
 }

@@ -18,9 +18,9 @@ export default function LicenseTextScreen({ entryIndex }: Props): ReactNode {
 
   const { name, license, textIndex } = entries[entryIndex];
   return (
-    <Screen background="surface">
+    <Screen background="surface" hasBottomInset={false}>
       <StackHeader title={t("about.licenses.title")} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView coversBottomInset contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title">
           {name}
         </AppText>

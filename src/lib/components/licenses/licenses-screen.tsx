@@ -6,13 +6,15 @@ import Divider from "@/src/lib/components/divider";
 import Screen from "@/src/lib/components/screen";
 import StackHeader from "@/src/lib/components/stack-header";
 import { getLicenses } from "@/src/lib/data/licenses";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import { SPACING } from "@/src/lib/theme";
 import LicenseRow from "./license-row";
 
 export default function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   return (
-    <Screen background="surface">
+    <Screen background="surface" hasBottomInset={false}>
       <StackHeader title={t("about.licenses.title")} />
       <FlatList
         data={getLicenses().entries}
@@ -26,13 +28,13 @@ export default function LicensesScreen(): ReactNode {
         }
         initialNumToRender={12}
         windowSize={5}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, endPadding]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 20, paddingBottom: SPACING.screenMargin },
+  content: { paddingHorizontal: 20 },
   introduction: { paddingVertical: 8 },
 });

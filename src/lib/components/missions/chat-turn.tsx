@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import AssetImage from "@/src/lib/components/asset-image";
 import ClipIconButton from "@/src/lib/components/clip-icon-button";
 import FadeIn from "@/src/lib/components/fade-in";
@@ -38,7 +38,9 @@ function IncorrectReplyBubble({ es }: { es: string }): ReactNode {
   return (
     <FadeIn
       accessible
-      aria-label={t("missions.incorrectReplyLabel", { es })}
+      aria-label={es}
+      accessibilityLanguage={SPANISH_LANGUAGE_TAG}
+      accessibilityHint={t("missions.incorrectReplyLabel")}
       offsetY={12}
       style={[styles.bubble, styles.learnerBubble, colorStyle]}
     >

@@ -6,6 +6,7 @@ import ChoiceButton from "@/src/lib/components/quiz/choice-button";
 import EndAnchoredScrollView from "@/src/lib/components/quiz/end-anchored-scroll-view";
 import FeedbackPanel from "@/src/lib/components/quiz/feedback-panel";
 import QuizPanel from "@/src/lib/components/quiz/quiz-panel";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
 import type { MissionPrompt } from "@/src/lib/rules/mission-questions";
 import { getCurrentStep, getReachedSteps } from "@/src/lib/rules/quiz";
@@ -18,6 +19,7 @@ type PanelProps = { controller: QuizController<MissionPrompt> };
 function ReplyPanel({ controller: { quiz, selectChoice } }: PanelProps): ReactNode {
   const { t } = useTranslation();
   const { prompt, choices } = getCurrentStep(quiz).question;
+  useAnnouncement(prompt.intentKo);
   return (
     <QuizPanel>
       <View style={styles.intent}>

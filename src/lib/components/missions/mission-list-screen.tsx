@@ -10,6 +10,7 @@ import SectionHeader from "@/src/lib/components/section-header";
 import StackHeader from "@/src/lib/components/stack-header";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import { getBestMissionAttempts } from "@/src/lib/rules/quiz-attempts";
 import type { Unit } from "@/src/lib/schemas/content";
 import type { QuizAttempt } from "@/src/lib/schemas/records";
@@ -41,13 +42,14 @@ function UnitMissions({ unit, bestAttempts }: UnitMissionsProps): ReactNode {
 
 export default function MissionListScreen(): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   const quizAttempts = useRecords((records) => records.quizAttempts);
   const bestAttempts = useMemo(() => getBestMissionAttempts(quizAttempts), [quizAttempts]);
   const missions = catalog.missions.getAll();
   const total = missions.length;
   const finishedCount = missions.filter(({ id }) => bestAttempts.has(id)).length;
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <StackHeader title={t("missions.title")} />
       <FlatList
         data={catalog.units.getAll()}
@@ -65,13 +67,13 @@ export default function MissionListScreen(): ReactNode {
         }
         initialNumToRender={2}
         maxToRenderPerBatch={1}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, endPadding]}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.screenMargin, paddingBottom: 6 },
+  list: { paddingHorizontal: SPACING.screenMargin },
   unit: { gap: 8, paddingTop: 4, paddingBottom: 8 },
 });

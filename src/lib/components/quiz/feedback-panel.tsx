@@ -1,9 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
 import Mascot from "@/src/lib/components/mascot";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
 import { getCurrentStep, isAnswerCorrect, isLastQuestion } from "@/src/lib/rules/quiz";
 import QuizPanel from "./quiz-panel";
@@ -29,9 +30,7 @@ export default function FeedbackPanel({
   const title = isCorrect ? t("quiz.correct") : (incorrectTitle ?? t("quiz.incorrect"));
   const buttonTitle = isLastQuestion(quiz) ? t("quiz.showResult") : (nextTitle ?? t("quiz.next"));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <QuizPanel footer={<Button title={buttonTitle} onPress={showNextQuestion} />}>

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import FadeIn from "@/src/lib/components/fade-in";
 import Mascot from "@/src/lib/components/mascot";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
 import { getCurrentStep, type QuizStep } from "@/src/lib/rules/quiz";
 import ChoiceButton, { type ChoiceState } from "./choice-button";
@@ -35,7 +37,13 @@ export default function QuestionLayout({
   renderFeedback,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const step = getCurrentStep(quiz);
+  const progress = t("common.progress", {
+    current: quiz.questionIndex + 1,
+    total: quiz.questions.length,
+  });
+  useAnnouncement(`${progress}, ${title}`);
   return (
     <>
       <EndAnchoredScrollView key={quiz.questionIndex} isAnchored={step.selectedIndex !== undefined}>

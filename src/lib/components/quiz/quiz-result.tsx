@@ -9,6 +9,7 @@ import Divider from "@/src/lib/components/divider";
 import EmptyState from "@/src/lib/components/empty-state";
 import ScreenFooter from "@/src/lib/components/screen-footer";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { QuizController } from "@/src/lib/hooks/use-quiz";
 import { countCorrectAnswers } from "@/src/lib/rules/quiz";
 import { addScoreToStats, rateScore } from "@/src/lib/rules/quiz-attempts";
@@ -34,6 +35,8 @@ export default function QuizResult({
   const { bestScore, practiceCount } = addScoreToStats(previousStats, score);
   const rating = rateScore(score, total, previousStats);
   const isPerfect = rating === "perfect";
+  const title = t(`quiz.ratings.${rating}.title`);
+  useAnnouncement(`${title} ${t("quiz.scoreLabel", { score, total })}`);
   return (
     <>
       <ScreenScrollView>
@@ -42,7 +45,7 @@ export default function QuizResult({
         </View>
         <EmptyState
           pose={rating === "low" ? "listening" : "celebrating"}
-          title={t(`quiz.ratings.${rating}.title`)}
+          title={title}
           message={t(`quiz.ratings.${rating}.message`, { score: previousStats.bestScore })}
           mascotSize={height * mascotRatio}
         />

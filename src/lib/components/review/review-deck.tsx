@@ -8,6 +8,8 @@ import IconButton from "@/src/lib/components/icon-button";
 import PracticeTimer from "@/src/lib/components/practice-timer";
 import ScreenFooter from "@/src/lib/components/screen-footer";
 import StepProgress from "@/src/lib/components/step-progress";
+import { getCardContent } from "@/src/lib/data/card-content";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { INTERVAL_DAYS_BY_BOX, NEXT_BOX, type Grade } from "@/src/lib/rules/review";
 import type { ReviewCard } from "@/src/lib/schemas/records";
 import { SPACING } from "@/src/lib/theme";
@@ -38,6 +40,7 @@ export default function ReviewDeck({
   onUndo,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(isRevealed ? null : getCardContent(card).ko);
   return (
     <PracticeTimer>
       <View style={styles.toolbar}>

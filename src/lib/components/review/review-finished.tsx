@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "@/src/lib/components/button";
 import ScreenFooter from "@/src/lib/components/screen-footer";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import type { Grade } from "@/src/lib/rules/review";
 import UpcomingCardList from "./upcoming-card-list";
 
@@ -9,6 +10,7 @@ type Props = { grades: Grade[]; onContinue: () => void; onUndo: () => void };
 
 export default function ReviewFinished({ grades, onContinue, onUndo }: Props): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t("review.finished.title"));
   const cardCount = grades.length;
   const missedCount = grades.filter((grade) => grade === "again").length;
   const message =

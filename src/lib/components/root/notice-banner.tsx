@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
 import CloseButton from "@/src/lib/components/close-button";
 import { useColors } from "@/src/lib/contexts/colors-context";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { SPACING, type ColorName } from "@/src/lib/theme";
 
 export type Notice = {
@@ -32,9 +33,7 @@ export default function NoticeBanner({
   const insets = useSafeAreaInsets();
   const { fill, content } = BANNER_COLORS[variant];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View

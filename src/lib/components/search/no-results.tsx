@@ -15,7 +15,11 @@ export default function NoResults({ onSearch }: Props): ReactNode {
   const { t } = useTranslation();
   const exampleQueries = EXAMPLE_NAMES.map((name) => t(`search.empty.examples.${name}`));
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+    <ScreenScrollView
+      coversBottomInset
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    >
       <EmptyState
         pose="puzzled"
         mascotSize={MASCOT_SIZE}

@@ -10,12 +10,10 @@ import Divider from "@/src/lib/components/divider";
 import ExpressionRow from "@/src/lib/components/expressions/expression-row";
 import SectionHeader from "@/src/lib/components/section-header";
 import { catalog } from "@/src/lib/data/catalog";
-import type { Expression, Topic } from "@/src/lib/schemas/content";
+import { getTopicExpressions } from "@/src/lib/data/course-path";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
+import type { Topic } from "@/src/lib/schemas/content";
 import { RADII, SPACING } from "@/src/lib/theme";
-
-function getTopicExpressions(topic: Topic): Expression[] {
-  return catalog.expressions.getAll().filter(({ topicId }) => topicId === topic.id);
-}
 
 function renderTopicCard({ item: topic }: { item: Topic }): ReactElement {
   return (
@@ -31,7 +29,7 @@ function renderTopicCard({ item: topic }: { item: Topic }): ReactElement {
           </AppText>
         </View>
       </View>
-      {getTopicExpressions(topic).map((expression) => (
+      {getTopicExpressions(topic.id).map((expression) => (
         <Fragment key={expression.id}>
           <Divider />
           <ExpressionRow expression={expression} />
@@ -44,13 +42,14 @@ function renderTopicCard({ item: topic }: { item: Topic }): ReactElement {
 /** Every expression, grouped by topic, with a filter by unit. */
 export default function Phrasebook(): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   const [unitId, setUnitId] = useState<number | null>(null);
   const topics = catalog.topics
     .getAll()
     .filter((topic) => unitId === null || topic.unitId === unitId);
   const caption = t("search.phrasebook.caption", {
     topicCount: topics.length,
-    expressionCount: topics.flatMap(getTopicExpressions).length,
+    expressionCount: topics.flatMap(({ id }) => getTopicExpressions(id)).length,
   });
   return (
     <>
@@ -76,7 +75,7 @@ export default function Phrasebook(): ReactNode {
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, endPadding]}
       />
     </>
   );
@@ -86,7 +85,6 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.cardGap,
     paddingHorizontal: SPACING.screenMargin,
-    paddingBottom: SPACING.screenMargin,
   },
   topicHeader: {
     flexDirection: "row",

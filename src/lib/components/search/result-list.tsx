@@ -4,6 +4,7 @@ import { SectionList, StyleSheet, View } from "react-native";
 import Button from "@/src/lib/components/button";
 import SectionHeader from "@/src/lib/components/section-header";
 import type { SearchResult } from "@/src/lib/data/search-index";
+import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import { SPACING } from "@/src/lib/theme";
 import ResultRow from "./result-row";
 
@@ -18,6 +19,7 @@ type Props = { query: string; results: SearchResult[] };
 /** The best few `results` of each kind, with the rest on request. */
 export default function ResultList({ query, results }: Props): ReactNode {
   const { t } = useTranslation();
+  const endPadding = useEndPadding();
   const listRef = useRef<SectionList<SearchResult, Section>>(null);
   const [expansion, setExpansion] = useState<{ query: string; kinds: Kind[] } | null>(null);
   const expandedKinds = expansion?.query === query ? expansion.kinds : [];
@@ -70,13 +72,13 @@ export default function ResultList({ query, results }: Props): ReactNode {
       windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, endPadding]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screenMargin, paddingBottom: SPACING.screenMargin },
+  content: { paddingHorizontal: SPACING.screenMargin },
   header: { paddingTop: 6, paddingBottom: SPACING.cardGap },
   showMore: { marginTop: 8 },
 });

@@ -9,8 +9,12 @@ import { getCardContent } from "@/src/lib/data/card-content";
 import { catalog } from "@/src/lib/data/catalog";
 import type { SearchResult } from "@/src/lib/data/search-index";
 
-function renderResult({ kind, id }: SearchResult): ReactNode {
-  if (kind === "expression") return <ExpressionRow expression={catalog.expressions.getById(id)} />;
+function renderResult({ kind, id, matchedExample }: SearchResult): ReactNode {
+  if (kind === "expression") {
+    return (
+      <ExpressionRow expression={catalog.expressions.getById(id)} matchedExample={matchedExample} />
+    );
+  }
   if (kind === "episode") return <CompactEpisodeRow episode={catalog.episodes.getById(id)} />;
   const { verb } = catalog.verbSentences.getById(id);
   return (

@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import HeaderRow from "@/src/lib/components/header-row";
 import IconButton from "@/src/lib/components/icon-button";
 import Screen from "@/src/lib/components/screen";
-import { getSearchIndex } from "@/src/lib/data/search-index";
+import { getSearchIndex, searchContent } from "@/src/lib/data/search-index";
 import { navigateBack } from "@/src/lib/navigation";
-import { isBlankQuery, searchEntries } from "@/src/lib/rules/search";
+import { isBlankQuery } from "@/src/lib/rules/search";
 import NoResults from "./no-results";
 import Phrasebook from "./phrasebook";
 import ResultList from "./result-list";
@@ -19,7 +19,7 @@ type BodyProps = { query: string; onSearch: (query: string) => void };
 
 function SearchBody({ query, onSearch }: BodyProps): ReactNode {
   if (isBlankQuery(query)) return <Phrasebook />;
-  const results = searchEntries(getSearchIndex(), query);
+  const results = searchContent(query);
   if (results.length === 0) return <NoResults onSearch={onSearch} />;
   return <ResultList query={query} results={results} />;
 }
@@ -34,7 +34,7 @@ export default function SearchScreen(): ReactNode {
   }, []);
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <HeaderRow>
         <IconButton
           icon="arrow-left"

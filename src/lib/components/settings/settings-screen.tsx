@@ -21,9 +21,9 @@ export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const unreadableCollections = useStorageStatus((status) => status.unreadableCollections);
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <StackHeader title={t("common.settings")} />
-      <ScreenScrollView>
+      <ScreenScrollView coversBottomInset>
         <SettingsSection title={t("settings.sections.study")}>
           <GoalRow />
           <ReminderRow />

@@ -8,7 +8,7 @@ import { useColors } from "@/src/lib/contexts/colors-context";
 import { getWholeMinutes } from "@/src/lib/rules/study-history";
 import { isGoalMet } from "@/src/lib/rules/study-time";
 import type { DayLog } from "@/src/lib/schemas/records";
-import type { ColorName } from "@/src/lib/theme";
+import { TEXT_STYLES, type ColorName } from "@/src/lib/theme";
 import { formatWeekday } from "./format-weekday";
 import WeekdayLabel from "./weekday-label";
 
@@ -18,6 +18,7 @@ const PLOT_HEIGHT = 128;
 const MAX_BAR_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH = 15;
+const VALUE_GAP = 3;
 
 type BarState = "zero" | "belowGoal" | "goalMet";
 type Bar = { date: string; minutes: number; height: number; state: BarState };
@@ -33,12 +34,17 @@ function getBarState(studySeconds: number, goalMinutes: number): BarState {
   return isGoalMet(studySeconds, goalMinutes) ? "goalMet" : "belowGoal";
 }
 
-type DayColumnProps = { bar: Bar; isToday: boolean };
+/** Returns the height of a value above the baseline: over its bar, or over a goal line that would cross it. */
+function getValueOffset(barHeight: number, goalHeight: number): number {
+  const valueTop = barHeight + VALUE_GAP + TEXT_STYLES.label.lineHeight;
+  return VALUE_GAP + (goalHeight < valueTop ? Math.max(barHeight, goalHeight) : barHeight);
+}
+
+type DayColumnProps = { bar: Bar; goalHeight: number; isToday: boolean };
 
 /** The text over and under one bar, which a screen reader reads as one element. */
-function DayColumn({ bar, isToday }: DayColumnProps): ReactNode {
+function DayColumn({ bar, goalHeight, isToday }: DayColumnProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const date = parseISO(bar.date);
   const label = t(bar.state === "goalMet" ? "stats.chart.dayWithGoalMet" : "stats.chart.day", {
     month: date.getMonth() + 1,
@@ -48,14 +54,13 @@ function DayColumn({ bar, isToday }: DayColumnProps): ReactNode {
   });
   return (
     <View accessible role="img" aria-label={label} style={styles.column}>
-      <View style={[styles.value, { paddingBottom: bar.height + 3 }]}>
+      <View style={[styles.value, { paddingBottom: getValueOffset(bar.height, goalHeight) }]}>
         {bar.minutes > 0 && (
           <AppText
             variant="label"
             color={isToday ? "text" : "textTertiary"}
             isBold={isToday}
             maxFontSizeMultiplier={1}
-            style={[styles.valueText, { backgroundColor: colors.surface }]}
           >
             {bar.minutes}
           </AppText>
@@ -77,7 +82,8 @@ export default function MinutesChart({ dayLogs, goalMinutes }: Props): ReactNode
   const goalSeconds = goalMinutes * 60;
   const maxSeconds = Math.max(goalSeconds, ...dayLogs.map((dayLog) => dayLog.studySeconds));
   const baselineY = PLOT_HEIGHT - 1;
-  const goalY = baselineY - (goalSeconds / maxSeconds) * MAX_BAR_HEIGHT;
+  const goalHeight = (goalSeconds / maxSeconds) * MAX_BAR_HEIGHT;
+  const goalY = baselineY - goalHeight;
   const bars = dayLogs.map(({ date, studySeconds }): Bar => ({
     date,
     minutes: getWholeMinutes(studySeconds),
@@ -113,7 +119,12 @@ export default function MinutesChart({ dayLogs, goalMinutes }: Props): ReactNode
         </Svg>
       </View>
       {bars.map((bar, index) => (
-        <DayColumn key={bar.date} bar={bar} isToday={index === bars.length - 1} />
+        <DayColumn
+          key={bar.date}
+          bar={bar}
+          goalHeight={goalHeight}
+          isToday={index === bars.length - 1}
+        />
       ))}
     </View>
   );
@@ -123,5 +134,4 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row" },
   column: { flex: 1, alignItems: "center" },
   value: { width: 32, height: PLOT_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
-  valueText: { paddingHorizontal: 2 },
 });

@@ -9,13 +9,13 @@ import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import { catalog } from "@/src/lib/data/catalog";
 import { useCoursePrice } from "@/src/lib/hooks/use-course-price";
 import { useStoreRequest, type StoreOutcome } from "@/src/lib/hooks/use-store-request";
-import { LAST_FREE_TOPIC_ID } from "@/src/lib/rules/access";
 import { RADII } from "@/src/lib/theme";
 import PaidContentList from "./paid-content-list";
 import StoreNotice from "./store-notice";
 import UnlockHeader from "./unlock-header";
 
-const COVER_TOPIC_ID = LAST_FREE_TOPIC_ID + 1;
+/** The market. */
+const COVER_TOPIC_ID = 7;
 
 export default function UnlockOffer(): ReactNode {
   const { t } = useTranslation();

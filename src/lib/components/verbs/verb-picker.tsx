@@ -23,7 +23,12 @@ export default function VerbPicker({ selectedVerb, onSelect }: Props): ReactNode
     <ChipRow ref={rowRef}>
       {catalog.verbs.getAll().map((verb) => (
         <View key={verb.id} onLayout={(event) => handleChipLayout(verb, event)}>
-          <Chip title={verb.id} isSelected={verb === selectedVerb} onPress={() => onSelect(verb)} />
+          <Chip
+            title={verb.id}
+            isSpanish
+            isSelected={verb === selectedVerb}
+            onPress={() => onSelect(verb)}
+          />
         </View>
       ))}
     </ChipRow>

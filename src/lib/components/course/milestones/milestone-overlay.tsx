@@ -9,8 +9,11 @@ import CourseMilestone from "./course-milestone";
 import GoalMilestone from "./goal-milestone";
 import TopicMilestone from "./topic-milestone";
 
-/** Home, Stats, the course pages and the two lists: nothing is in progress on these routes. */
-const IDLE_ROUTE_PATTERN = /^\/(|stats|episodes|missions|course|course\/\d+)$/;
+/**
+ * Routes with no activity in progress and no modal of their own. On iOS, a second modal is never
+ * presented and blocks every touch.
+ */
+const IDLE_ROUTE_PATTERN = /^\/(|stats|missions|course|course\/\d+)$/;
 /** Lets the previous screen and any dialog of its own close: iOS presents one modal at a time. */
 const TRANSITION_DELAY_MS = 500;
 
