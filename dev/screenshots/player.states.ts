@@ -100,9 +100,10 @@ test("recall", async ({ page }) => {
 
 test("sheets", async ({ page }) => {
   const episode = catalog.episodes.getById("nine_001");
-  await openPaused(page, episode, getEpisodeTimeline(episode).cues[4].startSec);
+  const cue = getEpisodeTimeline(episode).cues[4];
+  await openPaused(page, episode, cue.startSec);
   const buttonNames = {
-    "word-help": /뜻 보기$/,
+    "word-help": cue.glosses[0].es,
     transcript: "전체 대본",
     chapters: /^목차/,
     rate: /^재생 속도/,
@@ -122,7 +123,7 @@ async function captureEnd(
   options?: Parameters<typeof openPlayer>[3],
 ): Promise<void> {
   await openPlayer(page, episode, episode.durationSec, { ...options, recallOn: false });
-  await page.getByRole("button", { name: "모두 복습에 담기" }).waitFor();
+  await page.getByRole("heading", { name: /^나온 표현/ }).waitFor();
   await captureState(page, name);
 }
 

@@ -1,6 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { catalog } from "@/src/lib/data/catalog";
+import { fakeAudio } from "@/test/fakes/fake-expo-audio";
 import { fakeVideo } from "@/test/fakes/fake-expo-video";
 import { buildEpisodeProgress, buildSettings, TODAY } from "@/test/fixtures/records";
 import { advanceTime, launchApp, navigateTo, setAppState } from "@/test/support/app";
@@ -127,6 +128,17 @@ test("opening another screen pauses playback", async () => {
   expect(fakeVideo.getPlayer().playing).toBe(false);
 });
 
+test("a Player opened above another releases the earlier one", async () => {
+  const app = await openPlayer("short_001");
+  await pressControl("표현 보기");
+  await navigateTo("/player/nine_001");
+  await advanceTime(1);
+  expect(fakeVideo.players).toMatchObject([{ isReleased: true }, { playing: true }]);
+
+  await pressControl("뒤로");
+  expect(app.getPathname()).toBe("/expressions/expr_01_1");
+});
+
 test("a video that becomes ready in the background does not start", async () => {
   fakeVideo.loadDelayMs = 500;
   await launchApp("/player/short_001");
@@ -139,7 +151,7 @@ test("a video that becomes ready in the background does not start", async () => 
 test("a corrupt video shows an error, and a retry plays it", async () => {
   fakeVideo.corruptPaths.add(catalog.episodes.getById("short_001").video);
   await openPlayer("short_001");
-  expect(getText("이 레슨을 재생할 수 없어요")).toBeOnTheScreen();
+  expect(getText("이 에피소드를 재생할 수 없어요")).toBeOnTheScreen();
 
   fakeVideo.corruptPaths.clear();
   await pressControl("다시 시도하기");
@@ -177,6 +189,25 @@ test("the end panel adds all of the episode's expressions to review", async () =
 
   const cardIds = (await app.readRecords()).reviewCards.map(({ refId }) => refId);
   expect(cardIds).toEqual(catalog.episodes.getById("nine_001").expressionIds);
+});
+
+test("replaying the episode stops the end panel's clip", async () => {
+  await openPlayer("short_001");
+  await watchToEnd();
+  await pressControl("듣기");
+  expect(fakeAudio.getPlayingPaths()).toEqual([catalog.expressions.getById("expr_01_1").audio]);
+
+  await pressControl("다시 듣기");
+  expect(fakeAudio.getPlayingPaths()).toEqual([]);
+});
+
+test("the end panel skips a completed episode", async () => {
+  const episodeProgress = [buildEpisodeProgress({ episodeId: "short_002", completed: true })];
+  const app = await openPlayer("short_001", { records: { episodeProgress } });
+  await watchToEnd();
+  await pressControl("다음 에피소드");
+
+  expect(app.getPathname()).toBe("/player/short_003");
 });
 
 test("the next episode replaces the finished one and releases its player", async () => {

@@ -37,7 +37,7 @@ test("by default, backgrounding pauses playback", async () => {
 test("the Player's switch turns on background playback with lock-screen controls", async () => {
   await openPlayer("short_001");
   await pressControl("화면 끄고 듣기, 꺼짐");
-  expect(getText(/학습 시간에는 앱 화면을 켜 둔 시간만/)).toBeOnTheScreen();
+  expect(getText(/학습 시간에 들어가지 않아요/)).toBeOnTheScreen();
   await pressControl("화면을 꺼도 계속 재생");
 
   expect(fakeVideo.getPlayer()).toMatchObject({
@@ -52,6 +52,15 @@ test("with the screen locked, a recall gap does not pause", async () => {
   await advanceNativePlayback(45);
 
   expect(fakeVideo.getPlayer()).toMatchObject({ playing: true, currentTime: 45 });
+});
+
+test("time updates render nothing until the app returns to the foreground", async () => {
+  await openAndLockScreen();
+  await advanceNativePlayback(20);
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 0 });
+
+  await setAppState("active");
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 20 });
 });
 
 test("progress keeps saving without JavaScript timers", async () => {
@@ -145,6 +154,7 @@ test("playback stops after the last episode of the course", async () => {
   await openPlayer(getPathSteps(true).at(-1)!.id, { ...SCREEN_OFF_ON, isUnlocked: true });
   await setAppState("background");
   await watchToEnd();
+  await setAppState("active");
 
   expect(getText("코스의 마지막 에피소드예요")).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { InputListenerContext } from "@/src/lib/contexts/input-listener-context";
 import { useStudyTimer } from "@/src/lib/hooks/use-study-timer";
 
-const IDLE_TIMEOUT_MS = 60_000;
+export const IDLE_TIMEOUT_MS = 60_000;
 
 /** Counts study time while its children are on screen, until 60 s pass without input. */
 export default function PracticeTimer({ children }: PropsWithChildren): ReactNode {

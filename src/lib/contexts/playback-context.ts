@@ -1,5 +1,4 @@
-import { createContext } from "react";
-import { useStore } from "zustand";
+import { createContext, useSyncExternalStore } from "react";
 import type { PlaybackController } from "@/src/lib/data/playback/playback-controller";
 import type { PlaybackState } from "@/src/lib/data/playback/playback-state";
 import type { EpisodeTimeline } from "@/src/lib/schemas/timeline";
@@ -15,9 +14,19 @@ export function usePlaybackController(): PlaybackController {
   return useRequiredContext(PlaybackContext);
 }
 
-/** `selector` runs on every time update. The caller renders only when its result changes. */
+/** `selector` runs on every time update in the foreground. The caller renders when its result changes. */
+export function useControllerState<Value>(
+  controller: PlaybackController,
+  selector: (state: PlaybackState) => Value,
+): Value {
+  return useSyncExternalStore(controller.subscribeInForeground, () =>
+    selector(controller.store.getState()),
+  );
+}
+
+/** `useControllerState` for the controller of the enclosing Player. */
 export function usePlayback<Value>(selector: (state: PlaybackState) => Value): Value {
-  return useStore(usePlaybackController().store, selector);
+  return useControllerState(usePlaybackController(), selector);
 }
 
 export function useTimeline(): EpisodeTimeline {

@@ -68,7 +68,17 @@ test.each([
   ["nine_100", true, undefined],
   ["unknown", true, undefined],
 ])("the step after %s with isUnlocked %s is %s", (stepId, isUnlocked, expected) => {
-  expect(findStepAfter(stepId, isUnlocked)?.id).toBe(expected);
+  expect(findStepAfter(stepId, isUnlocked, new Set())?.id).toBe(expected);
+});
+
+test("completed steps are skipped", () => {
+  const completedStepIds = new Set(["lab_quiz_1", "verb_quiz_1"]);
+  expect(findStepAfter("nine_016", true, completedStepIds)?.id).toBe("short_026");
+});
+
+test("a finished course continues with the step that directly follows", () => {
+  const completedStepIds = new Set(getIds(getPathSteps(true)));
+  expect(findStepAfter("short_001", true, completedStepIds)?.id).toBe("short_002");
 });
 
 test("the next episode skips a mission", () => {

@@ -36,9 +36,17 @@ function getStepsAfter(stepId: string, isUnlocked: boolean): PathStep[] {
   return index === -1 ? [] : steps.slice(index + 1);
 }
 
-/** Returns the step that follows `stepId` (an episode id or a mission id). It may be locked. */
-export function findStepAfter(stepId: string, isUnlocked: boolean): PathStep | undefined {
-  return getStepsAfter(stepId, isUnlocked).at(0);
+/**
+ * Returns the first step after `stepId` that is not in `completedStepIds`, or else the step that
+ * directly follows. It may be locked.
+ */
+export function findStepAfter(
+  stepId: string,
+  isUnlocked: boolean,
+  completedStepIds: Set<string>,
+): PathStep | undefined {
+  const laterSteps = getStepsAfter(stepId, isUnlocked);
+  return laterSteps.find((step) => !completedStepIds.has(step.id)) ?? laterSteps.at(0);
 }
 
 /** Returns the first unlocked episode after `episodeId` in course order. */

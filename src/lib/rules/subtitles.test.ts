@@ -7,10 +7,17 @@ import {
   getMaskedWords,
   getTranscriptMode,
   groupWordsByGloss,
+  maskQuotedWords,
   type SubtitleState,
 } from "./subtitles";
 
 const QUESTION = { ko: "무엇을 주문했을까요?", answerKo: "차", answerEs: "un té", revealSec: 9 };
+const INITIAL_STATE: SubtitleState = {
+  cueIndex: 0,
+  isInGap: false,
+  mode: "full",
+  isModeAutomatic: false,
+};
 
 function formatGapText(markedText: string, task: Gap["task"], hasFirstWordHint = false) {
   const cue = buildCue(markedText, 5, { gap: { task, startSec: 1 } });
@@ -36,6 +43,11 @@ test("a recall hint shows the first word", () => {
 
 test("a recall hint does not show a one-word answer", () => {
   expect(formatGapText("Gracias.", "recall", true)).toBe("_");
+});
+
+test("a note's quotation of masked words is masked, as whole words in any case", () => {
+  const { words } = buildCue("¿Y usted?");
+  expect(maskQuotedWords("muy bien 뒤의 ¿y usted?는", words)).toBe("muy bien 뒤의 ¿_ _____?는");
 });
 
 test("the answer words are found despite their punctuation", () => {
@@ -71,13 +83,7 @@ describe("the transcript", () => {
   };
 
   function getRowMode(rowIndex: number, overrides: Partial<SubtitleState> = {}) {
-    return getTranscriptMode(timeline, rowIndex, {
-      cueIndex: 0,
-      isInGap: false,
-      mode: "full",
-      isModeAutomatic: false,
-      ...overrides,
-    });
+    return getTranscriptMode(timeline, rowIndex, { ...INITIAL_STATE, ...overrides });
   }
 
   test("obeys the mode that the learner selected", () => {
@@ -91,6 +97,23 @@ describe("the transcript", () => {
   test("hides the answer to a later gap", () => {
     expect(getRowMode(1)).toBe("hidden");
   });
+
+  test.each([
+    ["the current step", 0, "hidden"],
+    ["the next step", 1, "hidden"],
+    ["a distant step", 2, "full"],
+  ])(
+    "gives a line that repeats a gap answer of %s (index %d) the mode %s",
+    (_name, stepIndex, expected) => {
+      const cues = [
+        buildCue("¿Qué quiere?", 1),
+        buildCue("Quiero un café.", 7, { stepIndex, gap: { task: "recall", startSec: 3 } }),
+        buildCue("Sí, quiero un café.", 11, { stepIndex: 3 }),
+      ];
+      const steps = Array(4).fill(buildStep());
+      expect(getTranscriptMode({ ...timeline, cues, steps }, 2, INITIAL_STATE)).toBe(expected);
+    },
+  );
 
   test("hides a later line that answers a question", () => {
     expect(getRowMode(3)).toBe("hidden");

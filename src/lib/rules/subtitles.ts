@@ -11,6 +11,8 @@ import { getSpeechStart } from "./timeline-position";
 /** In the order of the toggle, from the most text to the least. */
 export const SUBTITLE_MODES: SubtitleMode[] = ["full", "spanish", "hidden"];
 
+const SPANISH_WORD_PATTERN = /[a-záéíóúüñ]+/gi;
+
 /** Consecutive words that one gloss explains: a single word or a fixed phrase. */
 export type WordGroup = { gloss: Gloss; words: CueWord[] };
 
@@ -62,6 +64,19 @@ export function formatMaskedText(
   return words.map((word) => (maskedWords.includes(word) ? maskText : word.text)).join(" ");
 }
 
+/** Returns the Spanish words of `text` in lower case, without punctuation. */
+function extractWords(text: string): string[] {
+  return text.toLowerCase().match(SPANISH_WORD_PATTERN) ?? [];
+}
+
+/** Returns `noteKo` with underscores for each of `maskedWords` that it quotes. */
+export function maskQuotedWords(noteKo: string, maskedWords: CueWord[]): string {
+  const spellings = maskedWords.flatMap(({ text }) => extractWords(text));
+  return noteKo.replace(SPANISH_WORD_PATTERN, (word) =>
+    spellings.includes(word.toLowerCase()) ? "_".repeat(word.length) : word,
+  );
+}
+
 /** Returns the words of `cue` that answer the question of `step`. */
 export function getAnswerWords(cue: Cue, { question }: Step): CueWord[] {
   if (question === null || !cue.es.includes(question.answerEs)) return [];
@@ -85,6 +100,13 @@ export function groupWordsByGloss(cue: Cue): WordGroup[] {
   return groups;
 }
 
+/** Returns true if `cue` has the expression of `answerCue`, or all of its words. */
+function containsAnswer(cue: Cue, answerCue: Cue): boolean {
+  if (cue.expressionId !== null && cue.expressionId === answerCue.expressionId) return true;
+  const words = extractWords(cue.es);
+  return extractWords(answerCue.es).every((word) => words.includes(word));
+}
+
 /** Returns how much of the cue at `rowIndex` the transcript may show without giving an answer away. */
 export function getTranscriptMode(
   { cues, steps }: EpisodeTimeline,
@@ -97,6 +119,11 @@ export function getTranscriptMode(
   const cue = cues[rowIndex];
   const step = steps[cue.stepIndex];
   if (isGapAnswer(cue) || getAnswerWords(cue, step).length > 0) return "hidden";
+  const nextStepIndex = cues[cueIndex].stepIndex + 1;
+  const pendingAnswers = cues
+    .slice(cueIndex + 1, rowIndex)
+    .filter((other) => other.stepIndex <= nextStepIndex && isGapAnswer(other));
+  if (pendingAnswers.some((answerCue) => containsAnswer(cue, answerCue))) return "hidden";
   const isStepStricter = SUBTITLE_MODES.indexOf(step.subtitleMode) > SUBTITLE_MODES.indexOf(mode);
   return isModeAutomatic && isStepStricter ? step.subtitleMode : mode;
 }

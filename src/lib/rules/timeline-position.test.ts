@@ -3,7 +3,7 @@ import { buildCue, buildStep } from "@/test/fixtures/timeline";
 import {
   findFinishedCue,
   findRecallCue,
-  findRecentExpressionId,
+  findStepExpressionId,
   getAdjacentLineStart,
   getCueIndex,
 } from "./timeline-position";
@@ -36,8 +36,17 @@ test("the line before the first is the start of the episode", () => {
   expect(getAdjacentLineStart(timeline, 2.5, -1)).toBe(0);
 });
 
-test("a line without an expression yields the most recent one", () => {
-  expect(findRecentExpressionId(timeline, 11)).toBe("expr_01_2");
+test("a line before its step's expression yields that expression", () => {
+  expect(findStepExpressionId(timeline, 0)).toBe("expr_01_2");
+});
+
+test("a line between two expressions yields the earlier one", () => {
+  const cues = [buildCue("Hola.", 1, { expressionId: "expr_01_1" }), ...timeline.cues];
+  expect(findStepExpressionId({ ...timeline, cues }, 1)).toBe("expr_01_1");
+});
+
+test("a step without an expression does not yield that of an earlier step", () => {
+  expect(findStepExpressionId(timeline, 2)).toBeNull();
 });
 
 test("playing into a recall gap finds its cue", () => {

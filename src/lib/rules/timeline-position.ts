@@ -52,13 +52,12 @@ export function getChapterIndex({ chapters }: EpisodeTimeline, positionSec: numb
   return chapters.findLastIndex(({ startSec }) => startSec <= positionSec);
 }
 
-/** Returns the expression of the cue at `positionSec`, or else of the latest cue before it that has one. */
-export function findRecentExpressionId(
-  timeline: EpisodeTimeline,
-  positionSec: number,
-): string | null {
-  const displayedCues = timeline.cues.slice(0, getCueIndex(timeline, positionSec) + 1);
-  return displayedCues.findLast((cue) => cue.expressionId !== null)?.expressionId ?? null;
+/** Returns the latest expression up to `cueIndex` within its step, or else the step's next one. */
+export function findStepExpressionId({ cues }: EpisodeTimeline, cueIndex: number): string | null {
+  const { stepIndex, startSec } = cues[cueIndex];
+  const candidates = cues.filter((cue) => cue.stepIndex === stepIndex && cue.expressionId !== null);
+  const nearestCue = candidates.findLast((cue) => cue.startSec <= startSec) ?? candidates.at(0);
+  return nearestCue?.expressionId ?? null;
 }
 
 /** Returns the cue whose recall gap `segment` played into, unless its answer has already begun. */

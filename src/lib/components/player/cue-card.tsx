@@ -1,36 +1,29 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
 import FadeIn from "@/src/lib/components/fade-in";
-import Icon from "@/src/lib/components/icon";
 import PatternLabel from "@/src/lib/components/pattern-label";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { usePlaybackController, useTimeline } from "@/src/lib/contexts/playback-context";
+import {
+  usePlayback,
+  usePlaybackController,
+  useTimeline,
+} from "@/src/lib/contexts/playback-context";
 import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
 import { useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
 import { getMaskedWords, isGapAnswer, type WordGroup } from "@/src/lib/rules/subtitles";
-import type { SubtitleMode } from "@/src/lib/schemas/timeline";
+import CueFootnote from "./cue-footnote";
 import CueHeader from "./cue-header";
 import CueWords from "./cue-words";
 import GapCountdown from "./gap-countdown";
+import WordHelpHint from "./word-help-hint";
 import WordHelpSheet, { type WordSelection } from "./word-help-sheet";
-
-function SubtitleReason({ mode }: { mode: SubtitleMode }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.reason}>
-      <Icon name="subtitles-outline" size={16} color="textTertiary" />
-      <AppText variant="caption" color="textTertiary" style={styles.reasonText}>
-        {t(`player.subtitles.reasons.${mode}`)}
-      </AppText>
-    </View>
-  );
-}
 
 /** The current subtitle. */
 export default function CueCard(): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const controller = usePlaybackController();
   const isCompact = useIsCompactHeight();
@@ -39,8 +32,11 @@ export default function CueCard(): ReactNode {
   const [selection, setSelection] = useState<WordSelection | null>(null);
   const { cue, cueIndex, step, mode, isModeAutomatic, isInGap } = subtitleState;
   const isAnswerHidden = isInGap && isGapAnswer(cue);
+  const isRevealed = usePlayback(({ revealedCue }) => revealedCue === cue);
+  const maskedWords = isRevealed ? [] : getMaskedWords(cue, step, subtitleState);
+  const hasVisibleWords = maskedWords.length < cue.words.length;
   const previousMode = cue.stepIndex === 0 ? "full" : steps[cue.stepIndex - 1].subtitleMode;
-  const hasReason = isModeAutomatic && (mode !== "full" || previousMode !== "full");
+  const hasReason = isModeAutomatic && !isRevealed && (mode !== "full" || previousMode !== "full");
 
   function openWordHelp(group: WordGroup): void {
     controller.pause();
@@ -51,11 +47,7 @@ export default function CueCard(): ReactNode {
     <Card style={[styles.card, isInGap && { borderColor: colors.primary }]}>
       {isInGap ? <GapCountdown cue={cue} /> : <CueHeader cueIndex={cueIndex} />}
       <FadeIn key={cueIndex} style={isCompact ? styles.compactLines : styles.lines}>
-        <CueWords
-          cue={cue}
-          maskedWords={getMaskedWords(cue, step, subtitleState)}
-          onSelect={openWordHelp}
-        />
+        <CueWords cue={cue} maskedWords={maskedWords} onSelect={openWordHelp} />
         {mode === "full" && !isAnswerHidden && cue.pattern !== null && (
           <PatternLabel pattern={cue.pattern} />
         )}
@@ -68,7 +60,10 @@ export default function CueCard(): ReactNode {
           </AppText>
         )}
       </FadeIn>
-      {hasReason && <SubtitleReason mode={mode} />}
+      {hasReason && (
+        <CueFootnote icon="subtitles-outline" text={t(`player.subtitles.reasons.${mode}`)} />
+      )}
+      {hasVisibleWords && <WordHelpHint isFirstStep={cue.stepIndex === 0} />}
       {selection !== null && <WordHelpSheet {...selection} onDismiss={() => setSelection(null)} />}
     </Card>
   );
@@ -78,6 +73,4 @@ const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 12 },
   lines: { gap: 6 },
   compactLines: { gap: 4 },
-  reason: { flexDirection: "row", alignItems: "center", gap: 6 },
-  reasonText: { flex: 1 },
 });

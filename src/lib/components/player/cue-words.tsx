@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import Touchable from "@/src/lib/components/touchable";
 import { usePlayback, useTimeline } from "@/src/lib/contexts/playback-context";
 import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
@@ -24,7 +25,8 @@ export default function CueWords({ cue, maskedWords, onSelect }: Props): ReactNo
   const step = useTimeline().steps[cue.stepIndex];
   const isRevealed = usePlayback(({ positionSec }) => isAnswerRevealed(step, positionSec));
   const answerWords = isRevealed ? getAnswerWords(cue, step) : [];
-  const hitSlopY = (MIN_TOUCH_SIZE - TEXT_STYLES[variant].lineHeight) / 2;
+  // Later siblings are hit-tested first, so a top slop would take taps from the row above.
+  const hitSlop = { bottom: MIN_TOUCH_SIZE - TEXT_STYLES[variant].lineHeight };
 
   function renderWord(word: CueWord): ReactNode {
     return (
@@ -52,8 +54,10 @@ export default function CueWords({ cue, maskedWords, onSelect }: Props): ReactNo
     return (
       <Touchable
         key={index}
-        label={t("player.wordHelp.open", { text: gloss.es })}
-        hitSlop={{ top: hitSlopY, bottom: hitSlopY }}
+        label={gloss.es}
+        accessibilityLanguage={SPANISH_LANGUAGE_TAG}
+        accessibilityHint={t("player.wordHelp.open")}
+        hitSlop={hitSlop}
         onPress={() => onSelect(group)}
         style={styles.group}
       >

@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import BottomPanel from "@/src/lib/components/bottom-panel";
 import Button from "@/src/lib/components/button";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
-import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { usePlayback, usePlaybackController } from "@/src/lib/contexts/playback-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { findNextEpisode, findStepAfter, getStepRoute } from "@/src/lib/data/course-path";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
+import { useCourseProgress } from "@/src/lib/hooks/use-course-progress";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
+import { isStepLocked } from "@/src/lib/rules/course-outline";
 import { getFirstUnwatchedPosition } from "@/src/lib/rules/episode-progress";
 import EpisodeExpressionsCard from "./episode-expressions-card";
 import NextStepCard from "./next-step-card";
@@ -39,9 +40,15 @@ export default function EndPanel(): ReactNode {
   const { t } = useTranslation();
   const runGuarded = useTapGuard();
   const episode = usePlayback((state) => state.episode);
-  const isUnlocked = useIsUnlocked();
-  const nextStep = findStepAfter(episode.id, isUnlocked);
+  const { isUnlocked, completedStepIds } = useCourseProgress();
+  const nextStep = findStepAfter(episode.id, isUnlocked, completedStepIds);
   const isLastFreeEpisode = !isUnlocked && findNextEpisode(episode.id, isUnlocked) === undefined;
+
+  function getNextStepTitle(): string {
+    if (nextStep === undefined) return t("player.end.openHome");
+    if (isStepLocked(nextStep, isUnlocked)) return t("player.end.unlock");
+    return t(`player.end.next.${nextStep.kind}`);
+  }
 
   function openNextStep(): void {
     if (nextStep === undefined) router.dismissTo("/");
@@ -59,13 +66,7 @@ export default function EndPanel(): ReactNode {
         <SeekBar />
         <View style={styles.buttons}>
           <ReplayButton episodeId={episode.id} />
-          <Button
-            title={t(
-              nextStep === undefined ? "player.end.openHome" : `player.end.next.${nextStep.kind}`,
-            )}
-            onPress={openNextStep}
-            style={styles.button}
-          />
+          <Button title={getNextStepTitle()} onPress={openNextStep} style={styles.button} />
         </View>
       </BottomPanel>
     </>

@@ -1,25 +1,24 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 import Screen from "@/src/lib/components/screen";
-import { PlaybackContext, TimelineContext, usePlayback } from "@/src/lib/contexts/playback-context";
+import {
+  PlaybackContext,
+  TimelineContext,
+  useControllerState,
+  usePlayback,
+} from "@/src/lib/contexts/playback-context";
+import { useCloseEarlierPlayers } from "@/src/lib/hooks/use-close-earlier-players";
 import { useEpisodePlayback } from "@/src/lib/hooks/use-episode-playback";
-import { useStudyTimer } from "@/src/lib/hooks/use-study-timer";
 import type { Episode } from "@/src/lib/schemas/content";
 import ControlPanel from "./control-panel";
 import EndPanel from "./end-panel";
 import LoadingPanel from "./loading-panel";
 import PlaybackError from "./playback-error";
+import PlaybackStudyTimer from "./playback-study-timer";
 import PlayerHeader from "./player-header";
 import RecallPanel from "./recall-panel";
 import SubtitlePanel from "./subtitle-panel";
 import VideoFrame from "./video-frame";
 import VideoOverlay from "./video-overlay";
-
-/** A component of its own, so that playing and pausing do not render the whole Player. */
-function PlaybackStudyTimer(): ReactNode {
-  useStudyTimer(usePlayback(({ status }) => status === "playing"));
-  return null;
-}
 
 function PlayerBody(): ReactNode {
   const hasEnded = usePlayback(({ status }) => status === "ended");
@@ -36,10 +35,11 @@ function PlayerBody(): ReactNode {
 type Props = { initialEpisode: Episode; onRetry: (episodeId: string) => void };
 
 export default function EpisodePlayer({ initialEpisode, onRetry }: Props): ReactNode {
+  useCloseEarlierPlayers();
   const controller = useEpisodePlayback(initialEpisode);
-  const episode = useStore(controller.store, (state) => state.episode);
-  const timeline = useStore(controller.store, (state) => state.timeline);
-  const hasFailed = useStore(controller.store, ({ status }) => status === "error");
+  const episode = useControllerState(controller, (state) => state.episode);
+  const timeline = useControllerState(controller, (state) => state.timeline);
+  const hasFailed = useControllerState(controller, ({ status }) => status === "error");
   const isReady = timeline !== null && !hasFailed;
 
   return (

@@ -7,6 +7,7 @@ import Card from "@/src/lib/components/card";
 import FadeIn from "@/src/lib/components/fade-in";
 import { usePlaybackController } from "@/src/lib/contexts/playback-context";
 import { playHaptic } from "@/src/lib/haptics";
+import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
 import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
 import { useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
 import { formatMaskedText, getMaskedWords } from "@/src/lib/rules/subtitles";
@@ -21,6 +22,7 @@ export default function RecallPanel(): ReactNode {
   const subtitleState = useSubtitleState();
   const { cue, step } = subtitleState;
   const maskedWords = getMaskedWords(cue, step, subtitleState);
+  useAnnouncement(t("player.recall.announcement", { meaning: cue.ko }));
 
   function revealAnswer(): void {
     playHaptic("selection");
@@ -59,11 +61,11 @@ export default function RecallPanel(): ReactNode {
               ),
             )}
           </View>
+          <AppText variant="caption" color="textTertiary" isCentered>
+            {t("player.recall.note")}
+          </AppText>
         </ScrollView>
         <Button title={t("player.recall.reveal")} icon="volume-high" onPress={revealAnswer} />
-        <AppText variant="caption" color="textTertiary" isCentered>
-          {t("player.recall.note")}
-        </AppText>
       </Card>
     </FadeIn>
   );

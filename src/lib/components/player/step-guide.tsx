@@ -6,8 +6,13 @@ import Badge from "@/src/lib/components/badge";
 import FadeIn from "@/src/lib/components/fade-in";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { usePlayback } from "@/src/lib/contexts/playback-context";
-import { useCurrentStep } from "@/src/lib/hooks/use-subtitle-state";
-import { isAnswerRevealed } from "@/src/lib/rules/subtitles";
+import { useCurrentStep, useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
+import {
+  getMaskedWords,
+  isAnswerRevealed,
+  isGapAnswer,
+  maskQuotedWords,
+} from "@/src/lib/rules/subtitles";
 import type { StepQuestion, Task } from "@/src/lib/schemas/timeline";
 
 const TASK_ICONS: Record<Task, IconName> = {
@@ -36,6 +41,18 @@ function QuestionAnswer({ question }: { question: StepQuestion }): ReactNode {
   );
 }
 
+/** A note often quotes the pattern, so a gap masks its answer here too. */
+function StepNote({ noteKo }: { noteKo: string }): ReactNode {
+  const subtitleState = useSubtitleState();
+  const { cue, step, isInGap } = subtitleState;
+  const answerWords = isInGap && isGapAnswer(cue) ? getMaskedWords(cue, step, subtitleState) : [];
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {maskQuotedWords(noteKo, answerWords)}
+    </AppText>
+  );
+}
+
 /** Says what to do in the current step, with the step's note or its listening question. */
 export default function StepGuide(): ReactNode {
   const { t } = useTranslation();
@@ -50,11 +67,7 @@ export default function StepGuide(): ReactNode {
           {t(`player.tasks.${task}`)}
         </AppText>
       </View>
-      {noteKo !== null && (
-        <AppText variant="caption" color="textSecondary">
-          {noteKo}
-        </AppText>
-      )}
+      {noteKo !== null && <StepNote noteKo={noteKo} />}
       {question !== null && <AppText variant="subtitle">{question.ko}</AppText>}
       {question !== null && isRevealed && <QuestionAnswer question={question} />}
     </FadeIn>

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
@@ -29,6 +29,7 @@ function TranscriptRow({ cue, mode, isCurrent = false, onSeek }: Props): ReactNo
   const placeholder = isGapAnswer(cue)
     ? t("player.transcript.gap")
     : t("player.transcript.hiddenLine", { name: catalog.characters.getById(cue.speakerId).nameKo });
+  const seekHint = t("player.transcript.seek", { timecode });
   const secondaryColor = isCurrent ? "textSecondary" : "textTertiary";
 
   function seekToCue(): void {
@@ -38,11 +39,9 @@ function TranscriptRow({ cue, mode, isCurrent = false, onSeek }: Props): ReactNo
 
   return (
     <Touchable
-      label={t("player.transcript.row", {
-        timecode,
-        text: mode === "hidden" ? placeholder : cue.es,
-      })}
-      accessibilityHint={mode === "full" ? cue.ko : undefined}
+      label={mode === "hidden" ? placeholder : cue.es}
+      accessibilityLanguage={mode === "hidden" ? undefined : SPANISH_LANGUAGE_TAG}
+      accessibilityHint={mode === "full" ? `${cue.ko} ${seekHint}` : seekHint}
       aria-selected={isCurrent}
       onPress={seekToCue}
       style={[styles.row, isCurrent && { backgroundColor: colors.primaryContainer }]}

@@ -41,6 +41,7 @@ export default function WordHelpSheet({ cue, group, isAnswerHidden, onDismiss }:
   const colors = useColors();
   const controller = usePlaybackController();
   const { gloss, words } = group;
+  const isInflected = gloss.lemma.toLowerCase() !== gloss.es.toLowerCase();
   const stressedSyllables = gloss.es
     .split(" ")
     .filter((word) => splitSyllables(word).length > 1)
@@ -72,11 +73,13 @@ export default function WordHelpSheet({ cue, group, isAnswerHidden, onDismiss }:
             {gloss.ko}
           </AppText>
         </View>
-        <Detail name={t("player.wordHelp.lemma")}>
-          <AppText isBold isSpanish>
-            {gloss.lemma}
-          </AppText>
-        </Detail>
+        {isInflected && (
+          <Detail name={t("player.wordHelp.lemma")}>
+            <AppText isBold isSpanish>
+              {gloss.lemma}
+            </AppText>
+          </Detail>
+        )}
         <Detail name={t("player.wordHelp.stress")}>
           <AppText>
             {stressedSyllables.length === 0

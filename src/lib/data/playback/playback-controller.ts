@@ -78,7 +78,15 @@ export class PlaybackController {
     this.isInBackground = isInBackground;
     if (isInBackground && !this.options.isScreenOffListeningOn) this.pause();
     this.recorder.saveChanges();
+    // The empty update delivers the changes that `subscribeInForeground` withheld.
+    if (!isInBackground) this.store.setState({});
   }
+
+  /** Like `store.subscribe`, but silent in the background, where Android queues every render. */
+  readonly subscribeInForeground = (listener: () => void): (() => void) =>
+    this.store.subscribe(() => {
+      if (!this.isInBackground) listener();
+    });
 
   play(): void {
     this.setStatus("playing");
@@ -90,6 +98,7 @@ export class PlaybackController {
     const answerStartSec = getSpeechStart(cue);
     this.recorder.recordPosition(answerStartSec, [getLineStart(cue), answerStartSec]);
     this.driver.seek(answerStartSec);
+    this.store.setState({ revealedCue: cue });
     this.play();
   }
 
@@ -103,6 +112,7 @@ export class PlaybackController {
     this.driver.readPosition();
     const { status, timeline } = this.store.getState();
     if (timeline === null) return;
+    this.store.setState({ revealedCue: null });
     this.movePosition(Math.max(Math.min(targetSec, getTimelineEnd(timeline) - END_MARGIN_SEC), 0));
     if (status === "recall" || status === "ended") this.play();
   }
@@ -112,7 +122,7 @@ export class PlaybackController {
   }
 
   selectSubtitleMode(selectedSubtitleMode: SubtitleMode): void {
-    this.store.setState({ selectedSubtitleMode });
+    this.store.setState({ selectedSubtitleMode, revealedCue: null });
   }
 
   private setStatus(status: PlaybackStatus): void {

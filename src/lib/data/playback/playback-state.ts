@@ -3,7 +3,7 @@ import { getResumePosition } from "@/src/lib/rules/episode-progress";
 import { mergeWatchedSegments } from "@/src/lib/rules/watched-segments";
 import type { Episode } from "@/src/lib/schemas/content";
 import type { Records, WatchedSegment } from "@/src/lib/schemas/records";
-import type { EpisodeTimeline, SubtitleMode } from "@/src/lib/schemas/timeline";
+import type { Cue, EpisodeTimeline, SubtitleMode } from "@/src/lib/schemas/timeline";
 
 /** In "recall", playback is paused until the learner asks for the answer. */
 export type PlaybackStatus = "loading" | "playing" | "paused" | "recall" | "ended" | "error";
@@ -19,6 +19,8 @@ export type PlaybackState = {
   isRepeatingLine: boolean;
   /** `null` until the learner presses the subtitle toggle. */
   selectedSubtitleMode: SubtitleMode | null;
+  /** The recall answer that the learner asked to see. It is shown in every subtitle mode. */
+  revealedCue: Cue | null;
 };
 
 /** Returns the state of `episode` as it starts to load. */
@@ -32,5 +34,6 @@ export function createPlaybackState(episode: Episode, records: Records): Playbac
     watchedSegments: mergeWatchedSegments(progress?.watchedSegments ?? []),
     isRepeatingLine: false,
     selectedSubtitleMode: null,
+    revealedCue: null,
   };
 }

@@ -1,0 +1,18 @@
+import { useNavigation, useRoute } from "expo-router";
+import { useEffect } from "react";
+
+/** Removes the Players below the calling one from the stack, because each holds a native video player. */
+export function useCloseEarlierPlayers(): void {
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+
+  useEffect(() => {
+    const state = navigation.getState();
+    if (state === undefined) return;
+    const ownIndex = state.routes.findIndex((route) => route.key === key);
+    const routes = state.routes.filter((route, index) => index >= ownIndex || route.name !== name);
+    if (routes.length < state.routes.length) {
+      navigation.reset({ ...state, routes, index: routes.length - 1 });
+    }
+  }, [navigation, key, name]);
+}
