@@ -1,9 +1,9 @@
 import { existsSync } from "node:fs";
 import { expect, test } from "@jest/globals";
 import { ASSET_LOADERS } from "@/content/asset-index";
-import { listContentAssetPaths } from "@/scripts/media/episodes/write-content";
 import * as schemas from "@/src/lib/schemas/content";
-import { readCollection } from "./read-content";
+import { listContentAssetPaths } from "./asset-index";
+import { readCollection } from "./collections";
 
 const units = readCollection("units", schemas.unitSchema);
 const topics = readCollection("topics", schemas.topicSchema);
@@ -18,7 +18,7 @@ const verbSentences = readCollection("verb-sentences", schemas.verbSentenceSchem
 
 type Id = string | number;
 
-function findDuplicates(values: string[]) {
+function findDuplicates(values: Id[]) {
   return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
@@ -30,7 +30,7 @@ function getAndroidResourceName(assetPath: string) {
     .replace(/\W/g, "");
 }
 
-test.each<[number, string, { id: Id }[]]>([
+const EXPECTED_COUNTS: [number, string, { id: Id }[]][] = [
   [6, "units", units],
   [30, "topics", topics],
   [12, "characters", characters],
@@ -42,9 +42,14 @@ test.each<[number, string, { id: Id }[]]>([
   [30, "lab words", pronWords],
   [9, "verbs", verbs],
   [45, "verb sentences", verbSentences],
-])("the course has %i %s, each with its own id", (expectedCount, _, rows) => {
+];
+
+test.each(EXPECTED_COUNTS)("the course has %i %s", (expectedCount, _, rows) => {
   expect(rows).toHaveLength(expectedCount);
-  expect(new Set(rows.map(({ id }) => id)).size).toBe(expectedCount);
+});
+
+test.each(EXPECTED_COUNTS)("the ids of the %i %s are unique", (_count, _name, rows) => {
+  expect(findDuplicates(rows.map(({ id }) => id))).toEqual([]);
 });
 
 test.each<[string, Id[], { id: Id }[]]>([

@@ -1,15 +1,16 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "@jest/globals";
-import { SEGMENT_DIRECTORY } from "@/scripts/media/assembly/edit-lists";
 import { findBannedPhrases } from "@/scripts/media/checks/check-text";
-import { loadOutline } from "@/scripts/media/episodes/outline";
+import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { loadCourse } from "@/scripts/media/sources/course";
+import { loadOutline } from "@/scripts/media/sources/outline";
+import { listVerbSentences } from "@/scripts/media/sources/practice-lines";
 import { normalizeText } from "@/scripts/media/sources/spanish-text";
 import { listTopicLines } from "@/scripts/media/sources/topic-lines";
-import { hashSegmentScript, scriptSegments } from "@/scripts/media/video/encode-segments";
+import { buildSegmentScripts, hashSegmentScript } from "@/scripts/media/video/encode-segments";
 import { getEpisodeTimeline } from "@/src/lib/data/timelines";
 import { episodeSchema } from "@/src/lib/schemas/content";
-import { readCollection } from "./read-content";
+import { readCollection } from "./collections";
 
 const course = { ...loadCourse(), outline: loadOutline() };
 
@@ -44,16 +45,13 @@ test("two dialogues share at most two lines", () => {
 });
 
 test("no line has a word that is used only in Spain", () => {
-  const lines = [
-    ...course.topics.flatMap(listTopicLines),
-    ...course.verbs.flatMap((verb) => verb.sentences),
-  ];
+  const lines = [...course.topics.flatMap(listTopicLines), ...listVerbSentences(course)];
   expect(lines.flatMap((line) => findBannedPhrases(line.es))).toEqual([]);
 });
 
 test("the media segments are encoded from the current scripts and art", () => {
   const manifest = readFileSync(`${SEGMENT_DIRECTORY}/manifest.json`, "utf8");
-  const outdatedScripts = scriptSegments(course).filter(
+  const outdatedScripts = buildSegmentScripts(course).filter(
     (script) => !manifest.includes(hashSegmentScript(script)),
   );
   expect(outdatedScripts.map(({ id }) => id)).toEqual([]);
@@ -61,7 +59,7 @@ test("the media segments are encoded from the current scripts and art", () => {
 
 test("the cues have the current translations and glosses", () => {
   const cuesBySegmentId = readCuesBySegmentId();
-  const outdatedScripts = scriptSegments(course).filter(({ id, lines }) => {
+  const outdatedScripts = buildSegmentScripts(course).filter(({ id, lines }) => {
     const expected = lines.map(({ caption }) => [
       caption.ko,
       caption.glossIndices.map((index) => caption.glosses[index]),

@@ -4,7 +4,7 @@ import { containsPhrase } from "@/scripts/media/sources/spanish-text";
 import { convertSecToFrames } from "@/scripts/media/video/format";
 import { getEpisodeTimeline } from "@/src/lib/data/timelines";
 import { characterSchema, episodeSchema } from "@/src/lib/schemas/content";
-import { readCollection } from "./read-content";
+import { readCollection } from "./collections";
 
 const episodes = readCollection("episodes", episodeSchema).map((episode) => {
   const timeline = getEpisodeTimeline(episode);

@@ -1,8 +1,9 @@
 // Usage: npm run media:assemble
 // Joins the committed media segments into the episodes. Needs only Node.
+import { runCommand } from "@/scripts/lib/run-command";
 import { assembleEpisodes } from "./assembly/assemble-episodes";
-import { EPISODE_DIRECTORY, readEditLists, SEGMENT_DIRECTORY } from "./assembly/edit-lists";
-import { runCommand } from "./assembly/run-command";
+import { readEditLists } from "./assembly/edit-lists";
+import { EPISODE_DIRECTORY, SEGMENT_DIRECTORY } from "./directories";
 
 runCommand(async () => {
   const editLists = readEditLists();

@@ -6,7 +6,8 @@ import { listDistinctSentences } from "./checks/check-glosses";
 import { checkPractice } from "./checks/check-practice";
 import { checkRecordings } from "./checks/check-recordings";
 import { checkTopic } from "./checks/check-topic";
-import { type Course, readCourse, SCRIPTS_DIRECTORY } from "./sources/course";
+import { SCRIPTS_DIRECTORY } from "./directories";
+import { type Course, readCourse } from "./sources/course";
 import { formatTopicId } from "./sources/expressions";
 import { listVideoLines } from "./sources/topic-lines";
 import type { TopicScript } from "./sources/topic-script";
@@ -32,7 +33,7 @@ function printProblems(problems: string[]): void {
   process.exitCode = problems.length > 0 ? 1 : 0;
 }
 
-function warnOfMissingTopics(course: Course, lastTopicId: number): void {
+function printMissingTopics(course: Course, lastTopicId: number): void {
   const missingIds = Array.from({ length: lastTopicId }, (_, index) => index + 1).filter(
     (topicId) => !course.topics.some(({ id }) => id === topicId),
   );
@@ -67,7 +68,7 @@ function runCheck(): void {
     ...(isWholeCourse ? [...checkPractice(course), ...checkRecordings(course)] : []),
   ];
   printProblems(allProblems);
-  warnOfMissingTopics(course, topics.at(-1)?.id ?? 0);
+  printMissingTopics(course, topics.at(-1)?.id ?? 0);
   console.log(`Topics checked: ${topics.length}. Problems: ${allProblems.length}.`);
 }
 

@@ -4,9 +4,9 @@
 // given topics (all by default) and prints the phones of their names and loanwords.
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
-import pLimit from "p-limit";
 import { z } from "zod";
-import { runCommand } from "./assembly/run-command";
+import { reportFailure, runCommand } from "@/scripts/lib/run-command";
+import { runTasks } from "@/scripts/lib/run-tasks";
 import { type Course, readCourse } from "./sources/course";
 import { removePunctuation } from "./sources/spanish-text";
 import type { TopicScript } from "./sources/topic-script";
@@ -45,18 +45,19 @@ function formatTranscription({ word, phones }: Transcription): string {
   return `  ${word.padEnd(18)} ${phones}`;
 }
 
-function printError(error: Error): void {
-  console.error(error.message);
-  process.exitCode = 1;
-}
-
-async function reviewTopic(course: Course, topic: TopicScript): Promise<void> {
+async function printTopicPhones(course: Course, topic: TopicScript): Promise<void> {
   console.log(`Topic ${topic.id}`);
-  const transcriptions: Transcription[] = [];
-  await pLimit(availableParallelism()).map(listTopicRequests(course, topic), (request) =>
-    transcribeLine(request).then((words) => transcriptions.push(...words), printError),
+  const requests = listTopicRequests(course, topic);
+  const lines = await runTasks("Synthesizing", requests, availableParallelism(), (request) =>
+    transcribeLine(request).catch((error: unknown) => {
+      reportFailure(error);
+      return [];
+    }),
   );
-  const rows = transcriptions.filter((word) => word.isNameOrLoanword).map(formatTranscription);
+  const rows = lines
+    .flat()
+    .filter((word) => word.isNameOrLoanword)
+    .map(formatTranscription);
   [...new Set(rows)].sort().forEach((row) => console.log(row));
 }
 
@@ -92,7 +93,7 @@ async function printPhones(): Promise<void> {
     const topics =
       positionals.length === 0 ? course.topics : positionals.map((id) => getTopic(course, id));
     for (const topic of topics) {
-      await reviewTopic(course, topic);
+      await printTopicPhones(course, topic);
     }
     return;
   }

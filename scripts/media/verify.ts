@@ -3,13 +3,18 @@
 import { readdirSync, statSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import path from "node:path";
-import { readCollection } from "@/scripts/content/read-content";
+import { readCollection } from "@/scripts/content/collections";
+import { assertNoProblems } from "@/scripts/lib/errors";
+import { runCommand } from "@/scripts/lib/run-command";
+import { runTasks } from "@/scripts/lib/run-tasks";
 import { type Episode, episodeSchema } from "@/src/lib/schemas/content";
-import { EPISODE_DIRECTORY, SEGMENT_DIRECTORY } from "./assembly/edit-lists";
-import { type Inspection, inspectEpisode } from "./assembly/inspect-episode";
-import { runCommand } from "./assembly/run-command";
-import { runTasks } from "./assembly/update-outputs";
-import { PICTURE_DIRECTORY } from "./pictures/picture-paths";
+import { inspectEpisode, type Inspection } from "./assembly/inspect-episode";
+import {
+  AUDIO_DIRECTORY,
+  EPISODE_DIRECTORY,
+  PICTURE_DIRECTORY,
+  SEGMENT_DIRECTORY,
+} from "./directories";
 
 const MAX_DURATION_ERROR_SEC = 0.5;
 const MAX_SILENCE_SEC = 6;
@@ -17,12 +22,12 @@ const SIZE_BUDGETS = [
   { name: "Episodes", directories: [EPISODE_DIRECTORY], budgetMb: 320 },
   {
     name: "Committed media",
-    directories: [SEGMENT_DIRECTORY, PICTURE_DIRECTORY, "assets/audio"],
+    directories: [SEGMENT_DIRECTORY, PICTURE_DIRECTORY, AUDIO_DIRECTORY],
     budgetMb: 70,
   },
 ];
 
-function listProblems({ durationSec }: Episode, inspection: Inspection): string[] {
+function listProblems({ durationSec, video }: Episode, inspection: Inspection): string[] {
   const { videoSec, audioSec, longestSilenceSec, errors } = inspection;
   const problems = [...errors];
   if (
@@ -35,7 +40,7 @@ function listProblems({ durationSec }: Episode, inspection: Inspection): string[
   if (longestSilenceSec > MAX_SILENCE_SEC) {
     problems.push(`A silence lasts ${longestSilenceSec} s, expected at most ${MAX_SILENCE_SEC} s`);
   }
-  return problems;
+  return problems.map((problem) => `${video}: ${problem}`);
 }
 
 function measureSizeMb(directories: string[]): number {
@@ -51,15 +56,13 @@ function measureSizeMb(directories: string[]): number {
 
 runCommand(async () => {
   const episodes = readCollection("episodes", episodeSchema);
-  const problems: string[] = [];
-  let longestSilenceSec = 0;
-  await runTasks("Decoding", episodes, availableParallelism(), async (episode) => {
-    const inspection = await inspectEpisode(episode.video);
-    longestSilenceSec = Math.max(longestSilenceSec, inspection.longestSilenceSec);
-    problems.push(
-      ...listProblems(episode, inspection).map((problem) => `${episode.video}: ${problem}`),
-    );
-  });
+  const inspections = await runTasks("Decoding", episodes, availableParallelism(), (episode) =>
+    inspectEpisode(episode.video),
+  );
+  const problems = episodes.flatMap((episode, index) => listProblems(episode, inspections[index]));
+  const longestSilenceSec = Math.max(
+    ...inspections.map((inspection) => inspection.longestSilenceSec),
+  );
   console.log(
     `Decoded ${episodes.length} episodes. Longest silence: ${longestSilenceSec.toFixed(2)} s`,
   );
@@ -71,7 +74,5 @@ runCommand(async () => {
       problems.push(`${name}: the size exceeds the budget`);
     }
   }
-  if (problems.length > 0) {
-    throw new Error(problems.join("\n"));
-  }
+  assertNoProblems(problems);
 });

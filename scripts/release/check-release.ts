@@ -1,3 +1,5 @@
+// Usage: npm run check:release
+// Exports the iOS and Android bundles, and fails if either contains development code.
 import { execSync } from "node:child_process";
 import { findSourceErrors } from "./bundle-sources";
 import { EXPORT_DIRECTORY, PLATFORMS, readExportedBundles } from "./exported-bundles";

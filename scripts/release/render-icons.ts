@@ -1,3 +1,5 @@
+// Usage: npm run icons
+// Renders the app, splash, notification and store icons from assets/svgs.
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { Resvg } from "@resvg/resvg-js";

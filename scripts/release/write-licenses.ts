@@ -1,6 +1,9 @@
+// Usage: npm run licenses
+// Writes the attributions of everything that the release ships.
 import { readFileSync, writeFileSync } from "node:fs";
 import { ripOne, type Options } from "license-ripper";
 import packageJson from "@/package.json";
+import { runCommand } from "@/scripts/lib/run-command";
 import type { Licenses } from "@/src/lib/schemas/licenses";
 import { getPackageDirectories } from "./bundle-sources";
 import { readExportedBundles } from "./exported-bundles";
@@ -66,4 +69,4 @@ async function writeLicenses(): Promise<void> {
   console.log(`${OUTPUT_PATH}: ${entries.length} entries, ${texts.length} distinct texts`);
 }
 
-void writeLicenses();
+runCommand(writeLicenses);

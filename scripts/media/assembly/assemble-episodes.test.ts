@@ -2,9 +2,10 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterEach, beforeEach, expect, test } from "@jest/globals";
+import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { assembleEpisodes } from "./assemble-episodes";
 import { demuxSegment } from "./demux-segment";
-import { type EditList, SEGMENT_DIRECTORY } from "./edit-lists";
+import type { EditList } from "./edit-lists";
 
 const EDIT_LIST: EditList = [
   ["first", 50],

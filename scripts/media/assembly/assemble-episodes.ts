@@ -3,11 +3,14 @@ import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
+import { updateOutputs } from "@/scripts/lib/update-outputs";
 import { hashJson } from "@/scripts/media/speech/hash";
 import { type DemuxedSegment, demuxSegment } from "./demux-segment";
 import type { EditList } from "./edit-lists";
 import { type Edit, muxEpisode } from "./mux-episode";
-import { updateOutputs } from "./update-outputs";
+
+/** Muxing runs on the main thread, so more workers would only use more memory. */
+const WORKER_COUNT = 1;
 
 /** An MP4 track has one decoder configuration, which every segment in it must share. */
 function assertSameDecoderConfigs(edits: Edit[]): void {
@@ -67,6 +70,6 @@ export async function assembleEpisodes(
   }));
   await updateOutputs(
     { directory: episodeDirectory, extension: ".mp4", outputs, resultSchema: z.null() },
-    { workerCount: 1 },
+    WORKER_COUNT,
   );
 }

@@ -1,9 +1,8 @@
-import { readFileSync } from "node:fs";
 import { z } from "zod";
+import { readJsonFile } from "@/scripts/lib/files";
+import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 
-export const SEGMENT_DIRECTORY = "media/segments";
-export const EPISODE_DIRECTORY = "assets/episodes";
-export const EDIT_LISTS_PATH = "media/segments/edit-lists.json";
+export const EDIT_LISTS_PATH = `${SEGMENT_DIRECTORY}/edit-lists.json`;
 
 const editListSchema = z.array(z.tuple([z.string(), z.int().positive()])).min(1);
 
@@ -12,7 +11,5 @@ export type EditList = [segmentId: string, frameCount: number][];
 
 /** Returns the edit list of every episode, by episode id. */
 export function readEditLists(): Record<string, EditList> {
-  return z
-    .record(z.string(), editListSchema)
-    .parse(JSON.parse(readFileSync(EDIT_LISTS_PATH, "utf8")));
+  return readJsonFile(EDIT_LISTS_PATH, z.record(z.string(), editListSchema));
 }

@@ -1,5 +1,4 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
+import { runTool } from "@/scripts/lib/run-tool";
 import { SAMPLE_RATE } from "@/scripts/media/speech/speech";
 import { convertFramesToSec } from "@/scripts/media/video/format";
 
@@ -16,10 +15,11 @@ function findMaximum(log: string, pattern: RegExp): number {
 
 /** Decodes every frame and sample of `filePath` with ffmpeg. Silence is audio below -50 dBFS. */
 export async function inspectEpisode(filePath: string): Promise<Inspection> {
-  const { stderr: log } = await promisify(execFile)("ffmpeg", [
+  const { stderr } = await runTool("ffmpeg", [
     ...["-hide_banner", "-nostats", "-loglevel", "level+info", "-threads", "1", "-i", filePath],
     ...["-af", "silencedetect=noise=-50dB:duration=2,volumedetect", "-f", "null", "-"],
   ]);
+  const log = stderr.toString();
   return {
     videoSec: convertFramesToSec(findMaximum(log, /frame= *(\d+)/g)),
     audioSec: findMaximum(log, /n_samples: (\d+)/g) / SAMPLE_RATE,

@@ -1,6 +1,6 @@
-import iconGlyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
+import { findIconPath } from "@/scripts/media/pictures/shapes";
 import { type Course, getFastLines } from "@/scripts/media/sources/course";
-import { matchExpressions } from "@/scripts/media/sources/expressions";
+import { getFeaturedIndex, matchExpressions } from "@/scripts/media/sources/expressions";
 import { containsPhrase, countSyllables } from "@/scripts/media/sources/spanish-text";
 import type {
   DialogueScript,
@@ -59,7 +59,7 @@ function checkVariant({ source, lines, questions }: Variant): string[] {
 function checkReferences(dialogue: DialogueScript): string[] {
   const { cast, icon, lines, fast } = dialogue;
   return [
-    ...checkCondition(icon in iconGlyphs, dialogue, `Unknown icon "${icon}"`),
+    ...checkCondition(findIconPath(icon) !== undefined, dialogue, `Unknown icon "${icon}"`),
     ...checkCondition(cast[0] !== cast[1], cast, "Expected two different characters"),
     ...lines.flatMap((line) =>
       checkCondition(
@@ -80,7 +80,7 @@ function checkReferences(dialogue: DialogueScript): string[] {
 
 export function checkDialogues(course: Course, topic: TopicScript): string[] {
   return topic.dialogues.flatMap((dialogue, dialogueIndex) => {
-    const featured = topic.expressions[dialogueIndex % topic.expressions.length];
+    const featured = topic.expressions[getFeaturedIndex(topic, dialogueIndex)];
     const variants = [
       { source: dialogue, lines: dialogue.lines, questions: [dialogue.question] },
       { source: dialogue.fast, lines: getFastLines(dialogue), questions: dialogue.fast.questions },

@@ -1,9 +1,5 @@
-import {
-  type Course,
-  getGlossFileName,
-  type GlossScope,
-  SCRIPTS_DIRECTORY,
-} from "@/scripts/media/sources/course";
+import { SCRIPTS_DIRECTORY } from "@/scripts/media/directories";
+import { type Course, getGlossFileName, type GlossScope } from "@/scripts/media/sources/course";
 import { findGlossRow } from "@/scripts/media/sources/glosses";
 import {
   normalizeText,

@@ -1,4 +1,9 @@
 import type { Course } from "@/scripts/media/sources/course";
+import {
+  listLabWords,
+  listReadingExamples,
+  listVerbSentences,
+} from "@/scripts/media/sources/practice-lines";
 import type { VerbScript } from "@/scripts/media/sources/practice-scripts";
 import { normalizeWord, splitWords } from "@/scripts/media/sources/spanish-text";
 import { subjectSchema } from "@/src/lib/schemas/content";
@@ -29,9 +34,9 @@ function checkVerb(verb: VerbScript): string[] {
 
 /** Returns every problem of the verb, Lab and reading guide scripts as "file:line: message". */
 export function checkPractice(course: Course): string[] {
-  const verbSentences = course.verbs.flatMap((verb) => verb.sentences);
-  const labWords = course.labSets.flatMap((labSet) => [...labSet.words, ...labSet.distractors]);
-  const examples = course.readingRules.flatMap((rule) => rule.examples);
+  const verbSentences = listVerbSentences(course);
+  const labWords = listLabWords(course);
+  const examples = listReadingExamples(course);
   return [
     ...[...verbSentences, ...labWords, ...examples].flatMap(checkText),
     ...course.verbs.flatMap(checkVerb),

@@ -1,7 +1,8 @@
 import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
+import { RECORDINGS_DIRECTORY } from "@/scripts/media/directories";
 import type { Course } from "@/scripts/media/sources/course";
-import { getRecordingPath, RECORDINGS_DIRECTORY } from "@/scripts/media/speech/recording";
+import { getRecordingPath } from "@/scripts/media/speech/recording";
 import { listCourseRequests } from "@/scripts/media/speech/requests";
 
 /** Reports recordings that replace no line, because of a misspelled path or an edited line. */

@@ -1,3 +1,4 @@
+import { getErrorMessage } from "@/scripts/lib/errors";
 import { formatSourceMessage } from "@/scripts/media/sources/source-file";
 
 /** Returns no problem if `isValid`, otherwise `message` with the file and line of `source`. */
@@ -11,6 +12,6 @@ export function catchProblem(callback: () => unknown): string[] {
     callback();
     return [];
   } catch (error) {
-    return [error instanceof Error ? error.message : String(error)];
+    return [getErrorMessage(error)];
   }
 }

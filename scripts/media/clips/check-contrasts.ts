@@ -1,3 +1,4 @@
+import { assertNoProblems } from "@/scripts/lib/errors";
 import type { LabSetScript } from "@/scripts/media/sources/practice-scripts";
 import { formatSourceMessage } from "@/scripts/media/sources/source-file";
 import { TARGET_LOUDNESS_DB } from "@/scripts/media/speech/loudness";
@@ -81,7 +82,5 @@ export function assertContrasts(
       ),
     );
   });
-  if (problems.length > 0) {
-    throw new Error(problems.join("\n"));
-  }
+  assertNoProblems(problems);
 }

@@ -1,8 +1,9 @@
 import path from "node:path";
-import type { Output } from "@/scripts/media/assembly/update-outputs";
+import { runTool } from "@/scripts/lib/run-tool";
+import type { Output } from "@/scripts/lib/update-outputs";
+import { AUDIO_DIRECTORY } from "@/scripts/media/directories";
 import { PCM_FORMAT_ARGS } from "@/scripts/media/speech/decode-audio";
 import { hashJson } from "@/scripts/media/speech/hash";
-import { runTool } from "@/scripts/media/speech/run-tool";
 import type { SpeechRequest } from "@/scripts/media/speech/speech";
 import { hashSpeechRequest, synthesizeLine } from "@/scripts/media/speech/synthesize-line";
 
@@ -19,7 +20,7 @@ export const CLIP_ENCODER_ARGS = [
 export type ClipSet<Result = null> = { directory: string; outputs: Output<Result>[] };
 
 export function createClipSet<Result = null>(directoryName: string): ClipSet<Result> {
-  return { directory: `assets/audio/${directoryName}`, outputs: [] };
+  return { directory: `${AUDIO_DIRECTORY}/${directoryName}`, outputs: [] };
 }
 
 /** Adds `output` to `clips` and returns its asset path. */

@@ -1,7 +1,6 @@
-import { writeFileSync } from "node:fs";
-import { availableParallelism } from "node:os";
 import { z } from "zod";
-import { updateOutputs } from "@/scripts/media/assembly/update-outputs";
+import { writeCollection } from "@/scripts/content/collections";
+import { updateOutputs } from "@/scripts/lib/update-outputs";
 import type { Course } from "@/scripts/media/sources/course";
 import { assertContrasts } from "./check-contrasts";
 import { createClipSet } from "./clip";
@@ -19,10 +18,7 @@ import { buildExpressions, buildMission } from "./topic-content";
  * Encodes the short clips whose input changed, deletes unused ones, and writes the content
  * collections that refer to them. Throws if a clip of the Lab lacks the contrast that it teaches.
  */
-export async function encodeClips(
-  course: Course,
-  { workerCount = availableParallelism() } = {},
-): Promise<void> {
+export async function encodeClips(course: Course, workerCount: number): Promise<void> {
   const labClips = createClipSet<LabMeasurement>("lab");
   const guideClips = createClipSet("guide");
   const verbClips = createClipSet("verbs");
@@ -40,7 +36,7 @@ export async function encodeClips(
 
   const measurements = await updateOutputs(
     { ...labClips, extension: ".m4a", resultSchema: labMeasurementSchema },
-    { workerCount },
+    workerCount,
   );
   assertContrasts(
     course.labSets,
@@ -49,9 +45,9 @@ export async function encodeClips(
     ),
   );
   for (const clips of [guideClips, verbClips, expressionClips, missionClips]) {
-    await updateOutputs({ ...clips, extension: ".m4a", resultSchema: z.null() }, { workerCount });
+    await updateOutputs({ ...clips, extension: ".m4a", resultSchema: z.null() }, workerCount);
   }
   for (const [name, rows] of Object.entries(collections)) {
-    writeFileSync(`content/${name}.json`, `${JSON.stringify(rows, null, 2)}\n`);
+    writeCollection(name, rows, "indented");
   }
 }

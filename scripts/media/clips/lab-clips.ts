@@ -19,8 +19,8 @@ import { type LabMeasurement, measureLabClip } from "./measure-lab-clip";
 const LAB_PROCESSING_VERSION = 1;
 const LAB_SETTINGS = [LAB_PROCESSING_VERSION, TARGET_LOUDNESS_DB, CLIP_ENCODER_ARGS];
 
-export type Accent = "mx" | "es";
-export type LabWord = Pick<LabWordScript, "id" | "es">;
+type Accent = "mx" | "es";
+type LabWord = Pick<LabWordScript, "id" | "es">;
 export type LabClipSet = ClipSet<LabMeasurement>;
 
 export function getLabFileName(word: LabWord, accent: Accent): string {

@@ -1,22 +1,18 @@
 import { assembleEpisodes } from "@/scripts/media/assembly/assemble-episodes";
-import {
-  EPISODE_DIRECTORY,
-  readEditLists,
-  SEGMENT_DIRECTORY,
-} from "@/scripts/media/assembly/edit-lists";
-import type { UpdateOptions } from "@/scripts/media/assembly/update-outputs";
+import { readEditLists } from "@/scripts/media/assembly/edit-lists";
+import { EPISODE_DIRECTORY, SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { encodePictures } from "@/scripts/media/pictures/encode-pictures";
+import type { OutlinedCourse } from "@/scripts/media/sources/outline";
 import { encodeSegments } from "@/scripts/media/video/encode-segments";
 import { composeEpisode } from "./compose-episode";
-import type { OutlinedCourse } from "./outline";
 import { planCourse } from "./plan-course";
 import { writeContent, writeEditLists } from "./write-content";
 
 /** Updates the videos and pictures of `course`, and only then the content that refers to them. */
-export async function buildEpisodes(course: OutlinedCourse, options: UpdateOptions): Promise<void> {
+export async function buildEpisodes(course: OutlinedCourse, workerCount: number): Promise<void> {
   const plans = planCourse(course);
-  await encodePictures(course, plans, options.workerCount);
-  const segments = await encodeSegments(course, options);
+  await encodePictures(course, plans, workerCount);
+  const segments = await encodeSegments(course, workerCount);
   const segmentsById = Object.fromEntries(segments.map((segment) => [segment.id, segment]));
   const episodes = plans.map((plan) =>
     composeEpisode(plan, segmentsById, course.outline.exactDurationsSec[plan.id]),

@@ -1,4 +1,4 @@
-import { EPISODE_DIRECTORY } from "@/scripts/media/assembly/edit-lists";
+import { EPISODE_DIRECTORY } from "@/scripts/media/directories";
 import { getThumbnailPath } from "@/scripts/media/pictures/picture-paths";
 import { convertFramesToSec, convertSecToFrames } from "@/scripts/media/video/format";
 import type { SegmentsById } from "@/scripts/media/video/media-segment";
@@ -6,7 +6,7 @@ import type { Episode, EpisodeType } from "@/src/lib/schemas/content";
 import { chooseNote } from "./answers";
 import { type DurationTarget, fitSteps } from "./fit-steps";
 import type { NumberedPlan } from "./plan-course";
-import { countFrames, adjustPauses, type TimedStep } from "./time-steps";
+import { adjustPauses, countFrames, type TimedStep } from "./time-steps";
 
 /** Fitting stops within `toleranceSec`. A result further off than `MAX_ERROR_SEC` is an error. */
 const TARGETS_BY_TYPE: Record<EpisodeType, DurationTarget> = {

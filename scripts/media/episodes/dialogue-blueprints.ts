@@ -2,22 +2,23 @@ import {
   drawShortThumbnail,
   drawSpeedThumbnail,
 } from "@/scripts/media/pictures/dialogue-thumbnails";
-import { formatTopicId, getExpressionId } from "@/scripts/media/sources/expressions";
-import type { TopicScript } from "@/scripts/media/sources/topic-script";
-import { getFeaturedIndex } from "@/scripts/media/video/topic-segments";
-import { convertToPreview, getEarlierTopic } from "./earlier-topics";
-import type { OutlinedCourse } from "./outline";
 import {
-  type EpisodePlan,
-  markOptional,
-  markReserve,
+  formatTopicId,
+  getExpressionId,
+  getFeaturedIndex,
+} from "@/scripts/media/sources/expressions";
+import type { OutlinedCourse } from "@/scripts/media/sources/outline";
+import type { TopicScript } from "@/scripts/media/sources/topic-script";
+import { convertToPreview, getEarlierTopic } from "./earlier-topics";
+import { type EpisodePlan, markOptional, markReserve } from "./plan";
+import {
   planDialogueQuestion,
   planExpressionDrill,
   planFastQuestion,
   planFastQuestionWithReplay,
   planFirstListening,
   planTopicStep,
-} from "./plan";
+} from "./topic-steps";
 
 function formatDialogueNumber(topic: TopicScript, index: number): string {
   return `${formatTopicId(topic.id)}-${index + 1}`;

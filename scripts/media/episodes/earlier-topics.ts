@@ -1,5 +1,5 @@
+import { getTopic, type OutlinedCourse } from "@/scripts/media/sources/outline";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
-import { getTopic, type OutlinedCourse } from "./outline";
 import type { StepPlan } from "./plan";
 
 /**

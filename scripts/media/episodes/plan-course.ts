@@ -1,6 +1,6 @@
+import { getTopic, type OutlinedCourse } from "@/scripts/media/sources/outline";
 import type { EpisodeType } from "@/src/lib/schemas/content";
 import { planShort, planSpeed } from "./dialogue-blueprints";
-import { getTopic, type OutlinedCourse } from "./outline";
 import { DIALOGUE_INDICES, type EpisodePlan } from "./plan";
 import { planRehearsal, planUnitReview } from "./review-lessons";
 import { planTopicLesson } from "./topic-lessons";

@@ -1,7 +1,7 @@
+import { getUnitIndex, type OutlinedCourse } from "@/scripts/media/sources/outline";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
 import { getSoundSegmentId, getVerbSegmentId } from "@/scripts/media/video/media-segment";
 import type { VerbId } from "@/src/lib/schemas/content";
-import { getUnitIndex, type OutlinedCourse } from "./outline";
 import { planStep, type StepPlan } from "./plan";
 
 function selectByRotation<Item>(items: Item[], topic: TopicScript): Item {

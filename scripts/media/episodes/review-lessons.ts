@@ -2,8 +2,13 @@ import {
   drawRehearsalThumbnail,
   drawUnitReviewThumbnail,
 } from "@/scripts/media/pictures/lesson-thumbnails";
+import { listExpressionIds } from "@/scripts/media/sources/expressions";
+import {
+  getTopic,
+  type OutlinedCourse,
+  type RehearsalOutline,
+} from "@/scripts/media/sources/outline";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
-import { getTopic, type OutlinedCourse, type RehearsalOutline } from "./outline";
 import {
   type ChapterPlan,
   type EpisodePlan,
@@ -11,15 +16,16 @@ import {
   hideText,
   markOptional,
   markReserve,
+} from "./plan";
+import { planSoundDrill } from "./practice-steps";
+import {
   planDialogueQuestion,
   planFastQuestion,
   planLocalReplies,
   planPatternDrill,
   planRecallDrills,
   planTopicStep,
-} from "./plan";
-import { planSoundDrill } from "./practice-steps";
-import { listExpressionIds } from "./topic-lessons";
+} from "./topic-steps";
 
 export function planUnitReview(course: OutlinedCourse, unitIndex: number): EpisodePlan {
   const { units, titlesKo, chaptersKo } = course.outline;

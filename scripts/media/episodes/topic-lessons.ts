@@ -3,10 +3,10 @@ import {
   drawListenThumbnail,
   drawSubstituteThumbnail,
 } from "@/scripts/media/pictures/lesson-thumbnails";
-import { getExpressionId } from "@/scripts/media/sources/expressions";
+import { listExpressionIds } from "@/scripts/media/sources/expressions";
+import type { OutlinedCourse } from "@/scripts/media/sources/outline";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
 import { convertToPreview, getEarlierTopic } from "./earlier-topics";
-import type { OutlinedCourse } from "./outline";
 import {
   type ChapterPlan,
   DIALOGUE_INDICES,
@@ -15,6 +15,10 @@ import {
   hideText,
   markOptional,
   markReserve,
+  type StepPlan,
+} from "./plan";
+import { planOtherVerbDrill, planSoundDrill, planUnitVerbDrill } from "./practice-steps";
+import {
   planDialogueQuestion,
   planExpressionDrill,
   planFastQuestion,
@@ -25,9 +29,7 @@ import {
   planRecallDrills,
   planSecondListening,
   planTopicStep,
-  type StepPlan,
-} from "./plan";
-import { planOtherVerbDrill, planSoundDrill, planUnitVerbDrill } from "./practice-steps";
+} from "./topic-steps";
 
 const LATER_DIALOGUE_INDICES = [3, 4];
 
@@ -162,10 +164,6 @@ const TOPIC_LESSONS = {
   substitute: { planChapters: planSubstituteChapters, drawThumbnail: drawSubstituteThumbnail },
   listen: { planChapters: planListenChapters, drawThumbnail: drawListenThumbnail },
 };
-
-export function listExpressionIds(topic: TopicScript): string[] {
-  return EXPRESSION_INDICES.map((index) => getExpressionId(topic.id, index));
-}
 
 export function planTopicLesson(
   course: OutlinedCourse,

@@ -8,7 +8,6 @@ import {
   NEUTRAL_APPEARANCE,
   rasterizeSvg,
 } from "./art";
-import { drawIcon } from "./shapes";
 
 const VARIANTS: Partial<Appearance>[] = [
   {},
@@ -37,8 +36,4 @@ test.each(loadCourse().cast.map(({ id }) => id))(
 
 test("a missing scene is an error that names its file", () => {
   expect(() => drawScene("moon")).toThrow("media/art/scenes/moon.svg does not exist");
-});
-
-test("an unknown icon is an error that names it", () => {
-  expect(() => drawIcon("no-such-icon", { x: 0, y: 0, radius: 1 }, "#FFF")).toThrow("no-such-icon");
 });

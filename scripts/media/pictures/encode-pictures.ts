@@ -1,11 +1,12 @@
 import path from "node:path";
 import { z } from "zod";
-import { type Output, updateOutputs } from "@/scripts/media/assembly/update-outputs";
+import { runTool } from "@/scripts/lib/run-tool";
+import { type Output, updateOutputs } from "@/scripts/lib/update-outputs";
+import { PICTURE_DIRECTORY } from "@/scripts/media/directories";
 import type { NumberedPlan } from "@/scripts/media/episodes/plan-course";
 import type { Course } from "@/scripts/media/sources/course";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
 import { hashJson } from "@/scripts/media/speech/hash";
-import { runTool } from "@/scripts/media/speech/run-tool";
 import { createSceneStage, drawStage } from "@/scripts/media/video/stage";
 import {
   createSvg,
@@ -15,7 +16,7 @@ import {
   rasterizeSvg,
   type Size,
 } from "./art";
-import { getAvatarPath, getCoverPath, getThumbnailPath, PICTURE_DIRECTORY } from "./picture-paths";
+import { getAvatarPath, getCoverPath, getThumbnailPath } from "./picture-paths";
 
 type PictureFormat = Size & { quality: number };
 
@@ -78,6 +79,6 @@ export async function encodePictures(
   ];
   await updateOutputs(
     { directory: PICTURE_DIRECTORY, extension: ".webp", outputs, resultSchema: z.null() },
-    { workerCount },
+    workerCount,
   );
 }

@@ -1,6 +1,5 @@
+import { PICTURE_DIRECTORY } from "@/scripts/media/directories";
 import { formatTopicId } from "@/scripts/media/sources/expressions";
-
-export const PICTURE_DIRECTORY = "assets/pictures";
 
 export function getThumbnailPath(episodeId: string): string {
   return `${PICTURE_DIRECTORY}/${episodeId}.webp`;

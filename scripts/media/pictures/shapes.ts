@@ -6,11 +6,17 @@ export type Circle = { x: number; y: number; radius: number };
 const ICON_GRID_SIZE = 24;
 const ICON_PATHS = new Map(Object.entries(materialIcons));
 
-/** Draws the Material Design icon `name` (such as `door-open`) across the diameter of `area`. */
-export function drawIcon(name: string, area: Circle, color: string): string {
+/** Returns the SVG path data of the Material Design icon `name`, such as `door-open`. */
+export function findIconPath(name: string): string | undefined {
   const exportName = `mdi-${name}`.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase());
   const path = ICON_PATHS.get(exportName);
-  if (typeof path !== "string") {
+  return typeof path === "string" ? path : undefined;
+}
+
+/** Draws the icon `name` across the diameter of `area`. */
+export function drawIcon(name: string, area: Circle, color: string): string {
+  const path = findIconPath(name);
+  if (path === undefined) {
     throw new Error(`"${name}" is not the name of a Material Design icon`);
   }
   const { x, y, radius } = area;

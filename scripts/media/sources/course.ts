@@ -1,6 +1,8 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
+import { assertNoProblems } from "@/scripts/lib/errors";
+import { SCRIPTS_DIRECTORY } from "@/scripts/media/directories";
 import {
   type CastMember,
   castScriptSchema,
@@ -26,9 +28,6 @@ import {
   type TopicScript,
   topicScriptSchema,
 } from "./topic-script";
-
-/** Relative to the project root, which is the working directory of every npm script. */
-export const SCRIPTS_DIRECTORY = "media/scripts";
 
 /** The character with the unchanged voice, who speaks the drills, the verbs and the Lab. */
 export const MAIN_SPEAKER_ID = "mateo";
@@ -90,9 +89,7 @@ export function readCourse(directory = SCRIPTS_DIRECTORY): { course: Course; pro
 /** Returns the parsed course. Throws one error that lists every problem with its file and line. */
 export function loadCourse(directory = SCRIPTS_DIRECTORY): Course {
   const { course, problems } = readCourse(directory);
-  if (problems.length > 0) {
-    throw new Error(problems.join("\n"));
-  }
+  assertNoProblems(problems);
   return course;
 }
 

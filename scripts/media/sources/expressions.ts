@@ -9,7 +9,7 @@ type Token = { text: string; wordIndex: number };
 
 type ExpressionSource = { topics: Pick<TopicScript, "id" | "expressions">[] };
 
-export type ExpressionMatch = {
+type ExpressionMatch = {
   expressionId: string;
   topicId: number;
   expression: ExpressionScript;
@@ -27,6 +27,15 @@ export function formatTopicId(topicId: number): string {
 /** `expressionIndex` is zero-based: (6, 0) gives "expr_06_1". */
 export function getExpressionId(topicId: number, expressionIndex: number): string {
   return `expr_${formatTopicId(topicId)}_${expressionIndex + 1}`;
+}
+
+/** Returns the index of the expression that the dialogue at `dialogueIndex` features. */
+export function getFeaturedIndex(topic: TopicScript, dialogueIndex: number): number {
+  return dialogueIndex % topic.expressions.length;
+}
+
+export function listExpressionIds(topic: TopicScript): string[] {
+  return topic.expressions.map((_, index) => getExpressionId(topic.id, index));
 }
 
 function tokenizeText(text: string): Token[] {

@@ -6,7 +6,7 @@ import type { z } from "zod";
 const LOCATION = Symbol("location");
 
 /** `data` is `null` if there are `problems`. Each problem is "file:line: message". */
-export type SourceResult<Data> = { data: Data | null; problems: string[] };
+type SourceResult<Data> = { data: Data | null; problems: string[] };
 
 /** Returns the "file:line" of any object or row read from a source file, or of a copy of one. */
 export function getLocation(source: object): string {

@@ -3,7 +3,7 @@ import type { SpanishLine } from "./spanish-text";
 import type { SpokenLine, TopicScript } from "./topic-script";
 
 /** Returns the lines of the dialogues of `topic` and of their fast variants. */
-export function listDialogueLines(topic: TopicScript): SpokenLine[] {
+function listDialogueLines(topic: TopicScript): SpokenLine[] {
   return topic.dialogues.flatMap((dialogue) => [...dialogue.lines, ...getFastLines(dialogue)]);
 }
 

@@ -1,4 +1,4 @@
-import { runTool } from "./run-tool";
+import { runTool } from "@/scripts/lib/run-tool";
 import { decodePcm } from "./signal";
 import { SAMPLE_RATE } from "./speech";
 
@@ -7,7 +7,13 @@ export const PCM_FORMAT_ARGS = ["-f", "s16le", "-ar", String(SAMPLE_RATE), "-ac"
 
 /** Returns the audio of `filePath` as a mono signal at `SAMPLE_RATE`. */
 export async function decodeAudioFile(filePath: string): Promise<Float32Array> {
-  return decodePcm(
-    await runTool("ffmpeg", ["-v", "error", "-i", filePath, ...PCM_FORMAT_ARGS, "-"]),
-  );
+  const { stdout } = await runTool("ffmpeg", [
+    "-v",
+    "error",
+    "-i",
+    filePath,
+    ...PCM_FORMAT_ARGS,
+    "-",
+  ]);
+  return decodePcm(stdout);
 }

@@ -1,6 +1,7 @@
 import path from "node:path";
+import { withTemporaryDirectory } from "@/scripts/lib/files";
+import { runTool } from "@/scripts/lib/run-tool";
 import { decodeAudioFile } from "./decode-audio";
-import { runTool, withTemporaryDirectory } from "./run-tool";
 import { fadeEdges } from "./signal";
 
 const SPEED_PERCENT = 80;

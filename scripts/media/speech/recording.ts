@@ -1,13 +1,12 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { RECORDINGS_DIRECTORY } from "@/scripts/media/directories";
 import { createSlug, normalizeWord, splitWords } from "@/scripts/media/sources/spanish-text";
 import { decodeAudioFile } from "./decode-audio";
 import { hashJson } from "./hash";
 import { normalizeLoudness } from "./loudness";
 import { getSampleIndex, type SpeechRequest, type TimeRange } from "./speech";
 import { trimPauses, type Utterance } from "./utterance";
-
-export const RECORDINGS_DIRECTORY = "media/recordings";
 
 /** Returns the path, without the extension, of the recording that would replace `request`. */
 export function getRecordingPath({ text, voice, pace }: SpeechRequest): string {

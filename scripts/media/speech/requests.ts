@@ -1,5 +1,10 @@
 import type { Respellings } from "@/scripts/media/sources/cast-script";
 import { type Course, getFastLines, MAIN_SPEAKER_ID } from "@/scripts/media/sources/course";
+import {
+  listLabWords,
+  listReadingExamples,
+  listVerbSentences,
+} from "@/scripts/media/sources/practice-lines";
 import { createSourceError, getLocation } from "@/scripts/media/sources/source-file";
 import { getSlotText, type SpanishLine } from "@/scripts/media/sources/spanish-text";
 import type { MissionScript, TopicScript } from "@/scripts/media/sources/topic-script";
@@ -72,11 +77,8 @@ export function listTopicRequests(course: Course, topic: TopicScript): SpeechReq
 
 /** Returns a request for every line of `course`, except the Lab's Spain words. */
 export function listCourseRequests(course: Course): SpeechRequest[] {
-  const verbSentences = course.verbs.flatMap((verb) => verb.sentences);
-  const words = [
-    ...course.labSets.flatMap((labSet) => [...labSet.words, ...labSet.distractors]),
-    ...course.readingRules.flatMap((rule) => rule.examples),
-  ];
+  const verbSentences = listVerbSentences(course);
+  const words = [...listLabWords(course), ...listReadingExamples(course)];
   return [
     ...course.topics.flatMap((topic) => listTopicRequests(course, topic)),
     ...verbSentences.map((sentence) => createSpeechRequest(course, sentence, "normal")),

@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
+import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
+import { withTemporaryDirectory, writeFileAtomically } from "@/scripts/lib/files";
+import { runTool } from "@/scripts/lib/run-tool";
 import { hashJson } from "./hash";
-import { runTool, withTemporaryDirectory } from "./run-tool";
 import { decodeWav } from "./signal";
 import type { PhoneTiming } from "./speech";
 import type { Utterance } from "./utterance";
@@ -15,7 +15,7 @@ const LABEL_UNITS_PER_SEC = 10_000_000;
 const LABEL_PATTERN = /^(\d+) (\d+) [^-]+-(\w+)\+[^@]+@(\d+)_.*?\/B:(\d)-\d+@(\d+)-/gm;
 
 /** RHVoice labels only the last sentence of its input, so `sentence` must be one. */
-export type RhvoiceInput = { sentence: string; ratePercent: number; pitchPercent: number };
+type RhvoiceInput = { sentence: string; ratePercent: number; pitchPercent: number };
 
 /** Parses an HTS label file. Pauses have no syllable, so `LABEL_PATTERN` skips them. */
 export function parsePhoneLabels(labels: string): PhoneTiming[] {
@@ -49,13 +49,6 @@ export function assertVoiceData(dataPath: string | undefined): void {
   }
 }
 
-/** Renames a complete file to `filePath`, so that a concurrent reader never sees a partial one. */
-async function writeFileAtomically(filePath: string, data: Buffer): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}`;
-  await writeFile(temporaryPath, data);
-  await rename(temporaryPath, filePath);
-}
-
 async function writeCacheEntry(input: RhvoiceInput, cachePath: string): Promise<void> {
   assertVoiceData(process.env.RHVOICE_DATA_PATH);
   await mkdir(CACHE_DIRECTORY, { recursive: true });
@@ -68,7 +61,7 @@ async function writeCacheEntry(input: RhvoiceInput, cachePath: string): Promise<
     });
     // The label file marks a complete entry, so it is written last.
     for (const extension of [".wav", ".lab"]) {
-      await writeFileAtomically(cachePath + extension, await readFile(outputPath + extension));
+      writeFileAtomically(cachePath + extension, await readFile(outputPath + extension));
     }
   });
 }

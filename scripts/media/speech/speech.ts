@@ -19,7 +19,7 @@ export type SpeechRequest = {
 export type TimeRange = { startSec: number; endSec: number };
 
 /** `text` is the written word with its punctuation. */
-export type WordTiming = TimeRange & { text: string };
+type WordTiming = TimeRange & { text: string };
 
 export type PhoneTiming = TimeRange & {
   /**

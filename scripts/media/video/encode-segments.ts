@@ -1,12 +1,12 @@
-import { SEGMENT_DIRECTORY } from "@/scripts/media/assembly/edit-lists";
-import { type UpdateOptions, updateOutputs } from "@/scripts/media/assembly/update-outputs";
-import type { OutlinedCourse } from "@/scripts/media/episodes/outline";
+import { updateOutputs } from "@/scripts/lib/update-outputs";
+import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { NEUTRAL_APPEARANCE } from "@/scripts/media/pictures/art";
+import type { OutlinedCourse } from "@/scripts/media/sources/outline";
 import { splitWords } from "@/scripts/media/sources/spanish-text";
 import { hashJson } from "@/scripts/media/speech/hash";
 import { hashSpeechRequest, synthesizeLine } from "@/scripts/media/speech/synthesize-line";
 import { animateCharacter } from "./animation";
-import { ENCODER_ARGUMENTS, encodeVideo } from "./encode-video";
+import { encodeVideo, VIDEO_ENCODER_ARGS } from "./encode-video";
 import {
   getSegmentTiming,
   layOutLines,
@@ -16,18 +16,18 @@ import {
   type VoicedScriptLine,
 } from "./layout";
 import type { MediaSegment, SegmentCue } from "./media-segment";
-import { scriptPracticeSegments } from "./practice-segments";
+import { buildPracticeSegmentScripts } from "./practice-segments";
 import type { ScriptLine, SegmentScript } from "./segment-script";
 import { drawFrame } from "./stage";
-import { scriptTopicSegments } from "./topic-segments";
+import { buildTopicSegmentScripts } from "./topic-segments";
 
 /** Increment after a change to layout.ts or animation.ts, so that all segments are encoded again. */
 const ANIMATION_VERSION = 1;
 
-export function scriptSegments(course: OutlinedCourse): SegmentScript[] {
+export function buildSegmentScripts(course: OutlinedCourse): SegmentScript[] {
   return [
-    ...course.topics.flatMap((topic) => scriptTopicSegments(course, topic)),
-    ...scriptPracticeSegments(course),
+    ...course.topics.flatMap((topic) => buildTopicSegmentScripts(course, topic)),
+    ...buildPracticeSegmentScripts(course),
   ];
 }
 
@@ -38,7 +38,7 @@ export function hashSegmentScript({
 }: Pick<SegmentScript, "stage" | "lines">): string {
   return hashJson([
     ANIMATION_VERSION,
-    ENCODER_ARGUMENTS,
+    VIDEO_ENCODER_ARGS,
     drawFrame(
       stage,
       stage.characters.map(() => NEUTRAL_APPEARANCE),
@@ -91,9 +91,9 @@ function buildCue(
 /** Encodes the media segments of `course` whose input changed, and returns all of them. */
 export async function encodeSegments(
   course: OutlinedCourse,
-  options: UpdateOptions,
+  workerCount: number,
 ): Promise<MediaSegment[]> {
-  const scripts = scriptSegments(course);
+  const scripts = buildSegmentScripts(course);
   const outputs = scripts.map((script) => ({
     fileName: `${script.id}.mp4`,
     hash: hashSegmentScript(script),
@@ -101,7 +101,7 @@ export async function encodeSegments(
   }));
   const timings = await updateOutputs(
     { directory: SEGMENT_DIRECTORY, extension: ".mp4", outputs, resultSchema: segmentTimingSchema },
-    options,
+    workerCount,
   );
   return scripts.map(({ id, fileId, task, lines }, scriptIndex) => {
     const { lines: lineTimings, ...frames } = timings[scriptIndex];

@@ -1,12 +1,13 @@
 import { appendFile, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { withTemporaryDirectory } from "@/scripts/lib/files";
+import { runTool } from "@/scripts/lib/run-tool";
 import { rasterizeSvg } from "@/scripts/media/pictures/art";
-import { runTool, withTemporaryDirectory } from "@/scripts/media/speech/run-tool";
-import { SAMPLE_RATE } from "@/scripts/media/speech/speech";
+import { PCM_FORMAT_ARGS } from "@/scripts/media/speech/decode-audio";
 import { FRAME_RATE, VIDEO_HEIGHT, VIDEO_WIDTH } from "./format";
 
 /** docs/media.md explains these settings. */
-export const ENCODER_ARGUMENTS = `
+export const VIDEO_ENCODER_ARGS = `
   -c:v libx264 -threads 1 -preset medium -tune animation -profile:v high -level:v 3.1 -qp 34
   -psy 0 -trellis 2 -i_qfactor 0.8
   -x264-params bframes=0:ref=6:keyint=infinite:scenecut=0:weightp=0:stitchable=1:cpu-independent=1
@@ -46,9 +47,9 @@ export async function encodeVideo(
       ...["-v", "error", "-y", "-filter_threads", "1"],
       ...["-f", "rawvideo", "-pixel_format", "rgba", "-framerate", FRAME_RATE],
       ...["-video_size", `${VIDEO_WIDTH}x${VIDEO_HEIGHT}`, "-i", videoPath],
-      ...["-f", "s16le", "-ar", String(SAMPLE_RATE), "-ac", "1", "-i", audioPath],
+      ...[...PCM_FORMAT_ARGS, "-i", audioPath],
       ...["-vf", buildVideoFilter(pictureIndices, pictures.length)],
-      ...ENCODER_ARGUMENTS,
+      ...VIDEO_ENCODER_ARGS,
       outputPath,
     ]);
   });

@@ -9,7 +9,7 @@ import { createDrillStage } from "./stage";
 
 const PRACTICE_FILE_ID = "practice";
 
-function scriptVerbDrill(course: Course, verb: VerbScript): SegmentScript {
+function buildVerbDrill(course: Course, verb: VerbScript): SegmentScript {
   return {
     id: getVerbSegmentId(verb.id),
     fileId: PRACTICE_FILE_ID,
@@ -29,7 +29,7 @@ function scriptVerbDrill(course: Course, verb: VerbScript): SegmentScript {
 }
 
 /** Speaks the words of `labSet` three times: in order, reversed, and in order again. */
-function scriptSoundDrill(course: Course, labSet: LabSetScript): SegmentScript {
+function buildSoundDrill(course: Course, labSet: LabSetScript): SegmentScript {
   const rounds = [labSet.words, [...labSet.words].reverse(), labSet.words];
   return {
     id: getSoundSegmentId(labSet.id),
@@ -50,9 +50,9 @@ function scriptSoundDrill(course: Course, labSet: LabSetScript): SegmentScript {
   };
 }
 
-export function scriptPracticeSegments(course: Course): SegmentScript[] {
+export function buildPracticeSegmentScripts(course: Course): SegmentScript[] {
   return [
-    ...course.verbs.map((verb) => scriptVerbDrill(course, verb)),
-    ...course.labSets.map((labSet) => scriptSoundDrill(course, labSet)),
+    ...course.verbs.map((verb) => buildVerbDrill(course, verb)),
+    ...course.labSets.map((labSet) => buildSoundDrill(course, labSet)),
   ];
 }

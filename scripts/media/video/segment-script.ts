@@ -14,7 +14,7 @@ export const PAUSE_BEFORE_GAP_SEC = 0.4;
 export type LineLeadIn = { pauseSec: number; gapTask?: Gap["task"] };
 
 /** The on-screen text of a line. Nothing in it affects the video. */
-export type Caption = LineGlosses & {
+type Caption = LineGlosses & {
   es: string;
   ko: string;
   expressionId?: string;

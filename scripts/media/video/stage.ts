@@ -23,7 +23,7 @@ const BACKDROP_COLORS = {
   contrast: { fill: "#E1F2C8", disc: "#BFE293" },
 };
 
-export type DrillTask = keyof typeof BACKDROP_COLORS;
+type DrillTask = keyof typeof BACKDROP_COLORS;
 
 const PAIR_PLACEMENTS: Placement[] = [
   { centerX: 165, top: 37, scale: 0.75, isMirrored: false },

@@ -1,12 +1,12 @@
-import type { OutlinedCourse } from "@/scripts/media/episodes/outline";
 import {
   type Course,
   getFastLines,
   getGlossRows,
   MAIN_SPEAKER_ID,
 } from "@/scripts/media/sources/course";
-import { getExpressionId } from "@/scripts/media/sources/expressions";
+import { getExpressionId, getFeaturedIndex } from "@/scripts/media/sources/expressions";
 import { getSlotGlosses } from "@/scripts/media/sources/glosses";
+import type { OutlinedCourse } from "@/scripts/media/sources/outline";
 import { getSlotText } from "@/scripts/media/sources/spanish-text";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
 import { createSpeechRequest } from "@/scripts/media/speech/requests";
@@ -28,7 +28,7 @@ const READING_PAUSE_SEC = 2.3;
 const TURN_PAUSE_SEC_BY_PACE = { normal: 0.5, fast: 0.15 };
 const LOCAL_REPLY_PAUSE_SEC = 2;
 
-function scriptDialogue(
+function buildDialogue(
   course: OutlinedCourse,
   topic: TopicScript,
   index: number,
@@ -52,7 +52,7 @@ function scriptDialogue(
 }
 
 /** Normal pace, slow pace, the learner's repetition, normal pace. */
-function scriptExpressionDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
+function buildExpressionDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
   const expression = topic.expressions[index];
   return {
     task: "repeat",
@@ -69,7 +69,7 @@ function scriptExpressionDrill(course: Course, topic: TopicScript, index: number
 }
 
 /** For each substitution: the slot words, the learner's sentence, the model sentence. */
-function scriptPatternDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
+function buildPatternDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
   return {
     task: "substitute",
     stage: createDrillStage("substitute", [MAIN_SPEAKER_ID]),
@@ -94,7 +94,7 @@ function scriptPatternDrill(course: Course, topic: TopicScript, index: number): 
   };
 }
 
-function scriptRecallDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
+function buildRecallDrill(course: Course, topic: TopicScript, index: number): SegmentBody {
   const expression = topic.expressions[index];
   return {
     task: "recall",
@@ -109,7 +109,7 @@ function scriptRecallDrill(course: Course, topic: TopicScript, index: number): S
   };
 }
 
-function scriptLocalReplies(course: Course, topic: TopicScript): SegmentBody {
+function buildLocalReplies(course: Course, topic: TopicScript): SegmentBody {
   const { speaker, lines } = topic.localReplies;
   return {
     task: "localReply",
@@ -125,13 +125,11 @@ function scriptLocalReplies(course: Course, topic: TopicScript): SegmentBody {
   };
 }
 
-/** Returns the index of the expression that the dialogue at `dialogueIndex` features. */
-export function getFeaturedIndex(topic: TopicScript, dialogueIndex: number): number {
-  return dialogueIndex % topic.expressions.length;
-}
-
-export function scriptTopicSegments(course: OutlinedCourse, topic: TopicScript): SegmentScript[] {
-  function identifySegment(
+export function buildTopicSegmentScripts(
+  course: OutlinedCourse,
+  topic: TopicScript,
+): SegmentScript[] {
+  function createSegmentScript(
     kind: TopicSegmentKind,
     index: number,
     body: SegmentBody,
@@ -145,14 +143,14 @@ export function scriptTopicSegments(course: OutlinedCourse, topic: TopicScript):
 
   return [
     ...topic.dialogues.flatMap((_, index) => [
-      identifySegment("dialogue", index, scriptDialogue(course, topic, index, "normal")),
-      identifySegment("fast", index, scriptDialogue(course, topic, index, "fast")),
+      createSegmentScript("dialogue", index, buildDialogue(course, topic, index, "normal")),
+      createSegmentScript("fast", index, buildDialogue(course, topic, index, "fast")),
     ]),
     ...topic.expressions.flatMap((_, index) => [
-      identifySegment("expression", index, scriptExpressionDrill(course, topic, index)),
-      identifySegment("pattern", index, scriptPatternDrill(course, topic, index)),
-      identifySegment("recall", index, scriptRecallDrill(course, topic, index)),
+      createSegmentScript("expression", index, buildExpressionDrill(course, topic, index)),
+      createSegmentScript("pattern", index, buildPatternDrill(course, topic, index)),
+      createSegmentScript("recall", index, buildRecallDrill(course, topic, index)),
     ]),
-    identifySegment("replies", 0, scriptLocalReplies(course, topic)),
+    createSegmentScript("replies", 0, buildLocalReplies(course, topic)),
   ];
 }

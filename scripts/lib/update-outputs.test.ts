@@ -1,10 +1,10 @@
-import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterEach, beforeEach, expect, test } from "@jest/globals";
 import { z } from "zod";
-import { type UpdateOptions, updateOutputs } from "./update-outputs";
+import { updateOutputs } from "./update-outputs";
 
 const FAILING_HASH = "failing";
 let directory: string;
@@ -15,7 +15,7 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 /** Returns the names of the files that were built. */
-async function updateFiles(hashes: Record<string, string>, options: Partial<UpdateOptions> = {}) {
+async function updateFiles(hashes: Record<string, string>) {
   const builtNames: string[] = [];
   const outputs = Object.entries(hashes).map(([fileName, hash]) => ({
     fileName,
@@ -29,10 +29,7 @@ async function updateFiles(hashes: Record<string, string>, options: Partial<Upda
       return null;
     },
   }));
-  await updateOutputs(
-    { directory, extension: ".txt", outputs, resultSchema: z.null() },
-    { workerCount: 1, ...options },
-  );
+  await updateOutputs({ directory, extension: ".txt", outputs, resultSchema: z.null() }, 1);
   return builtNames;
 }
 
@@ -58,16 +55,19 @@ test("a run after a failure keeps the files that were completed", async () => {
   expect(await updateFiles({ "a.txt": "1", "b.txt": "1" })).toEqual(["b.txt"]);
 });
 
-test("a file that a failed build overwrote is built again for its earlier hash", async () => {
+test("a failed build keeps the previous file", async () => {
   await updateFiles({ "a.txt": "1" });
   await expect(updateFiles({ "a.txt": FAILING_HASH })).rejects.toThrow();
-  expect(await updateFiles({ "a.txt": "1" })).toEqual(["a.txt"]);
+  expect(readFileSync(path.join(directory, "a.txt"), "utf8")).toBe("1");
 });
 
-test("an outdated file outside the selection is an error that names it", async () => {
-  const update = updateFiles(
-    { "a.txt": "1", "b.txt": "1" },
-    { isSelected: (name) => name === "a.txt" },
-  );
-  await expect(update).rejects.toThrow("b.txt is also outdated");
+test("reverting the input of a failed build builds nothing", async () => {
+  await updateFiles({ "a.txt": "1" });
+  await expect(updateFiles({ "a.txt": FAILING_HASH })).rejects.toThrow();
+  expect(await updateFiles({ "a.txt": "1" })).toEqual([]);
+});
+
+test("a manifest with a merge conflict is an error that names it", async () => {
+  await writeFile(path.join(directory, "manifest.json"), "{\n<<<<<<< HEAD\n");
+  await expect(updateFiles({ "a.txt": "1" })).rejects.toThrow("manifest.json: ");
 });

@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { type Course, SCRIPTS_DIRECTORY } from "@/scripts/media/sources/course";
-import { readSourceFile } from "@/scripts/media/sources/source-file";
-import type { TopicScript } from "@/scripts/media/sources/topic-script";
+import { SCRIPTS_DIRECTORY } from "@/scripts/media/directories";
 import { verbIdSchema } from "@/src/lib/schemas/content";
+import type { Course } from "./course";
+import { readSourceFile } from "./source-file";
+import type { TopicScript } from "./topic-script";
 
-export const OUTLINE_PATH = `${SCRIPTS_DIRECTORY}/course.yaml`;
+const OUTLINE_PATH = `${SCRIPTS_DIRECTORY}/course.yaml`;
 
 const topicGroupSchema = z.strictObject({ nameKo: z.string(), topicIds: z.array(z.int()).min(5) });
 
@@ -40,7 +41,7 @@ const outlineSchema = z.strictObject({
   ),
 });
 
-export type Outline = z.infer<typeof outlineSchema>;
+type Outline = z.infer<typeof outlineSchema>;
 export type RehearsalOutline = Outline["rehearsals"][number];
 
 export type OutlinedCourse = Course & { outline: Outline };

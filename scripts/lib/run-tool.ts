@@ -1,7 +1,4 @@
 import { execFile } from "node:child_process";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 
 const DEBIAN_PACKAGES = {
   ffmpeg: "ffmpeg",
@@ -11,22 +8,22 @@ const DEBIAN_PACKAGES = {
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 type ToolOptions = { input?: string | Uint8Array; env?: Record<string, string> };
+type ToolOutput = { stdout: Buffer; stderr: Buffer };
 
-/** Runs `tool` and resolves to its standard output. */
 export function runTool(
   tool: keyof typeof DEBIAN_PACKAGES,
   args: string[],
   { input, env }: ToolOptions = {},
-): Promise<Buffer> {
+): Promise<ToolOutput> {
   const options = {
     encoding: "buffer",
     maxBuffer: MAX_OUTPUT_BYTES,
     env: { ...process.env, ...env },
   } as const;
   return new Promise((resolve, reject) => {
-    const child = execFile(tool, args, options, (error, stdout) => {
+    const child = execFile(tool, args, options, (error, stdout, stderr) => {
       if (error === null) {
-        resolve(stdout);
+        resolve({ stdout, stderr });
       } else if (error.code === "ENOENT") {
         reject(
           new Error(
@@ -40,16 +37,4 @@ export function runTool(
     // A tool that exits early closes the pipe; the callback above reports the cause.
     child.stdin?.on("error", () => undefined).end(input);
   });
-}
-
-/** Calls `callback` with a new directory, and removes that directory afterwards. */
-export async function withTemporaryDirectory<Result>(
-  callback: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), "orejita-"));
-  try {
-    return await callback(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
 }
