@@ -1,11 +1,12 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "@jest/globals";
+import { checkCourse } from "@/scripts/media/checks/check-course";
+import { checkSharedLines } from "@/scripts/media/checks/check-duplicates";
 import { findBannedPhrases } from "@/scripts/media/checks/check-text";
 import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { loadCourse } from "@/scripts/media/sources/course";
 import { loadOutline } from "@/scripts/media/sources/outline";
 import { listVerbSentences } from "@/scripts/media/sources/practice-lines";
-import { normalizeText } from "@/scripts/media/sources/spanish-text";
 import { listTopicLines } from "@/scripts/media/sources/topic-lines";
 import { buildSegmentScripts, hashSegmentScript } from "@/scripts/media/video/encode-segments";
 import { getEpisodeTimeline } from "@/src/lib/data/timelines";
@@ -31,17 +32,12 @@ test("every topic has its own scene", () => {
   expect(new Set(course.topics.map((topic) => topic.scene)).size).toBe(course.topics.length);
 });
 
+test("the scripts and the art pass every authoring check", () => {
+  expect(checkCourse(course)).toEqual([]);
+});
+
 test("two dialogues share at most two lines", () => {
-  const dialogues = course.topics
-    .flatMap((topic) => topic.dialogues)
-    .map(({ titleKo, lines }) => ({ titleKo, lines: lines.map(({ es }) => normalizeText(es)) }));
-  const similarPairs = dialogues.flatMap((dialogue, index) =>
-    dialogues
-      .slice(index + 1)
-      .filter((other) => other.lines.filter((line) => dialogue.lines.includes(line)).length > 2)
-      .map((other) => [dialogue.titleKo, other.titleKo]),
-  );
-  expect(similarPairs).toEqual([]);
+  expect(course.topics.flatMap((topic) => checkSharedLines(course, topic))).toEqual([]);
 });
 
 test("no line has a word that is used only in Spain", () => {

@@ -2,13 +2,14 @@
 // Reports every problem in the scripts of the given topics, or of the whole course. Needs no voices.
 import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
+import { runCommand } from "@/scripts/lib/run-command";
+import { checkCourse } from "./checks/check-course";
 import { listDistinctSentences } from "./checks/check-glosses";
-import { checkPractice } from "./checks/check-practice";
-import { checkRecordings } from "./checks/check-recordings";
 import { checkTopic } from "./checks/check-topic";
 import { SCRIPTS_DIRECTORY } from "./directories";
 import { type Course, readCourse } from "./sources/course";
 import { formatTopicId } from "./sources/expressions";
+import { loadOutline } from "./sources/outline";
 import { listVideoLines } from "./sources/topic-lines";
 import type { TopicScript } from "./sources/topic-script";
 
@@ -64,12 +65,13 @@ function runCheck(): void {
   }
   const allProblems = [
     ...fileProblems,
-    ...topics.flatMap((topic) => checkTopic(course, topic)),
-    ...(isWholeCourse ? [...checkPractice(course), ...checkRecordings(course)] : []),
+    ...(isWholeCourse
+      ? checkCourse({ ...course, outline: loadOutline() })
+      : topics.flatMap((topic) => checkTopic(course, topic))),
   ];
   printProblems(allProblems);
   printMissingTopics(course, topics.at(-1)?.id ?? 0);
   console.log(`Topics checked: ${topics.length}. Problems: ${allProblems.length}.`);
 }
 
-runCheck();
+runCommand(runCheck);

@@ -3,7 +3,9 @@
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 import { writeAssetIndex } from "@/scripts/content/asset-index";
+import { assertNoProblems } from "@/scripts/lib/errors";
 import { runCommand } from "@/scripts/lib/run-command";
+import { checkCourse } from "./checks/check-course";
 import { encodeClips } from "./clips/encode-clips";
 import { buildEpisodes } from "./episodes/build-episodes";
 import { loadCourse } from "./sources/course";
@@ -20,8 +22,10 @@ runCommand(async () => {
   const { values } = parseArgs({
     options: { workers: { type: "string", default: String(availableParallelism()) } },
   });
-  const course = { ...loadCourse(), outline: loadOutline() };
   const workerCount = parseWorkerCount(values.workers);
+  const course = { ...loadCourse(), outline: loadOutline() };
+  assertNoProblems(checkCourse(course));
+
   await buildEpisodes(course, workerCount);
   await encodeClips(course, workerCount);
   writeAssetIndex();

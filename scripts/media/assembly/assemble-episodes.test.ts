@@ -68,6 +68,16 @@ test("a corrupt segment is an error that names its file", async () => {
   await expect(assembleEpisode()).rejects.toThrow("second.mp4 is not a valid media segment");
 });
 
+test("a truncated segment is an error that names its file and the cause", async () => {
+  writeFileSync(secondPath, readFileSync(secondPath).subarray(0, -100));
+  await expect(assembleEpisode()).rejects.toThrow(/second\.mp4 .* truncated/);
+});
+
+test("a missing segment is an error that names its file", async () => {
+  rmSync(secondPath);
+  await expect(assembleEpisode()).rejects.toThrow("second.mp4 is missing");
+});
+
 test("an edit longer than its segment is rejected", async () => {
   await expect(assembleEpisode([["first", 9999]])).rejects.toThrow("expected at least 9999");
 });

@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
-import { readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
 import { updateOutputs } from "@/scripts/lib/update-outputs";
-import { hashJson } from "@/scripts/media/speech/hash";
+import { hashBytes, hashJson } from "@/scripts/media/speech/hash";
 import { type DemuxedSegment, demuxSegment } from "./demux-segment";
 import type { EditList } from "./edit-lists";
 import { type Edit, muxEpisode } from "./mux-episode";
@@ -27,6 +26,15 @@ function assertSameDecoderConfigs(edits: Edit[]): void {
   }
 }
 
+function hashSegmentFile(filePath: string): string {
+  if (!existsSync(filePath)) {
+    throw new Error(
+      `The media segment ${filePath} is missing. Restore it from git, or run npm run media:encode.`,
+    );
+  }
+  return hashBytes(readFileSync(filePath));
+}
+
 /** Writes one MP4 file per edit list to `episodeDirectory`, unless that file is up to date. */
 export async function assembleEpisodes(
   editLists: Record<string, EditList>,
@@ -41,11 +49,7 @@ export async function assembleEpisodes(
   }
 
   function hashSegment(segmentId: string): string {
-    const hash =
-      hashesById.get(segmentId) ??
-      createHash("sha1")
-        .update(readFileSync(getSegmentPath(segmentId)))
-        .digest("hex");
+    const hash = hashesById.get(segmentId) ?? hashSegmentFile(getSegmentPath(segmentId));
     hashesById.set(segmentId, hash);
     return hash;
   }

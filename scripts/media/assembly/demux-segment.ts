@@ -7,6 +7,9 @@ import {
   type InputTrack,
   MP4,
 } from "mediabunny";
+import { getErrorMessage } from "@/scripts/lib/errors";
+
+const DURATION_TOLERANCE_SEC = 0.001;
 
 export type DemuxedSegment = {
   filePath: string;
@@ -17,7 +20,17 @@ export type DemuxedSegment = {
   audioPackets: EncodedPacket[];
 };
 
+/** Reading a truncated file stops early without an error, so the header's duration is compared. */
+async function assertCompleteTrack(track: InputTrack): Promise<void> {
+  const durationSec = await track.computeDuration();
+  const expectedSec = await track.getDurationFromMetadata();
+  if (expectedSec !== null && expectedSec - durationSec > DURATION_TOLERANCE_SEC) {
+    throw new Error(`The file is truncated at ${durationSec.toFixed(3)} s of ${expectedSec} s`);
+  }
+}
+
 async function readPackets(track: InputTrack): Promise<EncodedPacket[]> {
+  await assertCompleteTrack(track);
   const sink = new EncodedPacketSink(track);
   const packets: EncodedPacket[] = [];
   for await (const packet of sink.packets()) {
@@ -43,7 +56,10 @@ export async function demuxSegment(filePath: string): Promise<DemuxedSegment> {
     const audioPackets = await readPackets(audioTrack);
     return { filePath, videoConfig, audioConfig, videoPackets, audioPackets };
   } catch (error) {
-    throw new Error(`${filePath} is not a valid media segment. ${String(error)}`, { cause: error });
+    throw new Error(
+      `${filePath} is not a valid media segment (${getErrorMessage(error)}). Restore it from git, or delete it and run npm run media:encode.`,
+      { cause: error },
+    );
   } finally {
     input.dispose();
   }

@@ -1,4 +1,3 @@
-import { findIconPath } from "@/scripts/media/pictures/shapes";
 import { type Course, getFastLines } from "@/scripts/media/sources/course";
 import { getFeaturedIndex, matchExpressions } from "@/scripts/media/sources/expressions";
 import { containsPhrase, countSyllables } from "@/scripts/media/sources/spanish-text";
@@ -9,6 +8,7 @@ import type {
   SpokenLine,
   TopicScript,
 } from "@/scripts/media/sources/topic-script";
+import { checkIcon } from "./check-art";
 import { catchProblem, checkCondition } from "./problems";
 
 const MIN_SYLLABLE_COUNT = 58;
@@ -57,9 +57,9 @@ function checkVariant({ source, lines, questions }: Variant): string[] {
 }
 
 function checkReferences(dialogue: DialogueScript): string[] {
-  const { cast, icon, lines, fast } = dialogue;
+  const { cast, lines, fast } = dialogue;
   return [
-    ...checkCondition(findIconPath(icon) !== undefined, dialogue, `Unknown icon "${icon}"`),
+    ...checkIcon(dialogue),
     ...checkCondition(cast[0] !== cast[1], cast, "Expected two different characters"),
     ...lines.flatMap((line) =>
       checkCondition(

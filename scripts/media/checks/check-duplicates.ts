@@ -12,7 +12,6 @@ type UniqueText = { kind: string; text: string; source: object };
 function listUniqueTexts(topic: TopicScript): UniqueText[] {
   const { dialogues, expressions, mission } = topic;
   return [
-    { kind: "topic id", text: String(topic.id), source: topic },
     { kind: "mission title", text: mission.titleKo, source: mission },
     ...dialogues.flatMap((dialogue) => [
       { kind: "title", text: dialogue.titleKo, source: dialogue },
@@ -55,7 +54,7 @@ function listLineKeys(dialogue: DialogueScript): string[] {
   return dialogue.lines.map((line) => normalizeText(line.es));
 }
 
-function checkSharedLines(course: Course, topic: TopicScript): string[] {
+export function checkSharedLines(course: Course, topic: TopicScript): string[] {
   const courseDialogues = course.topics
     .flatMap(({ dialogues }) => dialogues)
     .map((dialogue) => ({ dialogue, lineKeys: listLineKeys(dialogue) }));

@@ -11,6 +11,7 @@ test("a banned word inside a longer word is accepted", () => {
 
 test.each([
   ["a digit", "Son 6 pesos.", '"6" is not allowed'],
+  ["a smart quote", "“Hola.”", '"“" is not allowed'],
   ["an ellipsis", "Pues... no.", '".." is not allowed'],
   ["a question without its opening mark", "Cómo está?", "Unpaired ¿?"],
   ["an exclamation without its closing mark", "¡Qué bien.", "Unpaired ¿?"],

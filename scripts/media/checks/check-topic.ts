@@ -1,4 +1,3 @@
-import { existsSync } from "node:fs";
 import { type Course, getGlossRows, MAIN_SPEAKER_ID } from "@/scripts/media/sources/course";
 import { containsExpression, matchExpressions } from "@/scripts/media/sources/expressions";
 import { getSlotGlosses } from "@/scripts/media/sources/glosses";
@@ -9,6 +8,7 @@ import {
   listVideoLines,
 } from "@/scripts/media/sources/topic-lines";
 import type { ExpressionScript, TopicScript } from "@/scripts/media/sources/topic-script";
+import { checkScene } from "./check-art";
 import { checkDialogues } from "./check-dialogues";
 import { checkDuplicates } from "./check-duplicates";
 import { checkGlosses } from "./check-glosses";
@@ -87,9 +87,8 @@ function checkBracketPlacement(course: Course, topic: TopicScript): string[] {
 
 /** Returns every problem of `topic` as "file:line: message". Needs no voice or tool. */
 export function checkTopic(course: Course, topic: TopicScript): string[] {
-  const scenePath = `media/art/scenes/${topic.scene}.svg`;
   const problems = [
-    ...checkCondition(existsSync(scenePath), topic, `Unknown scene: no ${scenePath}`),
+    ...checkScene(topic),
     ...checkSpeakers(course, topic),
     ...listTopicLines(topic).flatMap(checkText),
     ...topic.expressions.flatMap(checkExpression),

@@ -1,5 +1,5 @@
-import { existsSync, readFileSync } from "node:fs";
 import { renderAsync } from "@resvg/resvg-js";
+import { getCharacterPath, getScenePath, readArt, RESVG_OPTIONS } from "./art-files";
 
 /** Size of a scene, in the units that every composition uses. */
 export const STAGE_WIDTH = 640;
@@ -32,34 +32,17 @@ export type Placement = { centerX: number; top: number; scale: number; isMirrore
 export type ViewBox = [x: number, y: number, width: number, height: number];
 export type Size = { width: number; height: number };
 
-const markupByPath = new Map<string, string>();
-
-/** Returns the SVG file at `filePath` as a group that keeps the root's presentation attributes. */
-function readArt(filePath: string): string {
-  let markup = markupByPath.get(filePath);
-  if (markup === undefined) {
-    if (!existsSync(filePath)) {
-      throw new Error(`${filePath} does not exist`);
-    }
-    markup = readFileSync(filePath, "utf8")
-      .replace("<svg", "<g")
-      .replace(/<\/svg>\s*$/, "</g>");
-    markupByPath.set(filePath, markup);
-  }
-  return markup;
-}
-
 /** Prefixes every id and reference, so that drawings can share one document. */
 function prefixIds(markup: string, prefix: string): string {
   return markup.replace(/ id="|href="#|url\(#/g, `$&${prefix}-`);
 }
 
 export function drawScene(sceneId: string): string {
-  return prefixIds(readArt(`media/art/scenes/${sceneId}.svg`), sceneId);
+  return prefixIds(readArt(getScenePath(sceneId)), sceneId);
 }
 
 export function drawCharacter(id: string, appearance: Appearance, placement: Placement): string {
-  const markup = readArt(`media/art/characters/${id}.svg`).replace(
+  const markup = readArt(getCharacterPath(id)).replace(
     VARIANT_GROUP_PATTERN,
     (_, part: keyof Appearance, variant: string) =>
       appearance[part] === variant ? "<g>" : '<g display="none">',
@@ -91,6 +74,6 @@ export function createSvg(
 
 /** Returns the RGBA pixels of `svg`. */
 export async function rasterizeSvg(svg: string): Promise<Buffer> {
-  const image = await renderAsync(svg, { font: { loadSystemFonts: false } });
+  const image = await renderAsync(svg, RESVG_OPTIONS);
   return image.pixels;
 }

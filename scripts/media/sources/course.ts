@@ -66,10 +66,16 @@ export function readCourse(directory = SCRIPTS_DIRECTORY): { course: Course; pro
       .sort();
   }
 
+  function readTopic(name: string): TopicScript | null {
+    const schema = topicScriptSchema.refine(({ id }) => formatTopicId(id) === name, {
+      path: ["id"],
+      message: `Expected the number in the file name, ${name}`,
+    });
+    return readData(`topics/${name}`, schema);
+  }
+
   const course = {
-    topics: listNames("topics").flatMap(
-      (name) => readData(`topics/${name}`, topicScriptSchema) ?? [],
-    ),
+    topics: listNames("topics").flatMap((name) => readTopic(name) ?? []),
     cast: readData("cast", castScriptSchema) ?? [],
     respellings: readData("respellings", respellingsSchema) ?? {},
     verbs: readData("verbs", z.array(verbScriptSchema)) ?? [],
@@ -87,8 +93,8 @@ export function readCourse(directory = SCRIPTS_DIRECTORY): { course: Course; pro
 }
 
 /** Returns the parsed course. Throws one error that lists every problem with its file and line. */
-export function loadCourse(directory = SCRIPTS_DIRECTORY): Course {
-  const { course, problems } = readCourse(directory);
+export function loadCourse(): Course {
+  const { course, problems } = readCourse();
   assertNoProblems(problems);
   return course;
 }

@@ -24,7 +24,17 @@ test("a syntax error is reported with its line", () => {
   expect(problems).toEqual([expect.stringMatching(/^a.yaml:3: /)]);
 });
 
-test("a BOM, CRLF and decomposed accents do not change the result", () => {
-  const savedSource = `\uFEFF${SOURCE.replaceAll("\n", "\r\n").normalize("NFD")}`;
+test.each([
+  ["a BOM", `\uFEFF${SOURCE}`],
+  ["CRLF", SOURCE.replaceAll("\n", "\r\n")],
+  ["decomposed accents and Hangul", SOURCE.normalize("NFD")],
+  ["non-breaking spaces", SOURCE.replaceAll(" ", "\u00A0")],
+  ["a tab between words", SOURCE.replace("잘 가", "잘\t가")],
+])("a file with %s gives the same result as a clean one", (_description, savedSource) => {
   expect(parseSource("a.yaml", savedSource, schema)).toEqual(parseSource("a.yaml", SOURCE, schema));
+});
+
+test("invalid UTF-8 is reported with its line", () => {
+  const { problems } = parseSource("a.yaml", SOURCE.replace("잘", "\uFFFD"), schema);
+  expect(problems).toEqual([expect.stringContaining("a.yaml:4: Invalid UTF-8")]);
 });

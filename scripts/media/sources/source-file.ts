@@ -5,6 +5,9 @@ import type { z } from "zod";
 /** A symbol key survives object spread, and stays out of JSON and `Object.entries`. */
 const LOCATION = Symbol("location");
 
+/** What `TextDecoder` returns for bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = "\uFFFD";
+
 /** `data` is `null` if there are `problems`. Each problem is "file:line: message". */
 type SourceResult<Data> = { data: Data | null; problems: string[] };
 
@@ -30,6 +33,14 @@ function getNodeOffset(document: Document, keys: PropertyKey[]): number {
   return keys.length === 0 ? 0 : getNodeOffset(document, keys.slice(0, -1));
 }
 
+/** Composes accents and Hangul, and replaces Unicode spaces and tabs inside a line by plain spaces. */
+function normalizeSource(text: string): string {
+  return text
+    .normalize("NFC")
+    .replace(/\p{Space_Separator}/gu, " ")
+    .replace(/(?<=\S)[ \t]+/g, " ");
+}
+
 /** Parses the YAML `text` by `schema`, and records the location of each object for `getLocation`. */
 export function parseSource<Data>(
   filePath: string,
@@ -38,7 +49,8 @@ export function parseSource<Data>(
 ): SourceResult<Data> {
   const lineCounter = new LineCounter();
   const options = { lineCounter, prettyErrors: false, stringKeys: true };
-  const document = parseDocument(text.normalize("NFC"), options);
+  const source = normalizeSource(text);
+  const document = parseDocument(source, options);
 
   function formatLocation(offset: number): string {
     return `${filePath}:${Math.max(1, lineCounter.linePos(offset).line)}`;
@@ -51,6 +63,10 @@ export function parseSource<Data>(
     }
   }
 
+  if (source.includes(REPLACEMENT_CHARACTER)) {
+    const location = formatLocation(source.indexOf(REPLACEMENT_CHARACTER));
+    return { data: null, problems: [`${location}: Invalid UTF-8. Save the file as UTF-8.`] };
+  }
   if (document.errors.length > 0) {
     // Later syntax errors are mostly consequences of the first.
     const { pos, message } = document.errors[0];

@@ -1,6 +1,10 @@
 import { createHash } from "node:crypto";
 
-/** Returns 16 hexadecimal digits that identify the JSON form of `value`. */
+/** Returns 16 hexadecimal digits that identify `data`. */
+export function hashBytes(data: string | Uint8Array): string {
+  return createHash("sha256").update(data).digest("hex").slice(0, 16);
+}
+
 export function hashJson(value: unknown): string {
-  return createHash("sha256").update(JSON.stringify(value)).digest("hex").slice(0, 16);
+  return hashBytes(JSON.stringify(value));
 }

@@ -3,7 +3,7 @@ import path from "node:path";
 import { RECORDINGS_DIRECTORY } from "@/scripts/media/directories";
 import { createSlug, normalizeWord, splitWords } from "@/scripts/media/sources/spanish-text";
 import { decodeAudioFile } from "./decode-audio";
-import { hashJson } from "./hash";
+import { hashBytes, hashJson } from "./hash";
 import { normalizeLoudness } from "./loudness";
 import { getSampleIndex, type SpeechRequest, type TimeRange } from "./speech";
 import { trimPauses, type Utterance } from "./utterance";
@@ -57,7 +57,7 @@ function readLabelFile(recordingPath: string): string {
 }
 
 export function hashRecording(recordingPath: string): string {
-  return hashJson([readFileSync(`${recordingPath}.wav`, "base64"), readLabelFile(recordingPath)]);
+  return hashJson([hashBytes(readFileSync(`${recordingPath}.wav`)), readLabelFile(recordingPath)]);
 }
 
 /**
