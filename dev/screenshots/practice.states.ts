@@ -137,6 +137,7 @@ test("mission list", async ({ page }) => {
     await page.mouse.wheel(0, 5000);
     await expect(lastRow).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await page.mouse.wheel(0, 5000);
   await captureState(page, "missions-list-end");
 });
 
