@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import AppRoot from "@/src/app-root";
 import { deviceBackupFiles } from "@/src/lib/adapters/device-backup-files";
-import { notificationReminders } from "@/src/lib/adapters/notification-reminders";
-import type { Services } from "@/src/lib/services";
+import type * as NotificationAdapter from "@/src/lib/adapters/notification-reminders";
+import type { ReminderScheduler, Services } from "@/src/lib/services";
 import { browserBackupFiles } from "./browser-backup-files";
+import { installBrowserShims } from "./browser-shims";
 import {
   createFakeEntitlements,
   fakeStoreModeSchema,
@@ -22,10 +23,17 @@ function getFakeStoreMode(): FakeStoreMode {
   return fakeStoreModeSchema.parse(urlMode ?? process.env.EXPO_PUBLIC_FAKE_STORE ?? "normal");
 }
 
+/** Loads the adapter on demand, because expo-notifications warns when a browser imports it. */
+function loadNotificationReminders(): ReminderScheduler {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const adapter: unknown = require("@/src/lib/adapters/notification-reminders");
+  return (adapter as typeof NotificationAdapter).notificationReminders;
+}
+
 const services: Services = {
   storage: AsyncStorage,
   entitlements: createFakeEntitlements(AsyncStorage, getFakeStoreMode()),
-  reminders: isBrowser ? createFakeReminders() : notificationReminders,
+  reminders: isBrowser ? createFakeReminders() : loadNotificationReminders(),
   backupFiles: isBrowser ? browserBackupFiles : deviceBackupFiles,
 };
 
@@ -33,4 +41,5 @@ function DevApp(): ReactNode {
   return <AppRoot services={services} />;
 }
 
+if (isBrowser) installBrowserShims();
 registerRootComponent(DevApp);
