@@ -5,7 +5,7 @@ import { findChromium } from "./find-chromium";
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const PREVIEW_PORT = 8091;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8091";
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 /** Runs Playwright in the system's Chromium against the dev entry's browser preview. */
