@@ -4,6 +4,8 @@ process.env.TZ = process.env.TEST_TIME_ZONE ?? "Asia/Seoul";
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 const assetTransform = { "\\.(m4a|mp4|webp)$": "<rootDir>/test/support/asset-path-transformer.js" };
 const modulePathIgnorePatterns = ["<rootDir>/.cache/"];
+// A global is slow to look up in Jest's sandbox, and React reads these for every element.
+const sandboxInjectedGlobals = ["Array", "Error", "Map", "Math", "Object", "Set", "Symbol"];
 
 /** Screen tests (.test.tsx) run once under each platform's preset. */
 function createScreenProject(platform) {
@@ -15,6 +17,7 @@ function createScreenProject(platform) {
     moduleNameMapper: { "\\.svg$": "<rootDir>/test/fakes/fake-svg.ts", ...moduleNameMapper },
     transform: assetTransform,
     modulePathIgnorePatterns,
+    sandboxInjectedGlobals,
   };
 }
 
@@ -26,9 +29,12 @@ const unitProject = {
   moduleNameMapper,
   transform: { ...assetTransform, "\\.[jt]s$": "babel-jest" },
   modulePathIgnorePatterns,
+  sandboxInjectedGlobals,
 };
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

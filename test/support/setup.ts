@@ -1,4 +1,5 @@
-import { afterEach, beforeEach, jest } from "@jest/globals";
+import { format } from "node:util";
+import { afterAll, afterEach, beforeEach, jest } from "@jest/globals";
 import { Dimensions } from "react-native";
 import { resetFakeAppState } from "@/test/fakes/fake-app-state";
 import { resetFakeAudio } from "@/test/fakes/fake-expo-audio";
@@ -7,6 +8,21 @@ import { resetFakeVideo } from "@/test/fakes/fake-expo-video";
 jest.mock("expo-audio", () => require("@/test/fakes/fake-expo-audio"));
 jest.mock("expo-video", () => require("@/test/fakes/fake-expo-video"));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+// React reads this clock for each component, and the preset's mock function would keep every call.
+performance.now = Date.now;
+
+// A test that expects a message replaces the console method with a spy.
+const consoleMessages: string[] = [];
+for (const level of ["warn", "error"] as const) {
+  console[level] = (...values) => consoleMessages.push(`console.${level}: ${format(...values)}`);
+}
+
+function assertNoConsoleMessages() {
+  if (consoleMessages.length > 0) throw new Error(consoleMessages.splice(0).join("\n\n"));
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-09T09:00:00") });
@@ -19,4 +35,7 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  assertNoConsoleMessages();
 });
+
+afterAll(assertNoConsoleMessages);
