@@ -14,7 +14,7 @@
 - Hasta = ~에 봐요 (~까지) | el = 요일 앞에 붙는 관사 | lunes = 월요일
 - Bueno = 자 | ya = 이제 | me voy (irse) = (저는) 갈게요
 - Adiós = 잘 있어요
-- Buenos días = 좋은 아침이에요 | cómo = 어떻게 | amaneció (amanecer) = 아침을 맞으셨어요
+- Buenos días = 좋은 아침이에요 | cómo = 어떻게 | amaneció (amanecer) = 주무셨어요 (본뜻은 아침을 맞다)
 - Qué gusto = 정말 반가워요
 - Cómo = 어떻게 | le va (ir) = 지내세요
 - Pásele (pasar) = 들어오세요 | está (estar) = 계신 거예요 | en = ~에 | su = 손님 자신의 | casa = 집
@@ -31,34 +31,34 @@
 - Un = 한 (잔) | café = 커피 | por favor = 부탁해요
 - Es (ser) = (얘는) ~예요 | Nacho = 나초 (이름) | el = 그 (남성 정관사) | director = 사장 | del (de + el) = ~의 | hotel = 호텔
 - Hola = 안녕하세요 | señor = ~ 씨 (남성 존칭) | Nacho = 나초 (이름)
-- Cómo = 어떻게 | amaneció (amanecer) = 아침을 맞으셨어요 | Junho = 준호 (이름)
+- Cómo = 어떻게 | amaneció (amanecer) = 주무셨어요 (본뜻은 아침을 맞다) | Junho = 준호 (이름)
 - Papaya = 파파야 | o = 아니면 | mango = 망고
 - Mango = 망고 | por favor = 부탁해요
 - Ah = 아 | y = 그리고 | buenas noches = 안녕하세요 (밤 인사)
 - Noches (noche) = 밤
-- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | ocho = 여덟 (시) | de = ~의 | la = 그 (여성 정관사) | mañana = 아침
+- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | ocho = 8시 | de la mañana = 아침
 - Perdón = 죄송해요 | es que = 실은 ~거든요 | en = ~에서는 | Corea = 한국 | es (ser) = (지금) ~이에요 | de noche = 밤
 - Ay = 아이고 | joven = 총각 (젊은이를 부르는 말)
-- Usted = 손님은 (높임) | necesita (necesitar) = 필요하세요 | un = 한 (잔) | café = 커피
+- Usted = 손님은 (상대를 높이는 말) | necesita (necesitar) = 필요하세요 | un = 한 (잔) | café = 커피
 - Papaya = 파파야 | por favor = 부탁해요
-- Usted = 손님은 (높임) | necesita (necesitar) = 필요하세요 | una (un) = 한 (숨) | siesta = 낮잠
-- Doña = ~ 아주머니 (여성 존칭) | Carmen = 카르멘 (이름) | voy (ir) = (제가) 가요 | al (a + el) = ~에 | museo = 박물관
+- Usted = 손님은 (상대를 높이는 말) | necesita (necesitar) = 필요하세요 | una (un) = 한 (숨) | siesta = 낮잠
+- Doña = ~ 님 (여자 어른 이름 앞 존칭) | Carmen = 카르멘 (이름) | voy (ir) = (제가) 가요 | al (a + el) = ~에 | museo = 박물관
 - Un momento = 잠깐만요 | Mina = 미나 (이름)
 - Y = 그런데 (~는요?) | su = 미나 씨의 (높임) | cámara = 카메라
 - Ay = 앗 | gracias = 고맙습니다
 - Ahora sí = 이제 진짜로 | hasta luego = 이따 봬요
 - Y = 그리고 (~은요?) | su = 미나 씨의 (높임) | celular = 휴대폰
-- Ay = 아 | no = 안 돼
+- Ay no = 아, 안 돼
 - Gracias = 고맙습니다
 - Hasta = ~에 봐요 (~까지) | la = 그 (여성 정관사) | noche = 저녁, 밤
 - Mina = 미나 (이름) | y = 그런데 | va (ir) = 가세요 | en = ~ 차림으로 | pijama = 잠옷
 - Ay = 아 | mejor = 차라리 | voy (ir) = (제가) 갈래요 | mañana = 내일
-- Doña = ~ 아주머니 (여성 존칭) | Carmen = 카르멘 (이름) | voy (ir) = (제가) 가요 | al (a + el) = ~에 | parque = 공원
+- Doña = ~ 님 (여자 어른 이름 앞 존칭) | Carmen = 카르멘 (이름) | voy (ir) = (제가) 가요 | al (a + el) = ~에 | parque = 공원
 - Y = 그런데 (~은요?) | su = 미나 씨의 (높임) | pasaporte = 여권
-- Don = ~ 어르신 (남성 존칭) | Ernesto = 에르네스토 (이름)
-- Buenas tardes = 안녕하세요 (오후 인사) | joven = 젊은이
-- Ya = 벌써 | son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | dos = 두 (시)
-- Las (la) = 시각 앞에 붙는 관사 | dos = 두 (시)
+- Don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
+- Buenas tardes = 안녕하세요 (오후 인사) | joven = 젊은이 (부르는 말)
+- Ya = 벌써 | son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | dos = 2시
+- Las (la) = 시각 앞에 붙는 관사 | dos = 2시
 - Y = 그럼 (~은요?) | mi = 제 | desayuno = 아침밥
 - Los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Deliciosos (delicioso) = 맛있는 | gracias = 고마워요

@@ -16,19 +16,19 @@
 - Qué onda = 안녕 (친구끼리 하는 인사)
 - Cómo = 어떻게 | te llamas (llamarse) = (너는) 이름이 ~야
 - Oye (oír) = 저기, 있잖아 | y = 근데 | de = ~ 출신 | dónde = 어디 | eres (ser) = (너는) ~이야
-- Es (ser) = (이번이) ~야 | tu = 너의 | primera (primero) = 첫 | vez = 번 | en = ~에서 | México = 멕시코
+- Es (ser) = (이번이) ~야 | tu = 너의 | primera vez = 처음 | en = ~에서 | México = 멕시코
 - Igualmente = 나도 (마찬가지야) | mucho gusto = 만나서 반가워
 - Hola = 안녕 | soy (ser) = (나는) ~야 | Lucía = 루시아 (이름)
 - Mucho gusto = 반가워
 - Mina = 미나 (이름)
-- Como = ~처럼 | una (un) = 하나의 | mina = 광산 | de = ~이 나는 | oro = 금
+- Como = ~처럼 | una (un) = 하나의 (여성 부정관사) | mina = 광산 | de = ~이 나는 | oro = 금
 - Sí = 응 | pero = 근데 | sin = ~ 없이 | oro = 금
 - Soy (ser) = (나는) ~야 | turista = 여행자
 - Bueno = 그럼 | yo = 내가 | invito (invitar) = (내가) 한턱낼게
 - Tacos (taco) = 타코 | o = 아니면 | pizza = 피자
 - Tacos (taco) = 타코
-- Lucía = 루시아 (이름) | eres (ser) = (너는) ~이야 | un = 하나의 | tesoro = 보물
-- Como = ~처럼 | una (un) = 하나의 | mina = 광산 | de = ~가 나는 | diamantes (diamante) = 다이아몬드
+- Lucía = 루시아 (이름) | eres (ser) = (너는) ~이야 | un = 하나의 (남성 부정관사) | tesoro = 보물
+- Como = ~처럼 | una (un) = 하나의 (여성 부정관사) | mina = 광산 | de = ~가 나는 | diamantes (diamante) = 다이아몬드
 - Sí = 응 | pero = 근데 | sin = ~ 없이 | diamantes (diamante) = 다이아몬드
 - Pizza = 피자
 - Bonito = 멋진 | uniforme = 유니폼
@@ -37,11 +37,11 @@
 - Yo = 내가 | mexicano = 멕시코 사람
 - Por qué = 왜
 - Por = ~ 때문에 | el = 그 (남성 정관사) | Mundial = 월드컵
-- Jugamos (jugar) = (우리) 경기할래 | el = 요일 앞에 붙는 관사 | sábado = 토요일
-- Sí = 응, 그래
+- Jugamos (jugar) = (우리) 경기할래 | el = ~에 (요일 앞 관사) | sábado = 토요일
+- Sí = 응, 그래요
 - Soy (ser) = (나는) ~야 | portero = 골키퍼 | pero = 근데 | muy = 아주 | malo = 못하는
 - Perfecto = 딱 좋아 | todos (todo) = 모두 | somos (ser) = (우리는) ~해 | malos (malo) = 못하는
-- Jugamos (jugar) = (우리) 경기할래 | el = 요일 앞에 붙는 관사 | domingo = 일요일
+- Jugamos (jugar) = (우리) 경기할래 | el = ~에 (요일 앞 관사) | domingo = 일요일
 - Soy (ser) = (나는) ~야 | defensa = 수비수 | pero = 근데 | muy = 아주 | malo = 못하는
 - Y = 그럼 (~는?) | tú = 너 | Sofía = 소피아 (이름)
 - Aquí = 여기 | en = ~에 | el = 그 (남성 정관사) | hostal = 호스텔 | en = ~에 | el = 그 (남성 정관사) | cuarto = 방 | azul = 파란
@@ -55,15 +55,15 @@
 - Me = 나에게 | invitas (invitar) = (네가) 대접해 줄래
 - Bueno = 좋아
 - En = ~에서 | tu = 너희 (너의) | casa = 집 | o = 아니면 | en = ~에서 | mi = 우리 (나의) | casa = 집
-- Aquí = 여기 | en = ~에 | el = 그 (남성 정관사) | hostal = 호스텔 | en = ~에 | el = 그 (남성 정관사) | cuarto = 방 | verde = 초록색의
-- En = ~에 | el = 그 (방) | verde = 초록색의
+- Aquí = 여기 | en = ~에 | el = 그 (남성 정관사) | hostal = 호스텔 | en = ~에 | el = 그 (남성 정관사) | cuarto = 방 | verde = 초록색
+- En = ~에 | el = 그 (방) | verde = 초록색
 - Café = 커피 | coreano = 한국의
 - Mucho = 많은 | café = 커피
 - Mi = 내가 (나의) | favorito = 제일 좋아하는 것
 - Para = ~을 들으러 (~을 위해) | la = 그 (여성 정관사) | clase = 수업 | de = ~의 | salsa = 살사 (춤)
 - Tu = 네 | nombre = 이름
 - Sí = 응 | me llamo (llamarse) = 내 이름은 ~야 | Junho = 준호 (이름)
-- No = ~ 않다 | estás (estar) = (너는) 있어 | en = ~에 | la = 그 (여성 정관사) | lista = 명단
+- No estás (estar) = (너는) 없어 | en = ~에 | la = 그 (여성 정관사) | lista = 명단
 - Solo = ~만 | hay (haber) = 있어 | un = ~라는 사람 하나 | Bruno = 브루노 (이름)
 - Bruno = 브루노 (이름)
 - Y = 그런데 | de = ~ 출신 | dónde = 어디 | es (ser) = (그 사람은) ~이야

@@ -39,7 +39,7 @@
 - Mole = 몰레 (고추와 향신료 소스 요리)
 - Es (ser) = ~이에요 | la = 그 (여성 정관사) | receta = 요리법 | de = ~의 | mi = 우리 (나의) | mamá = 어머니
 - Muchas gracias = 정말 감사합니다 | por = ~에 대해 | el = 그 (남성 정관사) | regalo = 선물
-- El = 그 (남성 정관사) | mole = 몰레 (소스 요리) | es (ser) = ~이에요 | regalo = 선물
+- El = 그 (남성 정관사) | mole = 몰레 (고추와 향신료 소스 요리) | es (ser) = ~이에요 | regalo = 선물
 - El = 그 (남성 정관사) | plato = 그릇 | no = 아니에요
 - Ah = 아 | claro = 그럼요
 - Mañana = 내일 | se (le) = 아주머니께 | lo = 그것을 | traigo (traer) = (제가) 가져올게요

@@ -15,7 +15,7 @@
 - Usted = 상대를 높여 부르는 말 | habla (hablar) = 할 줄 아세요 | español = 스페인어
 - Mande (mandar) = 네? (공손하게 되묻는 말)
 - No = 못 | le = 손님 말씀을 | escuché (escuchar) = (제가) 들었어요 | bien = 잘
-- Dígame (decir) = 말씀하세요 | en qué = 어떤 일을 | le = 손님께 | ayudo (ayudar) = (제가) 도와드릴까요
+- Dígame (decir) = 말씀하세요 | en qué = 어떤 일을 | le = 손님을 | ayudo (ayudar) = (제가) 도와드릴까요
 - Claro que sí = 그럼요 | se (le) = 손님께 | lo = 그것을 | repito (repetir) = (제가) 다시 말할게요
 - Mire (mirar) = 자, 보세요 | se (le) = 손님께 | lo = 그것을 | anoto (anotar) = (제가) 적을게요 | aquí = 여기에
 - Buenas tardes = 안녕하세요 (오후 인사)
@@ -39,15 +39,15 @@
 - Ya = 지금 바로
 - Depende (depender) = 그때그때 달라요
 - Hoy = 오늘은 | significa (significar) = ~을 뜻해요 | veinte = 20 | minutos (minuto) = 분
-- Y = 그런데 | usted = 아저씨는 (높임) | cómo = 어떻게 | sabe (saber) = 아세요
-- Soy (ser) = (내가) ~예요 | el = 그 (남성 정관사) | chofer = 운전기사 | y = 그리고 | esta (este) = 이것은 | es (ser) = ~예요 | mi = 내 | torta = 샌드위치
+- Y = 그런데 | usted = 아저씨는 (상대를 높이는 말) | cómo = 어떻게 | sabe (saber) = 아세요
+- Soy (ser) = (내가) ~예요 | el = 그 (남성 정관사) | chofer = 운전기사 | y = 그리고 | esta (este) = 이것은 | es (ser) = ~예요 | mi = 내 | torta = 토르타 (멕시코식 샌드위치)
 - Ah = 아 | pues = 그럼 | buen provecho = 맛있게 드세요
 - Señor = 아저씨 | ya = 이제 | sale (salir) = 출발해요 | el = 그 (남성 정관사) | autobús = 버스 | a = ~로 가는 | Acapulco = 아카풀코 (지명)
 - Hoy = 오늘은 | significa (significar) = ~을 뜻해요 | diez = 10 | minutos (minuto) = 분
 - Ay = 아이고 | una (un) = 한 (명) | turista = 관광객
 - Y = 그런데 | yo = 나는 | no = 못 | hablo (hablar) = (나는) 말해요 | inglés = 영어
 - Tranquilo = 걱정 마세요
-- Qué = 정말 (감탄) | bueno = 다행인
+- Qué bueno = 다행이네요
 - Qué = 뭐가 | necesita (necesitar) = 필요하세요
 - Un = 한 (대) | taxi = 택시 | por favor = 부탁해요
 - En = ~에 | la = 그 (여성 정관사) | puerta = 출입구 | dos = 2번
@@ -69,16 +69,16 @@
 - Dos = 두 | horas (hora) = 시간
 - Pero = 하지만 | no hay (haber) = 없어요 | playa = 해변
 - No importa (importar) = 괜찮아요, 상관없어요
-- No = 못 | sé (saber) = (저는) ~할 줄 알아요 | nadar = 수영하다
-- Sale (salir) = (버스가) 출발해요 | el = 요일 앞에 붙는 관사 | lunes = 월요일
-- Hora = 한 시간 | y = ~하고 | media (medio) = 반
+- No sé (saber) = (저는) ~할 줄 몰라요 | nadar = 수영하다
+- Sale (salir) = (버스가) 출발해요 | el = ~에 (요일 앞 관사) | lunes = 월요일
+- Hora = 한 시간 | y media = 반, 30분
 - Aguas = 조심해 | Mina = 미나 (이름)
-- Aguas = 조심해
-- No = 아니, 됐어 | gracias = 고마워
+- Aguas (agua) = 조심해 (본뜻은 물)
+- No gracias = 아니, 괜찮아
 - Ya = 이미 | tengo (tener) = (나는) 가지고 있어 | un = 한 (병) | jugo = 주스
 - No = 아니
 - La = 그 (여성 정관사) | maleta = 캐리어 | detrás de = ~ 뒤에 | ti = 너
-- Oye (oír) = 근데, 있잖아 | qué = 무엇을 | significa (significar) = 뜻해 | aguas = 조심해 (본뜻은 물)
+- Oye (oír) = 근데, 있잖아 | qué = 무엇을 | significa (significar) = 뜻해 | aguas (agua) = 조심해 (본뜻은 물)
 - En = ~에서는 | México = 멕시코 | significa (significar) = ~을 뜻해 | cuidado = 조심
 - Qué = 진짜 (감탄) | útil = 쓸모 있는
 - Muchas gracias = 정말 고마워 | por = ~에 대해 | la = 그 (여성 정관사) | clase = 수업

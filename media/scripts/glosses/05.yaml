@@ -3,7 +3,7 @@
 - Disculpe (disculpar) = 실례지만 | qué = 무슨 | estación = 역 | es (ser) = (여기가) ~이에요
 - Disculpe (disculpar) = 실례지만 | es (ser) = (이게) ~이에요 | su = 상대방의 (높임) | mochila = 배낭
 - Sí = 네?
-- Busca (buscar) = 찾으세요 | un = 하나의 | asiento = 앉을 자리
+- Busca (buscar) = 찾으세요 | un = 하나의 (남성 부정관사) | asiento = 앉을 자리
 - Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | pasar = 지나가다
 - Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | sentarme (sentarse) = (제가) 앉다
 - Con permiso = 잠시만요 | puedo (poder) = (제가) ~해도 될까요 | entrar = 들어가다
@@ -17,7 +17,7 @@
 - Baja (bajar) = 내리세요 | en = ~에서 | la = 그 (정류장) | siguiente = 다음
 - Está (estar) = (자리가) ~예요 | libre = 비어 있는 | siéntese (sentarse) = 앉으세요
 - Sí = 네 | adelante = 어서요 | pásele (pasar) = 지나가세요
-- No se preocupe (preocuparse) = 신경 쓰지 마세요 | no pasa nada = 괜찮아요
+- No se preocupe (preocuparse) = 신경 쓰지 마세요 | no pasa nada (pasar) = 괜찮아요
 - Sí = 네 | por = ~가 (차지했어요) | mi = 내 | pastel = 케이크
 - Pero = 그래도 | siéntese (sentarse) = 앉으세요
 - Gracias = 고맙습니다
@@ -39,7 +39,7 @@
 - Tranquilo = 걱정 마요
 - Ahí = 거기서 | bajamos (bajar) = (우리는) 내려요 | todos (todo) = 모두
 - Pero = 그런데 | no = 못 | llego (llegar) = (제가) 닿아요 | a = ~까지 | la = 그 (여성 정관사) | puerta = 문
-- No = ~ 않다 | necesita (necesitar) = 필요하세요 | caminar = 걷다
+- No = ~지 않아요 | necesita (necesitar) = 필요하세요 | caminar = 걷다
 - La = 그 (여성 정관사) | gente = 사람들 | lo = 총각을 (높임) | lleva (llevar) = 데려다줘요
 - Uy = 어어 | sí = 정말이네요
 - Qué = 정말 (감탄) | buen (bueno) = 좋은 | servicio = 서비스
@@ -50,7 +50,7 @@
 - Dormí (dormir) = (제가) 잤어요 | mucho = 오래, 많이
 - Cinco = 다섯 | estaciones (estación) = 정거장 | nada más = 겨우, ~뿐
 - Qué = 정말 (감탄) | pena = 민망함
-- Y = 그런데 | usted = 어르신은 (높임) | dónde = 어디서 | baja (bajar) = 내리세요
+- Y = 그런데 | usted = 어르신은 (상대를 높이는 말) | dónde = 어디서 | baja (bajar) = 내리세요
 - En = ~에서 | el = 그 (남성 정관사) | mercado = 시장
 - Ya = 벌써 | lo = 그곳을 | pasamos (pasar) = (우리가) 지났어요
 - No = 어떡해, 안 돼
@@ -62,7 +62,7 @@
 - Disculpe (disculpar) = 실례지만 | está (estar) = (상태가) ~인가요 | libre = 비어 있는 | este = 이 | asiento = 자리
 - Sí = 네 | pero = 그런데 | esta (este) = 이 | sección = 칸, 구역 | es (ser) = ~이에요 | de = ~ 전용 | mujeres (mujer) = 여성
 - Por eso = 그래서 | es (ser) = ~이군요 | rosa = 분홍색
-- No pasa nada = 괜찮아요
+- No pasa nada (pasar) = 괜찮아요
 - Hoy = 오늘 | ya = 벌써 | van (ir) = ~째예요 | tres = 세 (명) | turistas (turista) = 관광객
 - Y = 그럼 (~은요?) | los (el) = 그 (남성 복수 정관사) | hombres (hombre) = 남자들
 - Atrás = 뒤쪽에 | con = ~와 함께 | el = 그 (남성 정관사) | señor = 아저씨 | de = ~를 든 | la = 그 (여성 정관사) | guitarra = 기타
@@ -75,7 +75,7 @@
 - Qué = 정말 (감탄) | sorpresa = 뜻밖의 일
 - Voy (ir) = (나는) 가 | al (a + el) = ~에 | estadio = 경기장
 - Eso = 거기는 (그것은) | es (ser) = ~이야 | al (a + el) = ~ 방향 | sur = 남쪽 | y = 그런데 | vamos (ir) = (우리는) 가고 있어 | al (a + el) = ~으로 | norte = 북쪽
-- Ay = 아 | no = 안 돼
+- Ay no = 아, 안 돼
 - Y = 그럼 | ahora = 이제 (어떡해?)
 - Baja (bajar) = (너는) 내려 | en = ~에서 | Durango = 두랑고 (정류장 이름) | y = 그리고 | toma (tomar) = (너는) 타 | el = 그 (버스) | otro = 반대쪽 것
 - Muchas gracias = 정말 고마워 | por = ~에 대해 | tu = 너의 | ayuda = 도움

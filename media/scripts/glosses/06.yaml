@@ -8,7 +8,7 @@
 - Quiero (querer) = (저는) 원해요 | una (un) = 한 (잔) | limonada = 레모네이드 | por favor = 부탁해요
 - Quiero (querer) = (저는) 원해요 | un = 한 (잔) | té = 차 | de = ~로 만든 | menta = 민트 | por favor = 부탁해요
 - Quiere (querer) = 원하세요 | café = 커피 | o = 아니면 | jugo = 주스
-- Para = ~할 것으로 | llevar = 가져가다 | por favor = 부탁해요
+- Para = ~할 것으로 | llevar = 가져가다 (포장) | por favor = 부탁해요
 - Para = ~할 것으로 | tomar = 마시다 | aquí = 여기서 | por favor = 부탁해요
 - Para = ~할 것으로 | compartir = 나눠 먹다 | por favor = 부탁해요
 - Para = ~이 먹을 것으로 | dos = 두 | personas (persona) = 사람 | por favor = 부탁해요
@@ -49,7 +49,7 @@
 - Ya = 벌써 | voy tarde (ir tarde) = (제가) 늦었어요
 - A = ~으로 | qué = 어떤 | nombre = 이름
 - Junho = 준호 (이름)
-- Es (ser) = (그건) ~이에요 | un = 하나의 | nombre = 이름 | coreano = 한국의
+- Es (ser) = (그건) ~이에요 | un = 하나의 (남성 부정관사) | nombre = 이름 | coreano = 한국의
 - Muy bien = 좋아요, 알겠어요
 - Capuchino = 카푸치노 | para = ~에게 드릴 | Bruno = 브루노 (이름)
 - Otra vez = 또
@@ -63,7 +63,7 @@
 - Uy = 저런 | se acabaron (acabarse) = 다 떨어졌어요
 - Un = 어떤 | policía = 경찰관 | compró (comprar) = (그 사람이) 샀어요 | todas (todo) = 전부
 - Todas (todo) = 전부
-- Eso = 그건 | es (ser) = ~예요 | un = 하나의 | crimen = 범죄
+- Eso = 그건 | es (ser) = ~예요 | un = 하나의 (남성 부정관사) | crimen = 범죄
 - Salen (salir) = (빵이) 나와요 | más = 더 | en = ~ 뒤에 | quince = 15 | minutos (minuto) = 분
 - Entonces = 그럼 | espero (esperar) = (저는) 기다릴게요 | aquí = 여기 | en = ~에서 | la = 그 (여성 정관사) | puerta = 문
 - La = 그 (빵) | primera (primero) = 첫 번째 | es (ser) = ~이에요 | para = ~에게 줄 | usted = 아가씨 (상대를 높이는 말)

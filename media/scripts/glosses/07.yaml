@@ -51,9 +51,9 @@
 - Quinientos = 500
 - Quiere (querer) = ~하고 싶으세요 | comprar = 사다 | el = 그 (남성 정관사) | puesto = 가게, 노점
 - Perdón = 죄송해요 | no tengo (tener) = (저는) 없어요 | otro = 다른 | billete = 지폐
-- No importa (importar) = 괜찮아요 | me = 나에게 | paga (pagar) = 돈을 내세요 | el = 요일 앞에 붙는 관사 | jueves = 목요일
+- No importa (importar) = 괜찮아요 | me = 나에게 | paga (pagar) = 돈을 내세요 | el = ~에 (요일 앞 관사) | jueves = 목요일
 - De verdad = 정말요
-- Pero = 하지만 | no = 못 | me = 저를 | conoce (conocer) = 아세요
+- Pero = 하지만 | no = ~지 못해요 | me = 저를 | conoce (conocer) = 아세요
 - Ya = 이제 | la = 아가씨를 (높임) | conozco (conocer) = (나는) 알아요
 - Es (ser) = (아가씨는) ~예요 | la = 그 (여성 정관사) | millonaria (millonario) = 백만장자
 - Son (ser) = (금액이) ~예요 | doce = 12 | pesos (peso) = 페소 | señorita = 아가씨
@@ -78,11 +78,11 @@
 - Mina = 미나 (이름)
 - Ahora = 이제 | vendes (vender) = (너는) 팔아 | fruta = 과일
 - Solo = ~만 | un momento = 잠깐
-- Doña = ~ 아주머니 (여성 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | banco = 은행
+- Doña = ~ 님 (여자 어른 이름 앞 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | banco = 은행
 - A ver = 어디 보자 | cuánto = 얼마 | cuesta (costar) = (값이) ~야 | esta (este) = 이 | piña = 파인애플
 - Son (ser) = (금액이) ~야 | treinta = 30 | pesos (peso) = 페소
 - Bien = 아주 | dulce = 달콤한 | güerita (güero) = 예쁜 언니 (상인이 손님을 부르는 말)
 - Qué = 완전 (감탄) | profesional = 프로다운
 - Y = 그럼 (~는?) | para = ~한테 | una (un) = 한 (명) | amiga (amigo) = 친구
 - Lo mismo = 똑같아 | pero = 대신 | con = ~를 얹어서 | una (un) = 한 (번의) | sonrisa = 미소
-- Doña = ~ 아주머니 (여성 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | baño = 화장실
+- Doña = ~ 님 (여자 어른 이름 앞 존칭) | Rosa = 로사 (이름) | fue (ir) = 가셨어 | al (a + el) = ~에 | baño = 화장실

@@ -18,7 +18,7 @@
 - Pica (picar) = 매워요 | poquito (poco) = 아주 조금 | casi = 거의 | nada = 전혀 (안 매워요)
 - Cuántos (cuánto) = 몇 개 | tacos (taco) = 타코 | fueron (ser) = ~였어요 | en total = 모두 합해서
 - Buenas noches = 어서 오세요 (저녁 인사)
-- De = ~을 넣은 | qué = 무엇 | van a (ir a) = (타코가) ~할 거예요 | ser = ~이 되다
+- De = ~을 넣은 | qué = 무엇 | van a ser (ser) = (타코는) ~으로 하실래요
 - Salen (salir) = (음식이) 나갑니다 | tres = 세 개
 - Con = ~를 올려서 | queso = 치즈 | o = 아니면 | con = ~을 올려서 | nopales (nopal) = 식용 선인장
 - Con = ~를 올려서 | queso = 치즈
@@ -42,19 +42,19 @@
 - Así = 그렇게 하면 | ya = 이제 | es (ser) = ~예요 | ensalada = 샐러드
 - Siete = 일곱 개 | de = ~를 넣은 | pastor = 파스토르 (양념 돼지고기)
 - Y = 그리고 | le = 손님께 | pongo (poner) = (내가) 올려 줄까요 | aguacate = 아보카도
-- Don = ~ 어르신 (남성 존칭) | Ernesto = 에르네스토 (이름) | pica (picar) = 매워요 | mucho = 많이 | la = 그 (여성 정관사) | salsa = 살사 (소스)
+- Don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름) | pica (picar) = 매워요 | mucho = 많이 | la = 그 (여성 정관사) | salsa = 살사 (소스)
 - La = 그 (살사) | roja (rojo) = 빨간 | no = 안 매워요
-- La = 그 (살사) | verde = 초록색의 | muchísimo (mucho) = 엄청 많이
-- A ver = 어디 볼까요 | la = 그 (살사) | verde = 초록색의
+- La = 그 (살사) | verde = 초록색 | muchísimo (mucho) = 엄청 많이
+- A ver = 어디 볼까요 | la = 그 (살사) | verde = 초록색
 - Qué = 정말 (감탄) | rica (rico) = 맛있는
 - Un poco = 조금 | más = 더
 - Más = 더
-- Bueno = 그럼 | si = ~라면 | usted = 아가씨가 (높임) | puede (poder) = 할 수 있어요 | yo = 나 | también = ~도
+- Bueno = 그럼 | si = ~라면 | usted = 아가씨가 (상대를 높이는 말) | puede (poder) = 할 수 있어요 | yo = 나 | también = ~도
 - Es que = 실은 ~거든요 | soy (ser) = (저는) ~이에요 | coreana (coreano) = 한국 사람
-- Está (estar) = ~하고 계세요 | llorando (llorar) = 울고 있는
+- Está (estar) = ~하고 계세요 | llorando (llorar) = 우는 중
 - Es (ser) = (이유는) ~이에요 | la = 그 (여성 정관사) | emoción = 감동
 - Un = 한 (병) | refresco = 탄산음료 | rápido = 빨리
-- La = 그 (살사) | verde = 초록색의 | no = 안 매워요
+- La = 그 (살사) | verde = 초록색 | no = 안 매워요
 - La = 그 (살사) | roja (rojo) = 빨간 | muchísimo (mucho) = 엄청 많이
 - A ver = 어디 볼까요 | la = 그 (살사) | roja (rojo) = 빨간
 - Una (un) = 한 (잔) | limonada = 레모네이드 | rápido = 빨리
@@ -76,9 +76,9 @@
 - Hoy = 오늘은 | no = 아니야
 - Por qué = 왜
 - Pero si = 아니, ~잖아 | es (ser) = (양파는) ~이야 | tu = 네가 (너의) | favorita (favorito) = 제일 좋아하는 것
-- Es que = 실은 ~거든 | a las nueve = 아홉 시에 | voy (ir) = (나는) 가 | al (a + el) = ~에 | cine = 영화관 | con = ~랑 | Ana = 아나 (이름)
+- Es que = 실은 ~거든 | a las = ~시에 | nueve = 9 (시) | voy (ir) = (나는) 가 | al (a + el) = ~에 | cine = 영화관 | con = ~랑 | Ana = 아나 (이름)
 - Órale = 오 (놀라는 말)
 - Es (ser) = (그거) ~야 | una (un) = 한 (번의) | cita = 데이트
 - Qué = 무엇을 | significa (significar) = 뜻해 | cita = 데이트
 - Significa (significar) = ~를 뜻해 | tacos (taco) = 타코 | sin = ~를 뺀 | cebolla = 양파 | amigo = 친구야
-- Es que = 실은 ~거든 | a las diez = 열 시에 | voy (ir) = (나는) 가 | a = ~에 | un = 어떤 | concierto = 콘서트 | con = ~랑 | Ana = 아나 (이름)
+- Es que = 실은 ~거든 | a las = ~시에 | diez = 10 (시) | voy (ir) = (나는) 가 | a = ~에 | un = 어떤 | concierto = 콘서트 | con = ~랑 | Ana = 아나 (이름)

@@ -34,8 +34,8 @@
 - Bueno = 그럼 | el = 그 (남성 정관사) | pastel = 케이크
 - Otro = 한 잔 더 | café = 커피 | joven = 총각 (젊은이를 부르는 말)
 - Ya = 벌써 | lleva (llevar) = (손님은) ~째예요 | tres = 세 (잔)
-- No = 아뇨, 괜찮아요 | gracias = 고맙습니다
-- Llevo (llevar) = (저는) ~째예요 | una (un) = 한 | hora = 시간 | esperando (esperar) = 기다리고 있는
+- No gracias = 아뇨, 괜찮아요
+- Llevo (llevar) = (저는) ~째예요 | una (un) = 한 | hora = 시간 | esperando (esperar) = 기다리는 중
 - A = ~를 (사람 앞에 붙는 말) | su = 손님의 | novia = 여자 친구
 - Uy = 저런 | ya no = 이제 안 | va a (ir a) = (그 사람은) ~할 거예요 | venir = 오다
 - No = 아뇨 | la = 그 (여성 정관사) | cuenta = 계산서
@@ -44,7 +44,7 @@
 - Enseguida = 바로요
 - Esa (ese) = 그 친구는 (계산서) | siempre = 꼭, 언제나 | llega (llegar) = 와요
 - Ya = 벌써 | lleva (llevar) = (손님은) ~째예요 | dos = 두 (잔)
-- Llevo (llevar) = (저는) ~째예요 | media hora = 30분 | esperando (esperar) = 기다리고 있는
+- Llevo (llevar) = (저는) ~째예요 | media hora = 30분 | esperando (esperar) = 기다리는 중
 - Una (un) = 하나 | comida = 점심 정식
 - Son (ser) = (금액이) ~예요 | noventa = 90 | pesos (peso) = 페소
 - Aquí = 여기는 | no = 안 돼요 | joven = 총각 (젊은이를 부르는 말)
@@ -53,13 +53,13 @@
 - Bueno = 자 | dónde = 어디서 | lavo (lavar) = (제가) 씻을까요 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시들
 - No hombre = 에이, 무슨
 - Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금 인출기 | en = ~에 | la = 그 (여성 정관사) | farmacia = 약국
-- Qué = 정말 (감탄) | bueno = 다행인
+- Qué bueno = 다행이다
 - Ahorita = 금방 | vengo (venir) = (제가) 올게요
-- Si = ~하면 | no = 안 | sirve (servir) = (기계가) 작동해요 | aquí = 여기 | están (estar) = 있어요 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시들
+- Si = ~하면 | no sirve (servir) = 안 돼요, 고장 났어요 | aquí = 여기 | están (estar) = 있어요 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시들
 - Son (ser) = (금액이) ~예요 | ochenta = 80 | pesos (peso) = 페소
 - Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금 인출기 | en = ~에 | el = 그 (남성 정관사) | metro = 지하철역
 - Qué = 무엇을 | me = 저에게 | recomienda (recomendar) = 추천하세요 | de = ~할 것으로 | comer = 먹다
-- Hoy = 오늘은 | no = ~ 않다 | quiero (querer) = (저는) 원해요 | carne = 고기
+- Hoy = 오늘은 | no = ~지 않아요 | quiero (querer) = (저는) 원해요 | carne = 고기
 - Las (la) = 그 (여성 복수 정관사) | enchiladas (enchilada) = 엔칠라다 (소스를 끼얹은 토르티야 요리) | de = ~를 넣은 | pollo = 닭고기
 - Pero = 그런데 | el = 그 (남성 정관사) | pollo = 닭 | es (ser) = ~예요 | carne = 고기 | no = 그렇죠?
 - El = 그 (남성 정관사) | pollo = 닭

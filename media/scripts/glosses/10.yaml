@@ -1,15 +1,15 @@
-- Me = 저는 (저에게) | gusta (gustar) = ~이 좋아요 | la = 그 (여성 정관사) | comida = 음식 | mexicana (mexicano) = 멕시코의
-- Me = 저는 (저에게) | gusta (gustar) = ~이 좋아요 | el = 그 (남성 정관사) | picante = 매운맛
-- Me = 저는 (저에게) | gusta (gustar) = ~이 좋아요 | la = 그 (여성 정관사) | música = 음악
-- Me = 저는 (저에게) | gusta (gustar) = ~가 좋아요 | cocinar = 요리하기
-- Qué = 어떤 | comida = 음식 | te = 너는 (너에게) | gusta (gustar) = ~이 좋아
-- Te = 너는 (너에게) | gustan (gustar) = ~이 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
-- Te = 너는 (너에게) | gustan (gustar) = ~가 좋아 | los (el) = 그 (남성 복수 정관사) | churros (churro) = 추로스
-- Te = 너는 (너에게) | gustan (gustar) = ~가 좋아 | las (la) = 그 (여성 복수 정관사) | quesadillas (quesadilla) = 케사디야
-- Te = 너는 (너에게) | gustan (gustar) = ~이 좋아 | los (el) = 그 (남성 복수 정관사) | mariscos (marisco) = 해산물
-- Mira (mirar) = 봐 | un = 한 (곳) | puesto = 가게, 노점 | de = ~을 파는 | tamales (tamal) = 타말
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | la = 그 (여성 정관사) | comida = 음식 | mexicana (mexicano) = 멕시코의
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | el = 그 (남성 정관사) | picante = 매운맛
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | la = 그 (여성 정관사) | música = 음악
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | cocinar = 요리하기
+- Qué = 어떤 | comida = 음식 | te = 너에게 | gusta (gustar) = 마음에 들어, 좋아
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | churros (churro) = 추로스
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | las (la) = 그 (여성 복수 정관사) | quesadillas (quesadilla) = 케사디야
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | mariscos (marisco) = 해산물
+- Mira (mirar) = 봐 | un = 한 (곳) | puesto = 가게, 노점 | de = ~을 파는 | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Prefiero (preferir) = (저는) ~가 더 좋아요 | el = 그 (agua 앞에서는 la 대신 el) | agua = 음료 | de = ~로 만든 | jamaica = 히비스커스
-- Prefiero (preferir) = (저는) ~가 더 좋아요 | la = 그 (여성 정관사) | salsa = 살사 (소스) | verde = 초록색의
+- Prefiero (preferir) = (저는) ~가 더 좋아요 | la = 그 (여성 정관사) | salsa = 살사 (소스) | verde = 초록색
 - Prefiero (preferir) = (저는) ~가 더 좋아요 | los (el) = 그 (남성 복수 정관사) | tacos (taco) = 타코
 - Prefiero (preferir) = (저는) ~가 더 좋아요 | algo = 뭔가 | dulce = 달콤한
 - Prefieres (preferir) = (너는) ~가 더 좋아 | horchata = 오르차타 (달콤한 쌀 음료) | o = 아니면 | jamaica = 히비스커스 음료
@@ -29,7 +29,7 @@
 - Para = ~를 위해서는 | el = 그 (남성 정관사) | postre = 디저트 | tengo (tener) = (나는) 있어 | otro = 또 하나의 | estómago = 배, 위
 - Seis = 여섯 (접시)
 - El = 그 (남성 정관사) | mole = 몰레 (고추와 향신료 소스 요리)
-- Oye (oír) = 저기 | Junho = 준호 (이름) | te = 너는 (너에게) | gustan (gustar) = ~이 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말
+- Oye (oír) = 저기 | Junho = 준호 (이름) | te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Más o menos = 그저 그래
 - Este = 이것 | de = ~를 넣은 | pollo = 닭고기 | está (estar) = (상태가) ~해 | muy = 너무 | duro = 질긴
 - Duro = 질긴
@@ -40,15 +40,15 @@
 - Mira (mirar) = 봐 | se abre (abrir) = 벗기는 거야 | así = 이렇게
 - Prueba (probar) = 먹어 봐 | ahora = 이제
 - Ah = 아
-- Ahora sí = 이제야 | me = 나는 (나에게) | gustan (gustar) = ~이 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말
+- Ahora sí = 이제야 | me = 나에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Este = 이것 | de = ~를 넣은 | queso = 치즈 | está (estar) = (상태가) ~해 | muy = 너무 | duro = 질긴
 - Pero = 근데 | ya = 벌써 | me comí (comerse) = (내가) 먹어 버렸어 | tres = 세 개
 - Te = 너에게 | invito (invitar) = (내가) 사 줄게 | un = 한 (잔) | agua = 음료
 - De = ~로 만든 | tamarindo = 타마린드 (새콤한 열매)
 - Qué = 무슨 | fruta = 과일 | es (ser) = (그게) ~이야
-- No es (ser) = ~이 아니야 | fruta = 과일 | es (ser) = ~이야 | una (un) = 하나의 | flor = 꽃
+- No es (ser) = ~이 아니야 | fruta = 과일 | es (ser) = ~이야 | una (un) = 하나의 (여성 부정관사) | flor = 꽃
 - Para = ~가 마실 것은 | mí = 나 | horchata = 오르차타 (달콤한 쌀 음료)
-- Entonces = 그럼 | me = 나에게 | estás (estar) = (너는) ~하고 있어 | regalando (regalar) = 선물하고 있는 | flores (flor) = 꽃
+- Entonces = 그럼 | me = 나에게 | estás (estar) = (너는) ~하고 있어 | regalando (regalar) = 선물하는 중 | flores (flor) = 꽃
 - Pues = 뭐 | sí = 그렇지
 - Un = 1 | litro = 리터 | de = ~의 | flores (flor) = 꽃
 - Ya = 벌써 | estás (estar) = (너는 상태가) ~해 | más = 더 | rojo = 빨간 | que = ~보다 | mi = 내 | agua = 음료
@@ -56,7 +56,7 @@
 - Medio = 반 | litro = 리터 | de = ~의 | flores (flor) = 꽃
 - Prueba (probar) = 먹어 봐 | esto = 이것 | amigo = 친구
 - Es (ser) = (이건) ~이야 | de = ~에서 온 것 | Oaxaca = 오아하카 (지명)
-- Me = 나는 (나에게) | gusta (gustar) = ~이 마음에 들어 | el = 그 (남성 정관사) | sabor = 맛
+- Me = 나에게 | gusta (gustar) = 마음에 들어, 좋아 | el = 그 (남성 정관사) | sabor = 맛
 - Qué = 뭐가 | tiene (tener) = (여기에) 들어 있어
 - Limón = 라임 | y = ~이랑 | ajo = 마늘
 - Son (ser) = (그것들은) ~야 | chapulines (chapulín) = 메뚜기
@@ -70,10 +70,10 @@
 - Limón = 라임 | y = ~이랑 | chile = 고추
 - Cacahuates (cacahuate) = 땅콩
 - No = 아니 | son (ser) = (그것들은) ~이야 | insectos (insecto) = 곤충
-- Doña = ~ 아주머니 (여성 존칭) | Carmen = 카르멘 (이름)
+- Doña = ~ 님 (여자 어른 이름 앞 존칭) | Carmen = 카르멘 (이름)
 - Este = 이 | puesto = 가게, 노점 | es (ser) = ~이에요 | suyo = 아주머니의 것
 - Sí = 그렇단다 | hija = 얘야 (본뜻은 딸)
-- Te = 너는 (너에게) | gustan (gustar) = ~가 좋아 | las (la) = 그 (여성 복수 정관사) | tostadas (tostada) = 토스타다 (바삭한 토르티야 요리)
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | las (la) = 그 (여성 복수 정관사) | tostadas (tostada) = 토스타다 (바삭한 토르티야 요리)
 - Mucho = 아주 많이요
 - Cuánto = 얼마 | cuesta (costar) = (값이) ~예요 | cada una (cada uno) = 하나에
 - Para = ~한테는 | ti = 너 | nada = 공짜 (아무것도 안 받아)
@@ -82,5 +82,5 @@
 - Claro = 그럼
 - Y = 그리고 | la = 그 (여성 정관사) | familia = 가족, 식구 | ayuda (ayudar) = 일손을 돕지
 - Pica (picar) = (네가) 잘게 썰렴 | la = 그 (여성 정관사) | cebolla = 양파
-- Te = 너는 (너에게) | gustan (gustar) = ~가 좋아 | las (la) = 그 (여성 복수 정관사) | enchiladas (enchilada) = 엔칠라다 (소스를 끼얹은 토르티야 요리)
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | las (la) = 그 (여성 복수 정관사) | enchiladas (enchilada) = 엔칠라다 (소스를 끼얹은 토르티야 요리)
 - Pica (picar) = (네가) 잘게 썰렴 | el = 그 (남성 정관사) | cilantro = 고수

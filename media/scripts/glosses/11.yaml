@@ -3,7 +3,7 @@
 - Dónde = 어디에 | está (estar) = 있어요 | la = 그 (여성 정관사) | catedral = 대성당
 - Dónde = 어디에 | está (estar) = 있어요 | la = 그 (여성 정관사) | salida = 출구
 - Dígame (decir) = (제게) 말씀하세요 | qué = 무엇을 | busca (buscar) = 찾으세요
-- Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금인출기 | por aquí = 이 근처에
+- Hay (haber) = 있어요 | un = 한 (대) | cajero = 현금 인출기 | por aquí = 이 근처에
 - Hay (haber) = 있어요 | una (un) = 한 (곳) | farmacia = 약국 | por aquí = 이 근처에
 - Hay (haber) = 있어요 | un = 한 (곳) | mercado = 시장 | por aquí = 이 근처에
 - Hay (haber) = 있어요 | una (un) = 한 (곳) | panadería = 빵집 | por aquí = 이 근처에
@@ -31,7 +31,7 @@
 - Aceptan (aceptar) = (가게에서) 받아요 | tarjeta = 카드
 - No = 아뇨 | joven = 손님 (젊은이를 부르는 말)
 - Solo = ~만 | efectivo = 현금
-- Uy = 앗 | no = 안 | traigo (traer) = (제가) 가지고 있어요
+- Uy = 앗 | no traigo (traer) = (지금 제게) 없어요
 - A = ~ 떨어진 곳에 | una (un) = 한 | cuadra = 블록 | al lado de = ~ 옆에 | la = 그 (여성 정관사) | farmacia = 약국
 - Ahorita = 금방 | vengo (venir) = (제가) 올게요
 - Le = 사장님께 | dejo (dejar) = (제가) 맡겨 둘까요 | mi = 제 | mochila = 배낭
@@ -39,7 +39,7 @@
 - Con = ~가 있으니 | mi = 내 | salsa = 살사 (소스) | todos (todo) = 다들 | regresan (regresar) = (다들) 돌아와요
 - A = ~ 떨어진 곳에 | tres = 세 | cuadras (cuadra) = 블록 | al lado del (al lado de) = ~ 옆에 | hotel = 호텔
 - Mina = 미나 (이름) | sin = ~ 없이는 | lentes = 안경 | no = 못 | veo (ver) = (내가) 봐요 | el = 그 (남성 정관사) | mapa = 지도
-- Qué = 무엇을 | busca (buscar) = 찾으세요 | don = 남자 어른 이름 앞의 존칭 | Ernesto = 에르네스토 (이름)
+- Qué = 무엇을 | busca (buscar) = 찾으세요 | don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
 - La = 그 (여성 정관사) | panadería = 빵집 | nueva (nuevo) = 새로 생긴
 - Ah = 아 | siga (seguir) = 계속 가세요 | derecho = 똑바로, 쭉 | dos = 두 | cuadras (cuadra) = 블록
 - Y = 그런데 | usted = 미나 씨는 (상대를 높이는 말) | cómo = 어떻게 | sabe (saber) = 아세요
@@ -51,18 +51,18 @@
 - Aquí = 여기 | pero = 하지만 | hoy = 오늘은 | está (estar) = (역이) ~ 상태예요 | cerrado = 닫힌
 - Cerrado = 닫힌
 - Por qué = 왜요
-- Hay (haber) = 있어요 | un = 하나의 | concierto = 콘서트 | gratis = 무료인
+- Hay (haber) = 있어요 | un = 하나의 (남성 부정관사) | concierto = 콘서트 | gratis = 무료
 - Y = 그럼 ~은요 | la = 그 (여성 정관사) | otra (otro) = 다른 | estación = 역
 - Está (estar) = (그 역은) 있어요 | a = ~ 떨어진 곳에 | seis = 여섯 | cuadras (cuadra) = 블록 | todo derecho = 쭉 직진해서
 - Entonces = 그럼 | prefiero (preferir) = (저는) ~가 더 좋아요 | el = 그 (남성 정관사) | concierto = 콘서트
-- Hay (haber) = 있어요 | un = 하나의 | festival = 축제 | de = ~의 | tamales (tamal) = 타말 (옥수수 반죽 찜)
+- Hay (haber) = 있어요 | un = 하나의 (남성 부정관사) | festival = 축제 | de = ~의 | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Está (estar) = (그 역은) 있어요 | a = ~ 떨어진 곳에 | ocho = 여덟 | cuadras (cuadra) = 블록 | todo derecho = 쭉 직진해서
-- Entonces = 그럼 | prefiero (preferir) = (저는) ~이 더 좋아요 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (옥수수 반죽 찜)
+- Entonces = 그럼 | prefiero (preferir) = (저는) ~이 더 좋아요 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Mateo = 마테오 (이름) | hay (haber) = 있어 | un = 한 (곳) | café = 카페 | por aquí = 이 근처에
 - Muchos (mucho) = 많이 (있어)
-- Te = 너에게 | gustan (gustar) = (그것들이) 마음에 들어 | los (el) = 그 (남성 복수 정관사) | churros (churro) = 추로스
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | los (el) = 그 (남성 복수 정관사) | churros (churro) = 추로스
 - Claro = 그럼, 물론이지
-- Me = 나에게 | gusta (gustar) = (그것이) 마음에 들어 | todo = 전부 | lo = ~한 것 | dulce = 달콤한
+- Me = 나에게 | gusta (gustar) = 마음에 들어, 좋아 | todo = 전부 | lo = ~한 것 | dulce = 달콤한
 - Sigue (seguir) = (너) 계속 가 | derecho = 똑바로, 쭉
 - Hay (haber) = 있어 | uno = 하나 (카페) | enfrente del (enfrente de) = ~ 맞은편에 | banco = 은행
 - Y = 그런데 | tú = 너는 | no = 안 | vienes (venir) = (너도) 같이 가
@@ -70,5 +70,5 @@
 - Yo = 내가 | invito (invitar) = (내가) 살게
 - Vamos (ir) = (우리) 가자
 - La = 그 (여성 정관사) | dieta = 다이어트 | mañana = 내일
-- Te = 너에게 | gustan (gustar) = (그것들이) 마음에 들어 | las (la) = 그 (여성 복수 정관사) | conchas (concha) = 콘차 (조개 무늬 단빵)
+- Te = 너에게 | gustan (gustar) = 마음에 들어, 좋아 | las (la) = 그 (여성 복수 정관사) | conchas (concha) = 콘차 (조개 무늬 단빵)
 - Hay (haber) = 있어 | uno = 하나 (카페) | enfrente del (enfrente de) = ~ 맞은편에 | museo = 박물관

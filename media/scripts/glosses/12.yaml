@@ -2,7 +2,7 @@
 - A qué hora = 몇 시에 | cierra (cerrar) = (문을) 닫아요 | el = 그 (남성 정관사) | mercado = 시장
 - A qué hora = 몇 시에 | es (ser) = (일정이) 있어요 | el = 그 (남성 정관사) | desayuno = 아침 식사
 - A qué hora = 몇 시에 | salimos (salir) = (우리가) 나가요
-- Mañana = 내일 | vamos (ir) = (우리) 가자 | al = ~에 (a + el) | museo = 박물관
+- Mañana = 내일 | vamos (ir) = (우리) 가자 | al (a + el) = ~에 | museo = 박물관
 - Son (ser) = (시각이) ~이에요 | las (la) = 시각 앞에 붙는 관사 | dos = 2시 | y media = 반, 30분
 - Son (ser) = (시각이) ~이에요 | las (la) = 시각 앞에 붙는 관사 | ocho = 8시 | y cuarto = 15분
 - Son (ser) = (시각이) ~이에요 | las (la) = 시각 앞에 붙는 관사 | doce = 12시 | en punto = 정각
@@ -14,54 +14,54 @@
 - Abre (abrir) = (그곳은) 열어요 | de = ~부터 | martes = 화요일 | a = ~까지 | domingo = 일요일
 - Qué = 어떤 | horario = 운영 시간 | tiene (tener) = (박물관이) 가지고 있어 | el = 그 (남성 정관사) | museo = 박물관
 - Faltan (faltar) = (시간이) 남았어 | diez = 10분 | para = ~까지 | las (la) = 시각 앞에 붙는 관사 | ocho = 8시
-- Cierra (cerrar) = (그곳은) 닫아 | a las = ~시에 | cinco = 5 | de la tarde = 오후
+- Cierra (cerrar) = (그곳은) 닫아 | a las = ~시에 | cinco = 5 (시) | de la tarde = 오후
 - Todavía = 아직 | es (ser) = (때가) ~야 | temprano = 이른
 - Apúrate (apurarse) = (너) 서둘러 | ya = 벌써 | es (ser) = (때가) ~야 | muy = 많이 | tarde = 늦은
 - Arriba = 일어나 | Sofía = 소피아 (이름)
 - Ya = 벌써 | estoy (estar) = (나는) ~ 상태야 | lista (listo) = 준비된
 - Mina = 미나 (이름) | son (ser) = (시각이) ~야 | las (la) = 시각 앞에 붙는 관사 | seis = 6시 | de la mañana = 아침
 - Y = 그럼 | a qué hora = 몇 시에 | abre (abrir) = (문을) 열어 | el = 그 (남성 정관사) | museo = 박물관
-- A las = ~시에 | diez = 10
+- A las = ~시에 | diez = 10 (시)
 - Ay = 앗 | perdón = 미안
 - Te = 너에게 | hago (hacer) = (내가) 만들어 줄까 | un = 한 (잔) | café = 커피
 - Sí = 응 | pero = 근데 | en = ~ 뒤에 | dos = 두 | horas (hora) = 시간
 - Buenas noches = 잘 자 (밤 인사)
 - Mina = 미나 (이름) | son (ser) = (시각이) ~야 | las (la) = 시각 앞에 붙는 관사 | cinco = 5시 | de la mañana = 새벽, 오전
-- A las = ~시에 | nueve = 9
+- A las = ~시에 | nueve = 9 (시)
 - Voy a (ir a) = (내가) ~할 거야 | empezar a = ~하기 시작하다 | cocinar = 요리하다
 - Qué hora = 몇 시 | es (ser) = (지금) ~야
 - Y = 그런데 ~은 | la = 그 (여성 정관사) | comida = 점심
-- Tranquilo = 느긋하게 있어 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | cuatro = 4
-- En = ~에서는 | Corea = 한국 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | doce = 12
+- Tranquilo = 느긋하게 있어 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | cuatro = 4 (시)
+- En = ~에서는 | Corea = 한국 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | doce = 12 (시)
 - Pobre = 딱해라
 - Quieres (querer) = (너) 먹을래, 원해 | un = 한 (개) | plátano = 바나나
 - Ya = 벌써 | me comí (comerse) = (내가) 먹어 버렸어 | todos (todo) = 전부
 - Perdón = 미안해 | Diego = 디에고 (이름)
-- Tranquilo = 느긋하게 있어 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | tres = 3 | y media = 반, 30분
+- Tranquilo = 느긋하게 있어 | comemos (comer) = (우리는) 점심을 먹어 | a las = ~시에 | tres = 3 (시) | y media = 반, 30분
 - Quieres (querer) = (너) 먹을래, 원해 | un = 한 (개) | mango = 망고
 - Mina = 미나 (이름) | sabes (saber) = (너) 알아 | si = ~는지 | hoy = 오늘 | abre (abrir) = (문을) 열어 | la = 그 (여성 정관사) | lavandería = 빨래방
 - Sí = 응 | abre (abrir) = (그곳은) 열어 | de = ~부터 | nueve = 9시 | a = ~까지 | tres = 3시
 - Faltan (faltar) = (시간이) 남았어 | treinta = 30 | minutos (minuto) = 분
 - Por qué no = ~하지 그래 (권하는 말) | vas (ir) = (네가) 가 | mañana = 내일
-- Es que = 실은 ~거든 | ya no = 이제 더는 ~ 않다 | tengo (tener) = (내게) 있어 | ropa = 옷 | limpia (limpio) = 깨끗한
+- Es que = 실은 ~거든 | ya no = 이제 더는 (없어) | tengo (tener) = (내게) 있어 | ropa = 옷 | limpia (limpio) = 깨끗한
 - Oye (oír) = 잠깐 (친구에게 말 걸 때) | esa (ese) = 그거 | es (ser) = (그건) ~야 | mi = 내 | blusa = 블라우스
 - Ya = 벌써 | es (ser) = (때가) ~야 | muy = 너무 | tarde = 늦은
 - Adiós = 안녕 (헤어질 때)
 - Sí = 응 | abre (abrir) = (그곳은) 열어 | de = ~부터 | ocho = 8시 | a = ~까지 | tres = 3시
 - Oye (oír) = 잠깐 (친구에게 말 걸 때) | esa (ese) = 그거 | es (ser) = (그건) ~이야 | mi = 내 | pijama = 잠옷
 - Oye (oír) = 있잖아 (친구에게 말 걸 때) | Mateo = 마테오 (이름) | a qué hora = 몇 시에 | es (ser) = (경기가) 열려 | el = 그 (남성 정관사) | partido = 경기
-- A las = ~시에 | tres = 3
-- Mira (mirar) = (너) 봐 | son (ser) = (시각이) ~이야 | las (la) = 시각 앞에 붙는 관사 | dos = 2시 | y media = 반, 30분
-- Ese = 저, 그 | reloj = 시계 | no sirve (no servir) = (그게) 고장 났어
+- A las = ~시에 | tres = 3 (시)
+- Mira (mirar) = 봐 | son (ser) = (시각이) ~이야 | las (la) = 시각 앞에 붙는 관사 | dos = 2시 | y media = 반, 30분
+- Ese = 저, 그 | reloj = 시계 | no sirve (servir) = 안 돼, 고장 났어
 - Son (ser) = (시각이) ~야 | las (la) = 시각 앞에 붙는 관사 | cuatro = 4시
-- No puede ser = 말도 안 돼
+- No puede ser (poder) = 말도 안 돼
 - La = 그 (여성 정관사) | tele = 텔레비전 | rápido = 빨리
 - Corea = 한국 | dos = 2 (점) | México = 멕시코 | cero = 0 (점)
 - Ay = 윽
 - Esa (ese) = 저, 그 | tele = 텔레비전 | tampoco = ~도 안 | sirve (servir) = (그게) 작동해
 - Son (ser) = (시각이) ~이야 | las (la) = 시각 앞에 붙는 관사 | cuatro = 4시 | y media = 반, 30분
 - Corea = 한국 | tres = 3 (점) | México = 멕시코 | cero = 0 (점)
-- Muchas gracias = 정말 감사해요 | por = ~에 대해 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (옥수수 반죽 찜)
+- Muchas gracias = 정말 감사해요 | por = ~에 대해 | los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - De nada = 뭘요, 천만에요
 - Qué hora = 몇 시 | tiene (tener) = (가지신 시계로) ~예요 | Mina = 미나 (이름)
 - Son (ser) = (시각이) ~이에요 | las (la) = 시각 앞에 붙는 관사 | cuatro = 4시 | y cuarto = 15분
@@ -69,8 +69,8 @@
 - Tengo (tener) = (내게) 있어요 | clase = 수업 | de = ~을 배우는 | baile = 춤
 - Qué = 정말 (감탄) | bien = 좋아요, 멋져요
 - Con = ~와 함께 | quién = 누구 | va (ir) = 가세요
-- Con = ~와 함께 | don = 남자 어른 이름 앞의 존칭 | Ernesto = 에르네스토 (이름)
-- Pero = 근데 | es (ser) = (이건) ~이에요 | un = 하나의 | secreto = 비밀
+- Con = ~와 함께 | don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
+- Pero = 근데 | es (ser) = (이건) ~이에요 | un = 하나의 (남성 부정관사) | secreto = 비밀
 - Tranquila (tranquilo) = 걱정 마세요 | yo = 저는 | no = 못 | hablo (hablar) = (제가) 말해요 | español = 스페인어
 - Son (ser) = (시각이) ~이에요 | las (la) = 시각 앞에 붙는 관사 | once = 11시 | y media = 반, 30분
 - Tengo (tener) = (내게) 있어요 | clase = 수업 | de = ~를 배우는 | guitarra = 기타

@@ -1,11 +1,11 @@
-- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~로 (a + el) | centro = 시내
-- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~으로 (a + el) | metro = 지하철 (역)
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al (a + el) = ~로 | centro = 시내
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al (a + el) = ~으로 | metro = 지하철 (역)
 - Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | a = ~로 | la = 그 (여성 정관사) | terminal = 터미널
 - Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | a = ~으로 | Coyoacán = 코요아칸 (동네 이름)
 - Súbale (subir) = 어서 타세요 | hay (haber) = 있어요 | lugares (lugar) = 자리
-- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | aeropuerto = 공항
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al (a + el) = ~으로 | aeropuerto = 공항
 - Me = 저를 | lleva (llevar) = 데려다주시겠어요 | a = ~로 | esta (este) = 이 | dirección = 주소
-- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~로 (a + el) | Zócalo = 소칼로 (중앙 광장 이름)
+- Me = 저를 | lleva (llevar) = 데려다주시겠어요 | al (a + el) = ~로 | Zócalo = 소칼로 (중앙 광장 이름)
 - Me = 저를 | lleva (llevar) = 데려다주시겠어요 | a = ~로 | mi = 제 | hotel = 호텔
 - Taxi = 택시
 - A = ~로 | dónde = 어디 | va (ir) = 가세요
@@ -28,12 +28,12 @@
 - Y = 그런데 | está (estar) = (그곳은) 있어요 | muy = 많이 | lejos = 멀리
 - A = ~ 떨어진 곳에 | cinco = 다섯 (곡) | canciones (canción) = 노래
 - Yo = 내가 | le = 손님께 | aviso (avisar) = (내가) 알려 줄게요
-- Me = 저에게 | gusta (gustar) = (그것이) 마음에 들어요 | este = 이 | camión = 버스
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | este = 이 | camión = 버스
 - Diez = 10 | pesos (peso) = 페소
 - A = ~ 떨어진 곳에 | siete = 일곱 (곡) | canciones (canción) = 노래
 - Son (ser) = (요금이) ~예요 | doscientos = 200 | pesos (peso) = 페소
 - Y = 그런데 ~은요 | su = 손님의 | maleta = 여행 가방
-- No = 안 | tengo (tener) = (제가) 가지고 있어요
+- No tengo (tener) = (저는) 없어요
 - Voy por (ir por) = (제가) ~를 데리러 가요 | mi = 우리 | mamá = 엄마
 - Desde = ~에서부터 | Corea = 한국
 - Y = 그런데 | va (ir) = 가세요 | sin = ~ 없이 | flores (flor) = 꽃
@@ -48,14 +48,14 @@
 - Yo = 나 | también = ~도 | voy (ir) = (내가) 가요 | ahí = 거기
 - Entonces = 그럼 | le = 아주머니를 | ayudo (ayudar) = (제가) 도와드릴게요 | con = ~ 드는 것을 | la = 그 (여성 정관사) | canasta = 바구니
 - Qué = 정말 (감탄) | amable = 친절한
-- Son (ser) = (이것들은) ~이에요 | tamales (tamal) = 타말 (옥수수 반죽 찜) | calientitos (calientito) = 따끈따끈한
-- Uy = 어머 | no sé (no saber) = (저는) 모르겠어요 | si = ~할지 | van a (ir a) = (타말이) ~할 거예요 | llegar = 도착하다 | todos (todo) = 전부
+- Son (ser) = (이것들은) ~이에요 | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽) | calientitos (caliente) = 따끈따끈한
+- Uy = 어머 | no sé (saber) = (저는) 모르겠어요 | si = ~할지 | van a (ir a) = (타말이) ~할 거예요 | llegar = 도착하다 | todos (todo) = 전부
 - Me bajo (bajarse) = (제가) 내려요 | en = ~에서 | la = 그 (여성 정관사) | catedral = 대성당
 - Son (ser) = (모두) ~이에요 | seis = 여섯 | paradas (parada) = 정거장
 - Por fin = 드디어
-- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al = ~으로 (a + el) | estadio = 경기장
+- Este = 이 | camión = 버스 | va (ir) = (버스가) 가요 | al (a + el) = ~으로 | estadio = 경기장
 - No = 아뇨 | joven = 청년 (젊은이를 부르는 말)
-- Viene (venir) = (버스가) 와요 | del = ~에서 (de + el) | estadio = 경기장
+- Viene (venir) = (버스가) 와요 | del (de + el) = ~에서 | estadio = 경기장
 - Entonces = 그럼 | cuál = 어느 것을 | tomo (tomar) = (제가) 타요
 - El = 그것 (버스) | azul = 파란색 | ahí = 저기 | enfrente = 맞은편에서
 - Ese = 저것 | que = ~하는 (꾸미는 말을 이어요) | ya = 지금 막 | se va (irse) = (버스가) 떠나요
@@ -67,11 +67,11 @@
 - Mina = 미나 (이름)
 - No = 안 | pasa (pasar) = (버스가) 와, 지나가 | tu = 네가 탈 | camión = 버스
 - Traigo (traer) = (내가) 가져왔어 | carro = 자동차
-- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | museo = 박물관
-- Te = 너를 | llevo (llevar) = (내가) 태워 줄게 | pero = 근데 | no es (no ser) = (그건) ~가 아니야 | gratis = 공짜
+- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al (a + el) = ~으로 | museo = 박물관
+- Te = 너를 | llevo (llevar) = (내가) 태워 줄게 | pero = 근데 | no es (ser) = (그건) ~가 아니야 | gratis = 공짜
 - Cuánto = 얼마 | cuesta (costar) = (값이) ~야 | el = 그 (남성 정관사) | viaje = 한 번 타고 가는 것
 - Dos = 두 (개) | tacos (taco) = 타코 | al pastor = 파스토르 (양념 돼지고기 구이)
 - Qué = 정말 (감탄) | barato = 값이 싼
 - Y = 그리고 | de = ~으로 | propina = 팁 | un = 한 (개) | churro = 추로스
-- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al = ~으로 (a + el) | mercado = 시장
+- Señorita = ~님 (젊은 여성 존칭) | taxista = 택시 기사 | me = 저를 | lleva (llevar) = 데려다주시겠어요 | al (a + el) = ~으로 | mercado = 시장
 - Un = 한 (잔) | café con leche = 카페라테 (우유 넣은 커피)

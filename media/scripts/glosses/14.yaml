@@ -1,23 +1,23 @@
-- Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | Kim = 김 (이름)
+- Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | Kim = 김 (성)
 - Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | Mina = 미나 (이름)
 - Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | mi = 제 | amigo = 친구
 - Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | mi = 저희 | empresa = 회사
-- Recepción = 프런트 | en qué = 어떤 일을 | le = 손님께 | puedo (poder) = (제가) ~할 수 있을까요 | ayudar = 돕다
+- Recepción = 프런트 | en qué = 어떤 일을 | le = 손님을 | puedo (poder) = (제가) ~할 수 있을까요 | ayudar = 돕다
 - Incluye (incluir) = (요금이) 포함해요 | desayuno = 조식
 - Incluye (incluir) = (요금이) 포함해요 | impuestos (impuesto) = 세금
 - Incluye (incluir) = (요금이) 포함해요 | toallas (toalla) = 수건
 - Incluye (incluir) = (요금이) 포함해요 | transporte = 교통편
 - Son (ser) = (요금이) ~예요 | novecientos = 900 | pesos (peso) = 페소 | la noche = 하룻밤에
-- No = 안 | sirve (servir) = (그게) 작동해요 | la = 그 (여성 정관사) | regadera = 샤워기
-- No = 안 | sirve (servir) = (그게) 작동해요 | la = 그 (여성 정관사) | llave = 열쇠
-- No = 안 | sirve (servir) = (그게) 작동해요 | el = 그 (남성 정관사) | aire acondicionado = 에어컨
-- No = 안 | sirve (servir) = (그게) 작동해요 | el = 그 (남성 정관사) | elevador = 엘리베이터
+- No sirve (servir) = 안 돼요, 고장 났어요 | la = 그 (여성 정관사) | regadera = 샤워기
+- No sirve (servir) = 안 돼요, 고장 났어요 | la = 그 (여성 정관사) | llave = 열쇠
+- No sirve (servir) = 안 돼요, 고장 났어요 | el = 그 (남성 정관사) | aire acondicionado = 에어컨
+- No sirve (servir) = 안 돼요, 고장 났어요 | el = 그 (남성 정관사) | elevador = 엘리베이터
 - Hay (haber) = 있어요 | algún (alguno) = 무슨, 어떤 | problema = 문제 | con = ~에 | el = 그 (남성 정관사) | baño = 욕실
 - Cuántas (cuánto) = 몇 | noches (noche) = 박, 밤 | se queda (quedarse) = 묵으세요
-- Me = 저에게 (~해 주다) | firma (firmar) = 서명해 주시겠어요 | aquí = 여기에 | por favor = 부탁해요
+- Me = 저에게 | firma (firmar) = 서명해 주시겠어요 | aquí = 여기에 | por favor = 부탁해요
 - Su = 손님의 | cuarto = 방 | está (estar) = (방이) 있어요 | en = ~에 | la = 그 (여성 정관사) | planta baja = 1층
-- La = 그 (여성 정관사) | salida = 체크아웃 | es (ser) = (그건) ~예요 | a las = ~시에 | doce = 12
-- Bienvenida (bienvenido) = 환영해요 | a = ~에 (오신 것을) | Oaxaca = 오아하카 (도시 이름)
+- La = 그 (여성 정관사) | salida = 체크아웃 | es (ser) = (그건) ~예요 | a las = ~시에 | doce = 12 (시)
+- Bienvenida (bienvenido) = 환영해요 | a = ~에 (오신 것을) | Oaxaca = 오아하카 (지명)
 - Sí = 네 | tres = 3 | noches (noche) = 박, 밤
 - Su = 손님의 | cuarto = 방 | es (ser) = (방은) ~예요 | el = 번호 앞에 붙는 관사 | doce = 12 (호)
 - Gracias = 고맙습니다
@@ -32,40 +32,40 @@
 - Qué = 정말 (감탄) | temprano = 이른
 - Prefiero (preferir) = (저는) ~가 더 좋아요 | dormir = 잠자기
 - Mañana = 내일은 | hay (haber) = 있어요, 나와요 | chilaquiles = 칠라킬레스 (살사에 적신 토르티야 튀김) | con = ~를 올린 | queso = 치즈
-- Puede (poder) = ~해 주실 수 있어요 | llamarme (llamar) = 저에게 전화하다 | a las = ~시에 | siete = 7
+- Puede (poder) = ~해 주실 수 있어요 | llamarme (llamar) = 저에게 전화하다 | a las = ~시에 | siete = 7 (시)
 - Con gusto = 그럼요, 기꺼이요
 - Todos (todo) = 다들 | dicen (decir) = (다들) 말해요 | lo mismo = 똑같은 것을
 - Sí = 네 | de = ~부터 | siete = 7시 | a = ~까지 | ocho = 8시 | en = ~에서 | el = 그 (남성 정관사) | jardín = 정원
 - Qué = 무슨 일이 | pasó (pasar) = 생겼어요 | joven = 손님 (젊은이를 부르는 말)
-- No = 안 | sirve (servir) = (그게) 작동해요 | la = 그 (여성 정관사) | regadera = 샤워기 | del = ~의 (de + el) | cuarto = 방 | seis = 6 (호)
+- No sirve (servir) = 안 돼요, 고장 났어요 | la = 그 (여성 정관사) | regadera = 샤워기 | del (de + el) = ~의 | cuarto = 방 | seis = 6 (호)
 - Ahorita = 금방 (한참 뒤일 수도 있어요) | viene (venir) = (그 사람이) 와요 | el = 그 (남성 정관사) | plomero = 배관공
 - Ahorita = 금방 | en = ~ 뒤에 | cuántos (cuánto) = 몇 | minutos (minuto) = 분
 - En = ~ 뒤에 | unos (un) = 대략, ~쯤 | cuarenta = 40 (분)
 - Pero = 하지만 | tengo (tener) = (제게) 묻어 있어요 | champú = 샴푸 | en = ~에 | el = 그 (남성 정관사) | pelo = 머리카락
 - Ay = 아이고 | pobre = 저런, 딱해라
 - Use (usar) = 쓰세요 | el = 그 (남성 정관사) | baño = 욕실 | de = ~에 있는 | aquí = 여기
-- No = 안 | sirve (servir) = (그게) 작동해요 | la = 그 (여성 정관사) | regadera = 샤워기 | del = ~의 (de + el) | cuarto = 방 | diez = 10 (호)
+- No sirve (servir) = 안 돼요, 고장 났어요 | la = 그 (여성 정관사) | regadera = 샤워기 | del (de + el) = ~의 | cuarto = 방 | diez = 10 (호)
 - En = ~ 뒤에 | unos (un) = 대략, ~쯤 | treinta = 30 (분)
 - Tengo (tener) = (제게) 있어요 | una (un) = 한 (건) | reservación = 예약 | a nombre de = ~의 이름으로 | Mina Kim = 김미나 (이름)
 - A ver = 어디 볼까요
 - Es (ser) = (예약은) ~이에요 | para = ~로 잡힌 | mañana = 내일 | no = ~이 아니라 | para = ~로 잡힌 | hoy = 오늘
 - Ay no = 어떡해, 안 돼
-- Y = 그럼 | no hay (no haber) = 없어요 | otro = 다른 | cuarto = 방
-- Solo = ~뿐 | uno = 하나 (방) | con = ~가 있는 | balcón = 발코니 | al = ~에 (a + el) | mismo = 같은 | precio = 값
+- Y = 그럼 | no hay (haber) = 없어요 | otro = 다른 | cuarto = 방
+- Solo = ~뿐 | uno = 하나 (방) | con = ~가 있는 | balcón = 발코니 | al (a + el) = ~에 | mismo = 같은 | precio = 값
 - De verdad = 정말요
-- Qué = 정말 (감탄) | suerte = 행운
-- Fue (ser) = (그건) ~였어요 | un = 하나의 | buen (bueno) = 좋은 | error = 실수
+- Qué suerte = 운이 좋네요
+- Fue (ser) = (그건) ~였어요 | un = 하나의 (남성 부정관사) | buen (bueno) = 좋은 | error = 실수
 - Es (ser) = (예약은) ~이에요 | para = ~로 잡힌 | el = 요일 앞에 붙는 관사 | lunes = 월요일 | no = ~이 아니라 | para = ~로 잡힌 | hoy = 오늘
-- Solo = ~뿐 | uno = 하나 (방) | con = ~이 있는 | cocina = 주방 | al = ~에 (a + el) | mismo = 같은 | precio = 값
-- Mira (mirar) = (너) 봐 | Mina = 미나 (이름) | mañana = 내일 | hay (haber) = 있어 | un = 하나의 | paseo = 투어, 나들이 | a = ~으로 가는 | Monte Albán = 몬테 알반 (유적 이름)
-- A qué hora = 몇 시에 | sale (salir) = (투어가) 출발해 | del = ~에서 (de + el) | hotel = 호텔
-- A las = ~시에 | diez = 10
+- Solo = ~뿐 | uno = 하나 (방) | con = ~이 있는 | cocina = 주방 | al (a + el) = ~에 | mismo = 같은 | precio = 값
+- Mira (mirar) = 봐 | Mina = 미나 (이름) | mañana = 내일 | hay (haber) = 있어 | un = 하나의 (남성 부정관사) | paseo = 투어, 나들이 | a = ~으로 가는 | Monte Albán = 몬테 알반 (유적 이름)
+- A qué hora = 몇 시에 | sale (salir) = (투어가) 출발해 | del (de + el) = ~에서 | hotel = 호텔
+- A las = ~시에 | diez = 10 (시)
 - Son (ser) = (요금이) ~야 | seiscientos = 600 | pesos (peso) = 페소
 - Incluye (incluir) = (요금이) 포함해 | comida = 점심
 - Sí = 응 | mole negro = 몰레 네그로 (검은 소스 요리)
 - Y = 그리고 | también = ~도 | el = 그 (남성 정관사) | museo = 박물관
-- Mole = 몰레 (고추와 향신료로 만든 소스 요리)
+- Mole = 몰레 (고추와 향신료 소스 요리)
 - No = ~하지 마 | digas (decir) = (네가) 말하다 | más = 더
 - Vamos (ir) = (우리) 가자
-- A las = ~시에 | ocho = 8
+- A las = ~시에 | ocho = 8 (시)
 - Son (ser) = (요금이) ~야 | setecientos = 700 | pesos (peso) = 페소

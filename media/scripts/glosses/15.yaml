@@ -3,10 +3,10 @@
 - Vengo (venir) = (저는) 왔어요 | de = ~으로 (목적) | luna de miel = 신혼여행
 - Vengo (venir) = (저는) 왔어요 | de = ~으로 (목적) | intercambio = 교환 학생 과정
 - Cuál = 무엇 | es (ser) = ~이에요 | el = 그 (남성 정관사) | motivo = 목적 | de = ~의 | su = 본인의 (상대를 높이는 말) | viaje = 여행
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | diez = 10 | días (día) = 일, 날
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | una (un) = 한 | semana = 주
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | un = 한 | mes = 달
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | hasta = ~까지 | el = 요일 앞에 붙는 관사 | domingo = 일요일
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | diez = 10 | días (día) = 일, 날
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | una (un) = 한 | semana = 주
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | un = 한 | mes = 달
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | hasta = ~까지 | el = 요일 앞에 붙는 관사 | domingo = 일요일
 - Cuántos (cuánto) = 몇 | días (día) = 일, 날 | va a (ir a) = ~하실 거예요 | estar = 있다 | en = ~에 | México = 멕시코
 - Aquí tiene = 여기 있어요 (건네며 하는 말) | mi = 제 | pasaporte = 여권
 - Aquí tiene = 여기 있어요 (건네며 하는 말) | mi = 제 | boleto = 표, 항공권 | de regreso = 돌아가는
@@ -14,22 +14,22 @@
 - Aquí tiene = 여기 있어요 (건네며 하는 말) | mi = 제 | pase de abordar = 탑승권
 - Sus (su) = 본인의 (상대를 높이는 말) | documentos (documento) = 서류 | por favor = 부탁해요
 - Cuál = 무엇 | es (ser) = ~이에요 | el = 그 (남성 정관사) | motivo = 목적 | de = ~의 | su = 본인의 (상대를 높이는 말) | visita = 방문
-- Cuánto tiempo = 얼마 동안 | se = 상대 자신 (quedar와 함께 써요) | va a (ir a) = ~하실 거예요 | quedar (quedarse) = 머물다
-- Dónde = 어디에서 | se = 상대 자신 (hospedar와 함께 써요) | va a (ir a) = ~하실 거예요 | hospedar (hospedarse) = 묵다
+- Cuánto tiempo = 얼마 동안 | se = 본인이 (quedar와 짝을 이루는 말) | va a (ir a) = ~하실 거예요 | quedar (quedarse) = 머물다
+- Dónde = 어디에서 | se = 본인이 (hospedar와 짝을 이루는 말) | va a (ir a) = ~하실 거예요 | hospedar (hospedarse) = 묵다
 - Tiene (tener) = 가지고 계세요 | boleto = 표, 항공권 | de regreso = 돌아가는
 - Siguiente = 다음 분 | por favor = 부탁해요
 - Motivo = 목적 | de = ~의 | su = 본인의 (상대를 높이는 말) | viaje = 여행
-- Voy (ir) = (제가) 가요 | a = ~에 | Puebla = 푸에블라 (도시 이름)
-- Por = ~ 동안 | cuánto = 얼마의 | tiempo = 기간
+- Voy (ir) = (제가) 가요 | a = ~에 | Puebla = 푸에블라 (지명)
+- Por = ~ 동안 | cuánto tiempo = 얼마 동안
 - Tres = 3 | días (día) = 일, 날
 - Señorita = 젊은 여성을 부르는 말 | hay (haber) = 있어요 | un = 한 (가지) | problema = 문제
 - Un = 한 (가지) | problema = 문제
 - Cuál = 어떤 거요
 - Es (ser) = (그건) ~예요 | muy = 너무 | poco = 적은, 짧은 | para = ~을 먹기에는 | tanta (tanto) = 그렇게 많은 | comida = 음식
 - Adelante = 들어가세요
-- Voy (ir) = (제가) 가요 | a = ~에 | Oaxaca = 오아하카 (도시 이름)
+- Voy (ir) = (제가) 가요 | a = ~에 | Oaxaca = 오아하카 (지명)
 - Cinco = 5 | días (día) = 일, 날
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | diez = 10 | años (año) = 년
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | diez = 10 | años (año) = 년
 - Años (año) = 몇 년, 여러 해
 - Con = ~을 가지고 | una (un) = 한 (개) | sola (solo) = 단, 오직 | mochila = 배낭
 - Perdón = 죄송해요
@@ -40,7 +40,7 @@
 - Mire (mirar) = 보세요
 - Todo = 전부 | bien = 문제없는
 - Y = 그럼 | ahora = 이제 | a = 어서 ~하세요 | dormir = 자다
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | tres = 3 | años (año) = 년
+- Me = 저는 (quedar와 짝을 이루는 말) | voy a (ir a) = (저는) ~할 거예요 | quedar (quedarse) = 머물다 | tres = 3 | años (año) = 년
 - Tres = 3 | semanas (semana) = 주
 - El = 날짜 앞에 붙는 관사 | treinta = 30일
 - Buenas tardes = 안녕하세요 (오후 인사)
@@ -57,10 +57,10 @@
 - Vengo (venir) = (저는) 왔어요 | de = ~차 (목적) | visita = 방문 | a = ~하러 | ver = 만나다 | a = ~를 (사람 앞에) | una (un) = 한 (명) | amiga (amigo) = 친구 (여자)
 - Tiene (tener) = 가지고 계세요 | la = 그 (여성 정관사) | dirección = 주소
 - En = ~ 안에 | mi = 제 | celular = 휴대폰
-- Ay = 앗 | no tiene (no tener) = (휴대폰에) 없어요 | pila = 배터리
+- Ay = 앗 | no tiene (tener) = (휴대폰에) 없어요 | pila = 배터리
 - Tranquila (tranquilo) = 괜찮아요, 진정하세요
 - No = 안 | la = 그것을 (주소) | trae (traer) = 가지고 오셨어요 | en = ~에 적어서 | papel = 종이
-- Sí = 네, 응 (긍정의 대답)
+- Sí = 네, 응
 - Mi = 우리 | mamá = 엄마 | la = 그것을 (주소) | puso (poner) = (엄마가) 넣었어요 | en = ~ 안에 | mi = 제 | mochila = 배낭
 - Pase (pasar) = 들어가세요
 - Y = 그리고 | llame (llamar) = 전화하세요 | a = ~에 | su = 본인의 (상대를 높이는 말) | casa = 집 | eh = 알았죠 (당부하는 말)
@@ -73,5 +73,5 @@
 - Esa (ese) = 저것 (줄) | muy = 엄청 | larga (largo) = 긴
 - Uy = 이런
 - Ahí = 저기서 | van (ir) = (휴가가) 가 버리네 | mis (mi) = 내 | vacaciones = 휴가
-- Me = 나 자신 (quedar와 함께 써요) | voy a (ir a) = (나는) ~할 거야 | quedar (quedarse) = 머물다 | dos = 2 | semanas (semana) = 주
+- Me = 나는 (quedar와 짝을 이루는 말) | voy a (ir a) = (나는) ~할 거야 | quedar (quedarse) = 머물다 | dos = 2 | semanas (semana) = 주
 - A la izquierda = 왼쪽에

@@ -4,22 +4,22 @@
 - Estoy (estar) = (저는) ~하고 있어요 | buscando (buscar) = 찾는 중 | un = 한 (개) | regalo = 선물
 - Pásele (pasar) = 어서 들어오세요
 - Qué = 무엇을 | anda (andar) = ~하고 계세요 | buscando (buscar) = 찾는 중
-- Tiene (tener) = 있으세요 | una (un) = 하나의 | talla = 사이즈 | más = 더 | grande = 큰
-- Tiene (tener) = 있으세요 | una (un) = 하나의 | talla = 사이즈 | más = 더 | chica (chico) = 작은
-- Tiene (tener) = 있으세요 | una (un) = 하나의 | talla = 사이즈 | más = 더 | amplia (amplio) = 넉넉한
-- Tiene (tener) = 있으세요 | una (un) = 하나의 | talla = 사이즈 | más = 더 | ajustada (ajustado) = 몸에 붙는
+- Tiene (tener) = 있으세요 | una (un) = 하나의 (여성 부정관사) | talla = 사이즈 | más = 더 | grande = 큰
+- Tiene (tener) = 있으세요 | una (un) = 하나의 (여성 부정관사) | talla = 사이즈 | más = 더 | chica (chico) = 작은
+- Tiene (tener) = 있으세요 | una (un) = 하나의 (여성 부정관사) | talla = 사이즈 | más = 더 | amplia (amplio) = 넉넉한
+- Tiene (tener) = 있으세요 | una (un) = 하나의 (여성 부정관사) | talla = 사이즈 | más = 더 | ajustada (ajustado) = 몸에 붙는
 - Le = 손님께 | queda (quedar) = (옷이) ~하게 맞아요 | un poco = 조금 | apretada (apretado) = 꽉 끼는 | no = 그렇죠 (확인하는 말)
 - Me llevo (llevarse) = (제가) 살게요, 가져갈게요 | esta (este) = 이것
 - Me llevo (llevarse) = (제가) 살게요, 가져갈게요 | la = 그것 (여성 명사 대신) | blanca (blanco) = 흰
-- Me llevo (llevarse) = (제가) 살게요, 가져갈게요 | las dos = 둘 다
+- Me llevo (llevarse) = (제가) 살게요, 가져갈게요 | las dos (los dos) = 둘 다
 - Me llevo (llevarse) = (제가) 살게요, 가져갈게요 | este = 이 | sombrero = 챙 넓은 모자
 - Entonces = 그럼 | cuál = 어느 것을 | se lleva (llevarse) = 사 가시겠어요
 - Pásele (pasar) = 어서 들어오세요 | pregunte (preguntar) = 물어보세요 | sin compromiso = 부담 없이
 - En = ~으로 | qué = 무슨 | color = 색 | lo = 그것을 | quiere (querer) = 원하세요
-- Se = 손님 몸에 | lo = 그것을 | puede (poder) = ~하셔도 돼요 | probar (probarse) = 입어 보다 | aquí = 여기 | atrás = 뒤에서
+- Se = 손님이 (probar와 짝을 이루는 말) | lo = 그것을 | puede (poder) = ~하셔도 돼요 | probar (probarse) = 입어 보다 | aquí = 여기 | atrás = 뒤에서
 - A ver = 어디 봐요 | cómo = 어떻게 | le = 손님께 | quedó (quedar) = (옷이) 맞았어요
 - Es (ser) = (일이) ~해요 | urgente = 급한
-- Ya veo = (내가) 보니 알겠네요
+- Ya veo (ver) = (내가) 보니 알겠네요
 - Salsa = 살사 (소스) | verde = 초록색
 - Sí = 네
 - Tiene (tener) = 있으세요 | una (uno) = 하나 (티셔츠) | blanca (blanco) = 흰
@@ -34,7 +34,7 @@
 - Cómo = 어떻게 | le = 손님께 | quedó (quedar) = (옷이) 맞았어요 | la = 그 (여성 정관사) | camisa = 셔츠
 - No = 안 | cierra (cerrar) = (옷이) 잠겨요
 - Sí = 네 | pero = 근데 | solo = ~만 | en = ~으로 (색) | amarillo = 노란색
-- Está bien = 괜찮아요
+- Está bien (estar bien) = 괜찮아요
 - En = ~에서는 | Corea = 한국 | uso (usar) = (저는) 입어요 | mediana (mediano) = 중간 사이즈
 - Cuántos (cuánto) = 몇 개 | tacos (taco) = 타코 | comió (comer) = 드셨어요 | hoy = 오늘
 - Solo = 겨우, ~밖에 | nueve = 아홉 (개)
@@ -46,7 +46,7 @@
 - Cuánto = 얼마 | es (ser) = (값이) ~예요
 - Seiscientos = 600 (페소)
 - Está (estar) = (옷이) ~되어 있어요 | bordada (bordado) = 수놓인 | a mano = 손으로
-- Está (estar) = (값이) ~하네요 | un poquito = 아주 조금 | cara (caro) = 비싼
+- Está (estar) = (값이) ~하네요 | un poquito (un poco) = 아주 조금 | cara (caro) = 비싼
 - Es (ser) = (그게) ~이에요 | lo menos = 제일 싸게 주는 값
 - La = 그것을 (블라우스) | hizo (hacer) = (어머니가) 만들었어요 | mi = 우리 | mamá = 어머니
 - Tardó (tardar) = (어머니가 만드는 데) 걸렸어요 | dos = 2 | semanas (semana) = 주
@@ -57,15 +57,15 @@
 - Qué = 정말 (감탄) | frío = 추위, 추워요
 - Uy = 이런 | ya = 벌써 | se acabaron (acabarse) = (그것들이) 다 팔렸어요
 - Pero = 하지만 | tengo (tener) = (제게) 있어요 | un = 한 (벌) | suéter = 스웨터
-- Me = 제 몸에 | lo = 그것을 | puedo (poder) = (제가) ~해도 돼요 | probar (probarse) = 입어 보다
+- Me = 제가 (probar와 짝을 이루는 말) | lo = 그것을 | puedo (poder) = (제가) ~해도 돼요 | probar (probarse) = 입어 보다
 - Claro = 그럼요
 - Se (le) = 손님께 | lo = 그것을 | dejo (dejar) = (제가) 깎아서 드릴게요 | en = ~에 (값) | trescientos = 300 (페소)
-- Qué = 정말 (감탄) | calientito = 포근하고 따뜻한
+- Qué = 정말 (감탄) | calientito (caliente) = 포근하고 따뜻한
 - Quiere (querer) = 원하세요 | bolsa = 봉투
-- No = 아뇨 | ya no = 이제 더는 안 | me = 제 몸에서 | lo = 그것을 | quito (quitarse) = (제가) 벗어요
+- No = 아뇨 | ya no = 이제 더는 안 | me = 제가 (quito와 짝을 이루는 말) | lo = 그것을 | quito (quitarse) = (제가) 벗어요
 - Pero = 하지만 | tengo (tener) = (제게) 있어요 | un = 한 (벌) | poncho = 판초 (망토 모양 겉옷)
 - Se (le) = 손님께 | lo = 그것을 | dejo (dejar) = (제가) 깎아서 드릴게요 | en = ~에 (값) | cuatrocientos = 400 (페소)
-- Me = 저에게 | gusta (gustar) = (그것이) 마음에 들어요 | esta (este) = 이것
+- Me = 저에게 | gusta (gustar) = 마음에 들어요, 좋아요 | esta (este) = 이것
 - Esa (ese) = 그것 | ya = 이미 | es (ser) = (그건) ~이에요 | de = ~용 | niño = 어린이
 - Para = ~를 위한 | quién = 누구 | es (ser) = (그건) ~예요
 - Para = ~를 위한 | mi = 우리 | perro = 강아지, 개

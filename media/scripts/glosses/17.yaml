@@ -1,29 +1,29 @@
 - Estoy (estar) = (저는 지금) ~해요 | muy = 정말 | feliz = 행복한
-- Estoy (estar) = (나는 지금) ~해요 | muy = 너무 | triste = 슬픈, 속상한
+- Estoy (estar) = (저는 지금) ~해요 | muy = 너무 | triste = 슬픈, 속상한
 - Estoy (estar) = (저는 지금) ~해요 | muy = 아주 | a gusto = 편안한
 - Estoy (estar) = (저는 지금) ~해요 | muy = 많이 | mal = 상태가 안 좋은
 - Y = 웬 ~야 (이유를 묻는 말) | esa (ese) = 그 | sonrisa = 미소
 - Cómo = 어떻게 | estás (estar) = (너는 기분이) ~해
-- Tengo (tener) = (나는) 느껴요 | mucha (mucho) = 심한 | hambre = 배고픔
+- Tengo (tener) = (저는) 느껴요 | mucha (mucho) = 심한 | hambre = 배고픔
 - Tengo (tener) = (저는) 느껴요 | mucha (mucho) = 심한 | sed = 갈증
 - Tengo (tener) = (저는) 느껴요 | mucho = 심한 | sueño = 졸음
 - Tengo (tener) = (저는) 느껴요 | un poco de = 약간의 | miedo = 두려움
 - Ese = 그 | ruido = 소리 | fue (ser) = (그게) ~였어 | tu = 네 | estómago = 배
-- Me = 저에게 | da (dar) = (그 일이) 느끼게 해요 | pena = 쑥스러움 | hablar = 말하기 | en = ~로 (언어) | español = 스페인어
-- Me = 저에게 | da (dar) = (그 일이) 느끼게 해요 | pena = 쑥스러움 | bailar = 춤추기
-- Me = 저에게 | da (dar) = (그 일이) 느끼게 해요 | pena = 쑥스러움 | preguntar = 물어보기
-- Me = 저에게 | da (dar) = (그 일이) 느끼게 해요 | pena = 쑥스러움 | cantar = 노래하기 | en público = 사람들 앞에서
+- Me = 저는 (저에게) | da pena (dar pena) = 쑥스러워요 | hablar = 말하기 | en = ~로 (언어) | español = 스페인어
+- Me = 저는 (저에게) | da pena (dar pena) = 쑥스러워요 | bailar = 춤추기
+- Me = 저는 (저에게) | da pena (dar pena) = 쑥스러워요 | preguntar = 물어보기
+- Me = 저는 (저에게) | da pena (dar pena) = 쑥스러워요 | cantar = 노래하기 | en público = 사람들 앞에서
 - Por qué = 왜 | me = 나한테 | contestas (contestar) = (네가) 대답해 | en = ~로 (언어) | inglés = 영어
-- Qué tienes = (너) 왜 그래, 무슨 일이야
+- Qué tienes (tener) = (너) 왜 그래, 무슨 일이야
 - Estás (estar) = (너는 지금) ~해 | bien = 괜찮은
-- No te preocupes (no preocuparse) = (너) 걱정하지 마 | no pasa nada = 별일 아니야
+- No te preocupes (preocuparse) = (너) 걱정하지 마 | no pasa nada (pasar) = 별일 아니야
 - Qué bueno = 잘됐다
-- Me = 나에게 | da (dar) = (그 일이) 느끼게 해 | mucho = 큰 | gusto = 기쁨
+- Me = 나는 (나에게) | da mucho gusto (dar gusto) = 정말 기뻐
 - Ánimo = 기운 내 | échale ganas (echarle ganas) = 파이팅, 힘내서 해 봐
 - Y = 웬 ~야 (이유를 묻는 말) | esa (ese) = 그 | sonrisa = 미소 | Mina = 미나 (이름)
 - Hoy = 오늘 | pedí (pedir) = (내가) 주문했어 | sin = ~ 없이 | traductor = 번역기
 - Y = 그래서 | qué = 무엇을 | pediste (pedir) = (네가) 시켰어
-- Dos = 두 (개) | tamales (tamal) = 타말 (옥수수 반죽 찜)
+- Dos = 두 (개) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
 - Pero = 근데 | me = 나에게 | dieron (dar) = (가게에서) 줬어 | doce = 열두 (개)
 - Y = 그럼 | qué = 무엇을 | vas a (ir a) = (너는) ~할 거야 | hacer = 하다 | con = ~을 가지고 | tanta (tanto) = 그렇게 많은 | comida = 음식
 - Pues = 그야, 뭐 | compartir = 나눠 먹다
@@ -35,13 +35,13 @@
 - Desde = ~부터 | qué hora = 몇 시 | no = 안 | comes (comer) = (네가) 먹고 있어
 - Desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | ocho = 8시 | de la mañana = 아침
 - Con razón = 어쩐지
-- Mira (mirar) = (너) 봐 | ahí = 저기서 | venden (vender) = (사람들이) 팔아 | elotes (elote) = 옥수수
+- Mira (mirar) = 봐 | ahí = 저기서 | venden (vender) = (사람들이) 팔아 | elotes (elote) = 옥수수
 - Mateo = 마테오 (이름) | eres (ser) = (너는) ~야 | mi = 내 | mejor = 최고의 | amigo = 친구
 - Oye (oír) = 야 (친구를 부르는 말) | espérame (esperar) = (너) 나 좀 기다려
 - Desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | once = 11시 | de la mañana = 오전
-- Mira (mirar) = (너) 봐 | ahí = 저기서 | venden (vender) = (사람들이) 팔아 | tortas (torta) = 토르타 (멕시코식 샌드위치)
+- Mira (mirar) = 봐 | ahí = 저기서 | venden (vender) = (사람들이) 팔아 | tortas (torta) = 토르타 (멕시코식 샌드위치)
 - Hoy = 오늘 | casi = 거의 | no = 안 | hablaste (hablar) = (네가) 말했어
-- Es que = 실은 ~거든 | me = 나에게 | da (dar) = (그 일이) 느끼게 해 | pena = 쑥스러움 | hablar = 말하기 | en = ~로 (언어) | español = 스페인어
+- Es que = 실은 ~거든 | me = 나는 (나에게) | da pena (dar pena) = 쑥스러워 | hablar = 말하기 | en = ~로 (언어) | español = 스페인어
 - A mí = 나에게 | también = ~도 (그래) | en = ~로 할 때 | coreano = 한국어
 - A ti = 너에게도 (그렇다고)
 - En serio = 진짜
@@ -49,7 +49,7 @@
 - Y = 그래서 | qué = 무엇을, 어떻게 | hizo (hacer) = (선생님이) 하셨어
 - Nada = 별일 없었어, 그냥 | me = 나에게 | dio (dar) = (선생님이) 주셨어 | un = 한 (개) | chocolate = 초콜릿
 - Entonces = 그럼 | voy a (ir a) = (나는) ~할 거야 | hablar = 말하다 | más = 더 많이
-- El = 요일 앞에 붙는 관사 | lunes = 월요일 | le = 그분께 | dije (decir) = (내가) ~이라고 했어 | pescado = 생선 | a = ~께 | mi = 우리 | maestro = 선생님
+- El = ~에 (요일 앞 관사) | lunes = 월요일 | le = 그분께 | dije (decir) = (내가) ~이라고 했어 | pescado = 생선 | a = ~께 | mi = 우리 | maestro = 선생님
 - Nada = 별일 없었어, 그냥 | me = 나에게 | dio (dar) = (선생님이) 주셨어 | una (un) = 한 (개) | manzana = 사과
 - Mi = 우리 | mamá = 엄마 | no = 안 | contesta (contestar) = (엄마가) 전화를 받아
 - Es (ser) = (그게) ~이야 | algo = 어떤 일 | importante = 중요한
@@ -66,10 +66,10 @@
 - Se ve (verse) = ~해 보이세요 | cansada (cansado) = 피곤한
 - Hoy = 오늘 | vi (ver) = (제가) 봤어요 | cuatro = 네 (군데) | museos (museo) = 박물관
 - Descanse (descansar) = 쉬세요
-- La = 미나 씨를 (존대하는 여성) | despierto (despertar) = (내가) 깨워 줄게요 | en = ~ 뒤에 | diez = 10 | minutos (minuto) = 분
+- La = 미나 씨를 (높임) | despierto (despertar) = (내가) 깨워 줄게요 | en = ~ 뒤에 | diez = 10 | minutos (minuto) = 분
 - Qué = 정말 (감탄) | amable = 친절한
-- Don = 남자 어른 이름 앞의 존칭 | Ernesto = 에르네스토 (이름)
+- Don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
 - Eh = 어? (놀라 되묻는 말)
-- Perdón = 미안해요 | yo = 나 | también = ~도 | tengo (tener) = (나는) 느껴요 | sueño = 졸음
+- Perdón = 미안해요 | yo = 나 | también = ~도 | tengo sueño (tener sueño) = (나는) 졸려요
 - Hoy = 오늘 | vi (ver) = (제가) 봤어요 | tres = 세 (군데) | museos (museo) = 박물관
-- La = 미나 씨를 (존대하는 여성) | despierto (despertar) = (내가) 깨워 줄게요 | en = ~ 뒤에 | media hora = 30분
+- La = 미나 씨를 (높임) | despierto (despertar) = (내가) 깨워 줄게요 | en = ~ 뒤에 | media hora = 30분

@@ -6,13 +6,13 @@
 - Necesito (necesitar) = (저는) 필요해요 | algo = 뭔가 (약) | para = ~에 듣는 | la = 그 (여성 정관사) | tos = 기침
 - Necesito (necesitar) = (저는) 필요해요 | algo = 뭔가 (약) | para = ~에 듣는 | la = 그 (여성 정관사) | gripa = 감기
 - Necesito (necesitar) = (저는) 필요해요 | algo = 뭔가 (약) | para = ~에 듣는 | la = 그 (여성 정관사) | diarrea = 설사
-- Necesito (necesitar) = (나는) 필요해요 | algo = 뭔가 (약) | para = ~에 듣는 | el = 그 (남성 정관사) | mareo = 멀미
+- Necesito (necesitar) = (저는) 필요해요 | algo = 뭔가 (약) | para = ~에 듣는 | el = 그 (남성 정관사) | mareo = 멀미
 - Cómo = 어쩜 그렇게 (감탄) | tose (toser) = 기침을 하세요
 - Qué = 무엇이 | necesita (necesitar) = 필요하세요
-- Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | al = ~에 (a + el) | cacahuate = 땅콩
+- Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | al (a + el) = ~에 | cacahuate = 땅콩
 - Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | a = ~에 | la = 그 (여성 정관사) | penicilina = 페니실린
 - Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | a = ~에 | los (el) = 그 (남성 복수 정관사) | mariscos (marisco) = 해산물 (새우, 조개 등)
-- Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | al = ~에 (a + el) | polen = 꽃가루
+- Tengo (tener) = (제게) 있어요 | alergia = 알레르기 | al (a + el) = ~에 | polen = 꽃가루
 - Tiene (tener) = 있으세요 | alguna (alguno) = 무슨, 어떤 | alergia = 알레르기
 - Desde = ~부터 | cuándo = 언제 | se siente (sentirse) = (몸이) ~하게 느껴지세요 | mal = 안 좋게
 - Toma (tomar) = (약을) 드세요 | algún (alguno) = 무슨, 어떤 | medicamento = 약
@@ -35,17 +35,17 @@
 - Ayer = 어제 | canté (cantar) = (제가) 노래했어요 | tres = 세 | horas (hora) = 시간 | con = ~와 함께 | un = 한 (팀) | mariachi = 마리아치 (멕시코 전통 악단)
 - Con razón = 어쩐지
 - Hay (haber) = 있어요 | pastillas (pastilla) = 목캔디 | de = ~ 맛의 | miel = 꿀 | o = 또는 | de = ~ 맛의 | limón = 라임
-- Las (la) = 그것 (목캔디) | de = ~ 맛의 | miel = 꿀
+- Las (la) = 그것들 (목캔디) | de = ~ 맛의 | miel = 꿀
 - Puedo (poder) = (제가) ~해도 돼요 | cantar = 노래하다 | hoy = 오늘
 - Hoy = 오늘은 | mejor = 차라리 | solo = ~만 | baile (bailar) = 춤추세요
 - Ayer = 어제 | canté (cantar) = (제가) 노래했어요 | cinco = 다섯 | horas (hora) = 시간 | con = ~와 함께 | un = 한 (팀) | mariachi = 마리아치 (멕시코 전통 악단)
-- Las (la) = 그것 (목캔디) | de = ~ 맛의 | limón = 라임
+- Las (la) = 그것들 (목캔디) | de = ~ 맛의 | limón = 라임
 - Cuánta (cuánto) = 정말 많은 (감탄) | gente = 사람들
 - Quiere (querer) = 드실래요, 원하세요 | un = 한 (개) | mazapán = 마사판 (땅콩 과자)
 - Se ve (verse) = (그게) ~해 보여요 | rico = 맛있는
 - De = ~으로 만든 | qué = 무엇 | es (ser) = (그건) ~이에요
 - De = ~으로 만든 | cacahuate = 땅콩
-- Uy = 앗 | no = 못 | puedo (poder) = (제가 먹을) 수 있어요
+- Uy = 앗 | no puedo (poder) = (저는) 못 먹어요, 안 돼요
 - Qué bueno = 다행이에요 | que = ~해서 | preguntó (preguntar) = 물어보셨어요
 - Tome (tomar) = 받으세요 | una (un) = 한 (개) | naranja = 오렌지
 - Gracias = 고맙습니다
@@ -55,16 +55,16 @@
 - Me = 저는 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 아파요 | el = 그 (남성 정관사) | pie = 발
 - Está (estar) = (그분이) 계세요 | el = 그 (남성 정관사) | doctor = 의사
 - Salió (salir) = (그분은) 나가셨어요 | a = ~하러 | comer = 점심을 먹다
-- Regresa (regresar) = (그분은) 돌아오세요 | a las = ~시에 | cuatro = 4
+- Regresa (regresar) = (그분은) 돌아오세요 | a las = ~시에 | cuatro = 4 (시)
 - Lo = 그분을 | espero (esperar) = (제가) 기다릴게요
 - Ayer = 어제 | subí (subir) = (제가) 올라갔어요 | una (un) = 한 (곳) | pirámide = 피라미드
 - También = ~도 | hay (haber) = 있어요 | una (un) = 한 (분) | doctora (doctor) = 의사 (여성) | aquí = 여기 | arriba = 위층에
 - Hay (haber) = 있어요 | elevador = 엘리베이터
 - Solo = ~뿐 | escaleras (escalera) = 계단
 - Aquí = 여기서 | estoy (estar) = (저는) ~하게 있어요 | muy = 아주 | bien = 편하게, 잘
-- Regresa (regresar) = (그분은) 돌아오세요 | a las = ~시에 | tres = 3
+- Regresa (regresar) = (그분은) 돌아오세요 | a las = ~시에 | tres = 3 (시)
 - Qué = 무엇을 | buscas (buscar) = (네가) 찾아
-- El = 그 (남성 정관사) | camión = 버스 | sale (salir) = (버스가) 출발해 | a las = ~시에 | nueve = 9
+- El = 그 (남성 정관사) | camión = 버스 | sale (salir) = (버스가) 출발해 | a las = ~시에 | nueve = 9 (시)
 - Y = 그럼 ~는 | tú = 너
 - Yo = 나는 | nunca = 절대 안 | me mareo (marearse) = (내가) 멀미해
 - Qué suerte = 좋겠다, 운이 좋네
@@ -73,5 +73,5 @@
 - Me llevo (llevarse) = (내가) 살래 | una (un) = 한 | caja = 통, 상자
 - No que = ~라며 (앞서 한 말을 꼬집는 말) | nunca = 절대 안 한다
 - Es (ser) = (이건) ~야 | para = ~에게 줄 | un = 한 (명) | amigo = 친구
-- El = 그 (남성 정관사) | camión = 버스 | sale (salir) = (버스가) 출발해 | a las = ~시에 | once = 11
+- El = 그 (남성 정관사) | camión = 버스 | sale (salir) = (버스가) 출발해 | a las = ~시에 | once = 11 (시)
 - Son (ser) = (모두) ~이야 | siete = 일곱 | horas (hora) = 시간 | de = ~로 이어지는 | curvas (curva) = 굽은 길

@@ -2,7 +2,7 @@
 - Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | pasaporte = 여권
 - Perdí (perder) = (제가) 잃어버렸어요 | mis (mi) = 제 (여러 개일 때) | llaves (llave) = 열쇠
 - Perdí (perder) = (제가) 잃어버렸어요 | mi = 제 | tarjeta = 카드
-- Se = 뜻하지 않게 일어났음을 나타내는 말 | le = 본인에게서 (상대를 높이는 말) | perdió (perderse) = (물건이) 없어졌어요 | algo = 뭔가
+- Se = 뜻하지 않게 (perdió와 짝을 이루는 말) | le = 본인에게서 (상대를 높이는 말) | perdió (perderse) = (물건이) 없어졌어요 | algo = 뭔가
 - Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | el = 그 (남성 정관사) | celular = 휴대폰
 - Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | la = 그 (여성 정관사) | mochila = 배낭
 - Me = 저에게서 | robaron (robar) = (누군가) 훔쳐 갔어요 | el = 그 (남성 정관사) | dinero = 돈
@@ -34,12 +34,12 @@
 - Quinientos = 500 | pesos (peso) = 페소 | y = ~하고 | un = 한 (장) | cupón = 쿠폰 | de = ~를 주는 | tacos (taco) = 타코
 - Siéntese (sentarse) = 앉으세요
 - Dígame (decir) = (제게) 말씀하세요 | qué = 무슨 일이 | pasó (pasar) = 생겼어요
-- Lo siento = 저런, 안타깝네요
-- En = ~에서 | el = 그 (남성 정관사) | metro = 지하철 | como = 대략, ~쯤 | a las = ~시에 | dos = 2
+- Lo siento (sentir) = 저런, 안타깝네요
+- En = ~에서 | el = 그 (남성 정관사) | metro = 지하철 | como = 대략, ~쯤 | a las = ~시에 | dos = 2 (시)
 - Sí = 네 | pero = 그런데 | tengo (tener) = (저는) 느껴요 | un poco de = 약간의 | miedo = 두려움
-- Yo = 제가 | la = 본인과 (존대하는 여성) | acompaño (acompañar) = (제가) 같이 갈게요
-- No = ~ 아니에요 | está (estar) = ~로 계세요 | sola (solo) = 혼자
-- En = ~에서 | el = 그 (남성 정관사) | camión = 버스 | como = 대략, ~쯤 | a las = ~시에 | doce = 12
+- Yo = 제가 | la = 그쪽과 (높임) | acompaño (acompañar) = (제가) 같이 갈게요
+- No está (estar) = ~가 아니세요 | sola (solo) = 혼자
+- En = ~에서 | el = 그 (남성 정관사) | camión = 버스 | como = 대략, ~쯤 | a las = ~시에 | doce = 12 (시)
 - Qué = 무슨 일이 | pasó (pasar) = 생겼어요 | señorita = 젊은 여성을 부르는 말
 - Un = 어떤 | señor = 남자 어르신 | se cayó (caerse) = (그분이) 넘어졌어요 | enfrente del (enfrente de) = ~ 앞에서 | banco = 은행
 - Está (estar) = (그분은) ~ 상태예요 | despierto = 깨어 있는
@@ -56,9 +56,9 @@
 - Qué alivio = 다행이다
 - Puedo (poder) = (제가) ~해도 돼요 | ir = 가다 | ahorita = 지금 바로
 - Sí = 네 | pero = 근데 | corra (correr) = 뛰세요
-- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | cinco = 5
+- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | cinco = 5 (시)
 - Está (estar) = (보기에) ~하네요 | bonita (bonito) = 예쁜 | pero = 하지만 | la mía (mío) = 제 것 | es (ser) = (그건) ~이에요 | azul = 파란색
-- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | siete = 7
+- Cierran (cerrar) = (그곳 사람들이) 문을 닫아요 | a las = ~시에 | siete = 7 (시)
 - Junho = 준호 (이름)
 - Qué = 무엇을 | haces (hacer) = (너는) 해 | aquí = 여기서
 - Me = 나에게서 | robaron (robar) = (누군가) 훔쳐 갔어 | los (el) = 그 (남성 복수 정관사) | lentes de sol = 선글라스 | en = ~에서 | el = 그 (남성 정관사) | café = 카페
@@ -68,7 +68,7 @@
 - Y = 그럼 | qué = 무엇을 | traes (traer) = (네가) 쓰고 있어 | en = ~에 | la = 그 (여성 정관사) | cabeza = 머리
 - Ay = 앗
 - Vámonos (irse) = (우리) 가자, 여길 뜨자
-- Me = 나에게 | da (dar) = (그 일이) 느끼게 해 | pena = 창피함 | estar = 있기 | aquí = 여기
+- Me = 나는 (나에게) | da pena (dar pena) = 창피해 | estar = 있기 | aquí = 여기
 - Caso = 사건 | cerrado = 종결된
 - Me = 나에게서 | robaron (robar) = (누군가) 훔쳐 갔어 | los (el) = 그 (남성 복수 정관사) | lentes de sol = 선글라스 | en = ~에서 | el = 그 (남성 정관사) | museo = 박물관
 - Y = 그럼 | qué = 무엇을 | traes (traer) = (네가) 들고 있어 | en = ~에 | la = 그 (여성 정관사) | mano = 손

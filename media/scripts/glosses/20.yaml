@@ -2,9 +2,9 @@
 - Cuál = 어느 것 | es (ser) = (그건) ~이에요 | la = 그 (여성 정관사) | red = 네트워크
 - Cuál = 무엇 | es (ser) = (그건) ~이에요 | mi = 제 | número = 번호
 - Cuál = 무엇 | es (ser) = (그건) ~이에요 | la = 그 (여성 정관사) | dirección = 주소
-- Sí = 네 | tenemos (tener) = (저희에게) 있어요 | wifi = 와이파이 | gratis = 무료인
+- Sí = 네 | tenemos (tener) = (저희에게) 있어요 | wifi = 와이파이 | gratis = 무료
 - Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | comprar = 사다 | un = 한 (개) | chip = 유심
-- Dónde = 어디서 | puedo (poder) = (내가) ~할 수 있어요 | cargar = (배터리를) 충전하다 | mi = 내 | celular = 휴대폰
+- Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | cargar = (배터리를) 충전하다 | mi = 제 | celular = 휴대폰
 - Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | hacer = 하다 | una (un) = 한 (번) | recarga = 요금 충전
 - Dónde = 어디서 | puedo (poder) = (제가) ~할 수 있어요 | sacar = 뽑다 | dinero = 돈
 - Necesita (necesitar) = 필요하세요 | un = 한 (개) | número = 전화번호 | mexicano = 멕시코의
@@ -12,7 +12,7 @@
 - Me quedé sin (quedarse sin) = (저는) ~가 다 떨어졌어요 | pila = 배터리
 - Me quedé sin (quedarse sin) = (저는) ~이 다 떨어졌어요 | saldo = 선불 잔액
 - Me quedé sin (quedarse sin) = (저는) ~이 다 떨어졌어요 | efectivo = 현금
-- No tiene (no tener) = 없으세요 | internet = 인터넷 (연결)
+- No tiene (tener) = 없으세요 | internet = 인터넷 (연결)
 - Qué = 무슨 일이 | pasó (pasar) = 생겼어요
 - De = ~의 것 | qué = 어느 | compañía = 통신사 | es (ser) = (그건) ~이에요 | su = 손님의 | chip = 유심
 - De = ~어치로 | cuánto = 얼마 | quiere (querer) = 원하세요 | la = 그 (여성 정관사) | recarga = 요금 충전
@@ -44,9 +44,9 @@
 - Cuesta (costar) = (값이) ~예요 | ochenta = 80 | pesos (peso) = 페소
 - Uy = 어머 | tiene (tener) = (손님께) 와 있어요 | cuarenta = 40 (개) | mensajes (mensaje) = 메시지
 - Me quedé sin (quedarse sin) = (저는) ~가 다 떨어졌어요 | datos (dato) = 데이터 | en = ~에서 | el = 그 (남성 정관사) | final = 마지막 회 | de = ~의 | la = 그 (여성 정관사) | novela = 드라마, 연속극
-- No me diga = 저런, 설마요
+- No me diga (decir) = 저런, 설마요
 - De = ~어치로 | doscientos = 200 (페소) | por favor = 부탁해요
-- Ya está = 다 됐어요
+- Ya está (estar) = 다 됐어요
 - Le = 손님께 | dura (durar) = (충전분이) ~ 동안 가요 | un = 한 | mes = 달
 - Por fin = 드디어 | voy a (ir a) = (제가) ~할 거예요 | ver = 보다 | la = 그 (여성 정관사) | boda = 결혼식
 - Cuál = 무슨 | boda = 결혼식
@@ -66,7 +66,7 @@
 - Le = 손님께 | pongo (poner) = (제가) 넣어 드릴게요 | otros (otro) = 다시, 추가로 | treinta = 30 | pesos (peso) = 페소
 - Mateo = 마테오 (이름)
 - Hay (haber) = 있어 | un = 한 (개) | enchufe = 콘센트 | al lado de = ~ 옆에 | los (el) = 그 (남성 복수 정관사) | helados (helado) = 아이스크림
-- Ay = 아 | no = 안 | sirve (servir) = (그게) 작동해 | mi = 내 | cable = 케이블
+- Ay = 아 | no sirve (servir) = 안 돼, 고장 났어 | mi = 내 | cable = 케이블
 - Usa (usar) = (너) 써 | el mío (mío) = 내 것
 - Me voy (irse) = (나는) 갈 거야 | en = ~ 뒤에 | veinte = 20 | minutos (minuto) = 분
 - Muchas gracias = 정말 고마워 | por = ~해 줘서 | salvarme (salvar) = 나를 살리다

@@ -3,49 +3,49 @@
 - Ella = 이분은 (여자) | es (ser) = ~예요 | mi = 우리 | abuelita (abuela) = 할머니 (정다운 말)
 - Ella = 이쪽은 (여자) | es (ser) = ~예요 | mi = 제 | mejor = 제일 친한 | amiga (amigo) = 친구
 - Y = 그런데 | quién = 누구 | es (ser) = ~야 | esta (este) = 이 | chica (chico) = 젊은 여자
-- Vivo (vivir) = (나는) 살아요 | con = ~과 같이 | mis (mi) = 우리 | papás = 부모님
-- Vivo (vivir) = (나는) 살아요 | con = ~와 같이 | mi = 내 | pareja = 배우자, 연인
-- Vivo (vivir) = (나는) 살아요 | con = ~과 같이 | mis (mi) = 우리 | hijos (hijo) = 아이들
-- Vivo (vivir) = (나는) 살아요 | con = ~와 같이 | mi = 우리 | gato = 고양이
+- Vivo (vivir) = (저는) 살아요 | con = ~과 같이 | mis (mi) = 우리 | papás (papá) = 부모님
+- Vivo (vivir) = (저는) 살아요 | con = ~와 같이 | mi = 제 | pareja = 배우자, 연인
+- Vivo (vivir) = (저는) 살아요 | con = ~과 같이 | mis (mi) = 우리 | hijos (hijo) = 아이들
+- Vivo (vivir) = (저는) 살아요 | con = ~와 같이 | mi = 우리 | gato = 고양이
 - Con = ~랑 | quién = 누구 | vives (vivir) = (너는) 살아 | en = ~에서 | Corea = 한국
-- Cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (그의 나이가) ~이야 | tu = 네 | hermano = 남동생
+- Cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (걔 나이가) ~이야 | tu = 네 | hermano = 남동생
 - Cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (그 애 나이가) ~이야 | tu = 네 | hija = 딸
 - Cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (그분 연세가) ~이셔 | tu = 너희 | abuelo = 할아버지
 - Cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (그 개 나이가) ~이야 | tu = 너희 | perro = 강아지
-- Hoy = 오늘 | cumple años (cumplir años) = (그가) 생일을 맞아 | mi = 내 | hermano = 남동생
-- Oye = 있잖아 (말을 걸 때) | y = 그런데 | tú = 너는 | tienes (tener) = (너는) 있어 | hermanos (hermano) = 형제자매
+- Hoy = 오늘 | cumple años (cumplir años) = (동생이) 생일을 맞아 | mi = 내 | hermano = 남동생
+- Oye (oír) = 있잖아 (말을 걸 때) | y = 그런데 | tú = 너는 | tienes (tener) = (너는) 있어 | hermanos (hermano) = 형제자매
 - Te pareces (parecerse) = (너는) 닮았어 | mucho = 많이 | a = ~랑 | tu = 너희 | mamá = 엄마
 - A ver = 어디 봐 | quién = 누구 | es (ser) = ~야 | el de = ~을 쓴 남자 | lentes = 안경
 - Somos (ser) = (우리는) ~이야 | cuatro = 네 명 | y = 그리고 | yo = 내가 | soy (ser) = (나는) ~야 | la mayor (el mayor) = 맏이
-- Eres (ser) = (너는) ~야 | tú = 너 | la del = ~를 입은 여자 | vestido = 원피스
+- Eres (ser) = (너는) ~야 | tú = 너 | la del (el de) = ~를 입은 여자 | vestido = 원피스
 - No = 아니
-- Son (ser) = (둘이) ~하다 | igualitas (igual) = 꼭 닮은
+- Son (ser) = (둘이) ~해 | igualitas (igual) = 꼭 닮은
 - Vive (vivir) = (언니는) 살아 | en = ~에 | Seúl = 서울
 - No = 아니 | en = ~에 | Canadá = 캐나다
 - Es (ser) = (언니는) ~야 | doctora (doctor) = 의사
 - Yo = 나는 | tengo (tener) = (나는) 있어 | tres = 세 명의 | hermanos (hermano) = 형제 | todos (todo) = 모두 | hombres (hombre) = 남자
-- Y = 그럼 | no = ~지 않아 | quieres (querer) = (너는) 원해 | una (un) = 한 명의 | hermana = 언니 | coreana (coreano) = 한국인인
+- Y = 그럼 | no = ~지 않아 | quieres (querer) = (너는) 원해 | una (un) = 한 명의 | hermana = 언니 | coreana (coreano) = 한국인
 - Sí = 응, 좋아
 - Le = 그분께 (엄마께) | voy a (ir a) = (내가) ~할 거야 | avisar = 알리다 | a = ~한테 | mi = 우리 | mamá = 엄마
 - No = 아니 | en = ~에 | Japón = 일본
 - Es (ser) = (언니는) ~이야 | maestra (maestro) = 선생님
 - Esa (ese) = 그게 | es (ser) = ~이야 | tu = 너희 | casa = 집
 - Vives (vivir) = (너는) 살아 | solo = 혼자
-- No = 아니 | vivo (vivir) = (나는) 살아 | con = ~이랑 | mis (mi) = 우리 | papás = 부모님
+- No = 아니 | vivo (vivir) = (나는) 살아 | con = ~이랑 | mis (mi) = 우리 | papás (papá) = 부모님
 - Y = 그럼 | tu = 너희 | familia = 가족
 - Mira (mirar) = 봐 | en = ~에서는 | Oaxaca = 오아하카 (지명) | somos (ser) = (우리 식구는) ~이야 | nueve = 아홉 명
 - Tantos (tanto) = 그렇게 많이
 - Y = 그럼 | cuántos (cuánto) = 몇 개의 | baños (baño) = 화장실 | hay (haber) = 있어
 - Uno = 하나
-- Allá = 거기서는 | me baño (bañarse) = (나는) 씻어 | a las = ~시에 | cinco = 다섯
+- Allá = 거기서는 | me baño (bañarse) = (나는) 씻어 | a las = ~시에 | cinco = 5 (시)
 - Por eso = 그래서 | tomas (tomar) = (네가) 마시는구나 | tanto = 그렇게 많은 | café = 커피
 - Mira (mirar) = 봐 | en = ~에서는 | Oaxaca = 오아하카 (지명) | somos (ser) = (우리 식구는) ~이야 | doce = 열두 명
-- Allá = 거기서는 | me baño (bañarse) = (나는) 씻어 | a las = ~시에 | cuatro = 네 (4)
+- Allá = 거기서는 | me baño (bañarse) = (나는) 씻어 | a las = ~시에 | cuatro = 4 (시)
 - Ayúdame (ayudar) = 나 좀 도와줘
 - Es (ser) = ~이야 | un = 하나의 (남성 부정관사) | regalo = 선물 | para = ~에게 줄 | mi = 내 | hermano = 남동생
-- A ver = 어디 보자 | cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (그의 나이가) ~이야 | tu = 네 | hermano = 남동생
+- A ver = 어디 보자 | cuántos (cuánto) = 몇 | años (año) = 살 | tiene (tener) = (걔 나이가) ~이야 | tu = 네 | hermano = 남동생
 - Trece = 열세 살
-- Y = 그리고 | no = ~지 않아 | le = 걔한테는 | gusta (gustar) = 마음에 들어 | nada = 아무것도
+- Y = 그리고 | no = ~지 않아 | le = 걔한테 | gusta (gustar) = 마음에 들어, 좋아 | nada = 아무것도
 - Pero = 근데 | en = ~에서는 | esta (este) = 이 | foto = 사진 | está (estar) = (걔 기분이) ~해 | feliz = 행복한
 - Porque = ~니까 | está (estar) = (걔가) ~하고 있어 | comiendo (comer) = 먹는 중 | pizza = 피자
 - Pues = 그럼 | ahí = 거기에 | tienes (tener) = (너에게) 있네 | tu = 네가 줄 | regalo = 선물

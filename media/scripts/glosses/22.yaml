@@ -18,7 +18,7 @@
 - Yo = 나는 | ya = 이제 | estoy (estar) = (나는) ~한 상태예요 | jubilado = 은퇴한
 - Ahorita = 요즘 | hay (haber) = 있어요 | mucha (mucho) = 많은 | chamba = 일 (멕시코 입말)
 - Señora = 아주머니 | su = 아주머니의 | canasta = 바구니 | huele (oler) = 냄새가 나요 | muy = 아주 | rico = 맛있게
-- Son (ser) = (이것들은) ~이에요 | tamales (tamal) = 타말 (옥수수 반죽 찜) | para = ~에 쓸 | una (un) = 하나의 (여성 부정관사) | boda = 결혼식
+- Son (ser) = (이것들은) ~이에요 | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽) | para = ~에 쓸 | una (un) = 하나의 (여성 부정관사) | boda = 결혼식
 - Son (ser) = (수가) ~하네요 | muchos (mucho) = 많은
 - Soy (ser) = (나는) ~예요 | cocinera (cocinero) = 요리사
 - Ya = 벌써 | desayunó (desayunar) = 아침을 드셨어요
@@ -30,33 +30,33 @@
 - Usted = 준호 씨는 (상대를 높이는 말) | es (ser) = ~예요 | ingeniero = 엔지니어 | verdad = 그렇죠?
 - Sí = 네
 - Trabajo (trabajar) = (저는) 일해요 | en = ~에서 | una (un) = 하나의 (여성 부정관사) | compañía = 회사 | de = ~을 다루는 | barcos (barco) = 배, 선박
-- Qué = 정말 (감탄) | suerte = 행운
-- No = 안 | sirve (servir) = 작동해요 | mi = 내 | celular = 휴대폰
+- Qué suerte = 마침 잘됐네요, 운이 좋네요
+- No sirve (servir) = 안 돼요, 고장 났어요 | mi = 내 | celular = 휴대폰
 - A ver = 어디 볼게요
 - Lo = 그것을 | apago (apagar) = (제가) 꺼요 | lo = 그것을 | prendo (prender) = (제가) 켜요 | y = 그러면 | listo = 다 됐어요
 - Y = 그럼 | así = 그렇게 | le hace (hacerle) = (일을) 처리하세요 (멕시코 입말) | en = ~에서 | su = 준호 씨의 | trabajo = 직장
 - Sí = 네 | pero = 그런데 | es (ser) = ~이에요 | un = 하나의 (남성 부정관사) | secreto = 비밀
 - Trabajo (trabajar) = (저는) 일해요 | en = ~에서 | una (un) = 하나의 (여성 부정관사) | compañía = 회사 | de = ~를 다루는 | carros (carro) = 자동차
-- No = 안 | sirve (servir) = 작동해요 | mi = 내 | reloj = 시계
+- No sirve (servir) = 안 돼요, 고장 났어요 | mi = 내 | reloj = 시계
 - Con = ~를 붙들고 | la = 그 (여성 정관사) | computadora = 컴퓨터 | en = ~ 중에 | vacaciones = 휴가
 - Tengo que (tener que) = (저는) ~해야 해요 | mandar = 보내다 | dos = 두 (통) | correos (correo) = 메일
 - Y = 그런데 | qué hora = 몇 시 | es (ser) = ~예요 | en = ~에서는 | Corea = 한국
-- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | tres = 세 시 | de la mañana = 새벽, 오전
+- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | tres = 3시 | de la mañana = 새벽, 오전
 - El = 그 (남성 정관사) | jefe = 상사 | está (estar) = ~해 있어요 | dormido = 잠든
 - El = 그 (남성 정관사) | volcán = 화산 | no = 아니에요 (안 자요)
 - Qué = 정말 (감탄) | grande = 큰
 - Mejor = 차라리 | trabajo (trabajar) = (저는) 일할래요 | luego = 나중에
 - Tengo que (tener que) = (저는) ~해야 해요 | mandar = 보내다 | diez = 열 (통) | correos (correo) = 메일
-- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | cuatro = 네 시 | de la mañana = 새벽, 오전
+- Son (ser) = (시각이) ~예요 | las (la) = 시각 앞에 붙는 관사 | cuatro = 4시 | de la mañana = 새벽, 오전
 - Voy (ir) = (저는) 가요 | a = ~에 | Puebla = 푸에블라 (지명) | a = ~하러 | ver = 보다 | a = ~를 (사람 앞에) | un = 한 (명) | paciente = 환자
 - Ay = 아 | doctora (doctor) = 의사 선생님
-- Me = 저는 | duele (doler) = 아파요 | el = 그 (남성 정관사) | estómago = 배, 위
-- Uy = 어쩌죠 | joven = 젊은 분 (부르는 말) | no = 못 | lo = 그쪽을 (남자를 높여서) | puedo (poder) = (제가) ~할 수 있어요 | ayudar = 돕다
+- Me = 저는 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 아파요 | el = 그 (남성 정관사) | estómago = 배, 위
+- Uy = 어쩌죠 | joven = 청년 (젊은이를 부르는 말) | no = 못 | lo = 그쪽을 (높임) | puedo (poder) = (제가) ~할 수 있어요 | ayudar = 돕다
 - No = 안 된다고요?
 - Curo (curar) = (저는) 치료해요 | caballos (caballo) = 말 (동물)
 - Pero = 그래도 | traigo (traer) = (저는) 갖고 있어요 | té = 마시는 차
 - Si = 만약 ~라면 | es (ser) = (그게) ~이에요 | para = ~을 위한 | personas (persona) = 사람 | sí = 좋아요 | gracias = 감사합니다
-- Me = 저는 | duele (doler) = 아파요 | la = 그 (여성 정관사) | cabeza = 머리
+- Me = 저는 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 아파요 | la = 그 (여성 정관사) | cabeza = 머리
 - Curo (curar) = (저는) 치료해요 | gatos (gato) = 고양이
 - De quién = 누구의 것 | es (ser) = ~야 | tanta (tanto) = 그렇게 많은 | tarea = 숙제
 - De = ~의 것 | mis (mi) = 내 | alumnos (alumno) = 학생들
@@ -65,8 +65,8 @@
 - Cuántos (cuánto) = 몇 명 | son (ser) = (그 애들은) ~이야
 - Treinta = 서른 명
 - Vienes (venir) = (네가) 올래 | el = ~에 (요일 앞 관사) | lunes = 월요일 | a = ~하러 | hablar = 이야기하다 | de = ~에 대해 | Corea = 한국
-- Me = 나는 | da pena (dar pena) = 쑥스러워 | hablar = 말하다 | en público = 사람들 앞에서
+- Me = 나는 (나에게) | da pena (dar pena) = 쑥스러워 | hablar = 말하다 | en público = 사람들 앞에서
 - Con = ~이 있으면 | dulces (dulce) = 사탕 | te = 너를 | van a (ir a) = (그 애들이) ~할 거야 | querer = 좋아하다
-- Bueno = 좋아 | llevo (llevar) = (내가) 가져갈게 | un = 일 (1) | kilo = 킬로
+- Bueno = 좋아 | llevo (llevar) = (내가) 가져갈게 | un = 1 | kilo = 킬로
 - Veinte = 스무 명
 - Vienes (venir) = (네가) 올래 | el = ~에 (요일 앞 관사) | jueves = 목요일 | a = ~하러 | hablar = 이야기하다 | de = ~에 대해 | Corea = 한국

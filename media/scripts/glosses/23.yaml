@@ -8,13 +8,13 @@
 - Cómo = 어떻게 | se dice (decir) = (사람들이) 말해요 | este = 이 | color = 색 | en = ~로 | español = 스페인어
 - Cómo = 어떻게 | se dice (decir) = (사람들이) 말해요 | este = 이 | número = 숫자 | en = ~로 | español = 스페인어
 - Qué = 무슨 | palabra = 단어 | estás (estar) = (너는) ~하고 있어 | buscando (buscar) = 찾는 중
-- Me = 나에게는 | cuesta trabajo (costar trabajo) = 어려워요 | pronunciar = 발음하다 | la = 그 (여성 정관사) | erre = rr 소리
-- Me = 나에게는 | cuesta trabajo (costar trabajo) = 어려워요 | entender = 알아듣다
-- Me = 나에게는 | cuesta trabajo (costar trabajo) = 어려워요 | hablar = 말하다 | rápido = 빨리
-- Me = 나에게는 | cuesta trabajo (costar trabajo) = 어려워요 | recordar = 기억하다 | nombres (nombre) = 이름
+- Me = 저에게는 | cuesta trabajo (costar trabajo) = 어려워요 | pronunciar = 발음하다 | la = 그 (여성 정관사) | erre = rr 소리
+- Me = 저에게는 | cuesta trabajo (costar trabajo) = 어려워요 | entender = 알아듣다
+- Me = 저에게는 | cuesta trabajo (costar trabajo) = 어려워요 | hablar = 말하다 | rápido = 빨리
+- Me = 저에게는 | cuesta trabajo (costar trabajo) = 어려워요 | recordar = 기억하다 | nombres (nombre) = 이름
 - Qué = 무엇 | es (ser) = ~이야 | lo = ~한 것 | más = 제일 | difícil = 어려운 | para = ~에게 | ti = 너
-- Cuánto = 얼마나 되는 | tiempo = 기간 | llevas (llevar) = (너는) ~해 왔어 | estudiando (estudiar) = 공부하면서
-- Oye = 와, 있잖아 | se te entiende (entender) = 네 말이 이해돼 | muy = 아주 | bien = 잘
+- Cuánto tiempo = 얼마 동안 | llevas (llevar) = (너는) ~해 왔어 | estudiando (estudiar) = 공부하면서
+- Oye (oír) = 와, 있잖아 | se te entiende (entender) = 네 말이 이해돼 | muy = 아주 | bien = 잘
 - Casi = 거의 | casi = 거의 (됐어)
 - A ver = 자 | otra vez = 한 번 더
 - Quieres (querer) = (너는) 원해 | que = ~하기를 | te = 너에게 | lo = 그것을 | escriba (escribir) = (내가) 적어 주다
@@ -32,39 +32,39 @@
 - Cuaderno = 공책
 - Ahora = 이제 | ayúdame (ayudar) = 나를 도와줘 | tú = 네가
 - Cuándo = 언제 | es (ser) = ~야 | tu = 네 | examen = 시험 | de = ~ 과목의 | coreano = 한국어
-- El = 요일 앞에 붙는 관사 | viernes = 금요일
+- El = ~에 (요일 앞 관사) | viernes = 금요일
 - Es (ser) = (그 시험은) ~이야 | para = ~을 위한 | una (un) = 하나의 (여성 부정관사) | beca = 장학금 | en = ~에서 공부할 | Seúl = 서울
 - Yo = 내가 | te = 너를 | ayudo (ayudar) = (내가) 도와줄게 | y = 그리고 | tú = 네가 | pagas (pagar) = (네가) 사, 돈을 내 | los (el) = 그 (남성 복수 정관사) | tacos (taco) = 타코
 - Claro que sí = 물론이죠 | maestra (maestro) = 선생님
-- El = 요일 앞에 붙는 관사 | martes = 화요일
+- El = ~에 (요일 앞 관사) | martes = 화요일
 - Yo = 내가 | te = 너를 | ayudo (ayudar) = (내가) 도와줄게 | y = 그리고 | tú = 네가 | pagas (pagar) = (네가) 사, 돈을 내 | el = 그 (남성 정관사) | café = 커피
 - Y = 웬, 그런데 | esa (ese) = 그 | cara = 표정
 - Qué = 무슨 일이 | pasó (pasar) = 있었어
-- Di (decir) = 말해 봐 | churro = 추로 (막대 모양 튀김 과자) | diez = 열 | veces (vez) = 번 | cada = ~마다 | mañana = 아침
+- Di (decir) = 말해 봐 | churro = 추로 (추로스 한 개) | diez = 열 | veces (vez) = 번 | cada = ~마다 | mañana = 아침
 - Así = 이렇게
-- Churro = 추로 (막대 모양 튀김 과자) | churro = 추로 | churro = 추로
+- Churro = 추로 (추로스 한 개) | churro = 추로 (추로스 한 개) | churro = 추로 (추로스 한 개)
 - Más = 더 | bajito (bajo) = 작은 소리로
 - Es (ser) = (여기는) ~이야 | una (un) = 하나의 (여성 부정관사) | biblioteca = 도서관
 - Perdón = 미안
 - Y si = ~하면 어때 | vamos por (ir por) = (우리가) ~를 사러 가 | unos (uno) = 몇 개 (추로)
 - Va = 좋아 (멕시코 입말) | pero = 대신 | los (lo) = 그것들을 | pides (pedir) = (네가) 주문해 | tú = 네가
-- Di (decir) = 말해 봐 | churro = 추로 (막대 모양 튀김 과자) | veinte = 스무 | veces (vez) = 번 | cada = ~마다 | noche = 밤
+- Di (decir) = 말해 봐 | churro = 추로 (추로스 한 개) | veinte = 스무 | veces (vez) = 번 | cada = ~마다 | noche = 밤
 - Señorita = 저기요 (여직원을 부르는 말) | no = 못 | entendí (entender) = (제가) 알아들었어요 | nada = 하나도 | de = ~ 중에서 | la = 그 (여성 정관사) | clase = 수업
 - Es (ser) = (그건) ~이에요 | normal = 흔한, 보통인
 - El = 그 (남성 정관사) | francés = 프랑스어 | es (ser) = ~해요 | difícil = 어려운
 - Cómo = 네? 뭐라고요?
-- Ah = 아 | su = 들으실 (상대의) | clase = 수업 | es (ser) = 열려요 | en = ~에서 | el = 그 (남성 정관사) | salón = 교실 | doce = 12번
+- Ah = 아 | su = 학생분의 (높임) | clase = 수업 | es (ser) = 열려요 | en = ~에서 | el = 그 (남성 정관사) | salón = 교실 | doce = 12번
 - Con razón = 어쩐지
 - Yo = 저는 | entré (entrar) = (제가) 들어갔어요 | al (a + el) = ~에 | dos = 2번 (교실)
 - Corra (correr) = 뛰어가세요 | que = ~니까요 | ya = 곧 | va a (ir a) = ~할 거예요 | empezar = 시작하다
 - El = 그 (남성 정관사) | italiano = 이탈리아어 | es (ser) = ~해요 | difícil = 어려운
-- Ah = 아 | su = 들으실 (상대의) | clase = 수업 | es (ser) = 열려요 | en = ~에서 | el = 그 (남성 정관사) | salón = 교실 | ocho = 8번
-- Don = 아저씨 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름) | cómo = 어떻게 | se dice (decir) = (사람들이) 말해요 | esto = 이것 | en = ~로 | español = 스페인어
+- Ah = 아 | su = 학생분의 (높임) | clase = 수업 | es (ser) = 열려요 | en = ~에서 | el = 그 (남성 정관사) | salón = 교실 | ocho = 8번
+- Don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름) | cómo = 어떻게 | se dice (decir) = (사람들이) 말해요 | esto = 이것 | en = ~로 | español = 스페인어
 - Pavo = 칠면조
 - Pero = 하지만 | aquí = 여기서는 | es (ser) = ~예요 | guajolote = 칠면조 (멕시코 말)
 - Puede (poder) = ~해 주시겠어요 | hablar = 말하다 | más = 더 | despacio = 천천히
 - Guajolote = 칠면조 (멕시코 말)
-- Es (ser) = (그건) ~해요 | rico = 맛있는 | con = ~랑 | mole = 몰레 (고추와 향신료로 만든 소스)
+- Es (ser) = (그건) ~해요 | rico = 맛있는 | con = ~랑 | mole = 몰레 (고추와 향신료 소스 요리)
 - Muchas gracias = 정말 감사해요 | por = ~에 대해 | la = 그 (여성 정관사) | clase = 수업
 - Vengo (venir) = (나는) 와요 | los (el) = ~마다 (요일 앞 관사) | martes = 화요일 | y = 그리고 | no = 안 | cobro (cobrar) = (나는) 돈을 받아요
 - Es (ser) = (그건) ~해요 | rico = 맛있는 | con = ~이랑 | arroz = 밥

@@ -3,17 +3,17 @@
 - Qué = 무엇을 | haces (hacer) = (너는) 해 | en = ~에 | tu = 네 | tiempo libre = 여가 시간
 - Qué = 무엇을 | haces (hacer) = (너는) 해 | después del (después de) = ~이 끝난 뒤에 | trabajo = 일
 - Trabajo (trabajar) = (나는) 일해 | de = ~부터 | lunes = 월요일 | a = ~까지 | viernes = 금요일
-- Me = 나는 | encanta (encantar) = 정말 좋아요 | ver = 보다 | series (serie) = 드라마
-- Me = 나는 | encanta (encantar) = 정말 좋아요 | viajar = 여행하다
-- Me = 나는 | encanta (encantar) = 정말 좋아요 | tomar = 찍다 | fotos (foto) = 사진
-- Me = 나는 | encanta (encantar) = 정말 좋아요 | la = 그 (여성 정관사) | música = 음악
-- Qué = 무엇을 | te = 너는 | gusta (gustar) = 좋아 | ver = 보다 | en = ~으로 | la = 그 (여성 정관사) | tele = 텔레비전
+- Me = 저에게 | encanta (encantar) = 정말 마음에 들어요 | ver = 보다 | series (serie) = 드라마
+- Me = 저에게 | encanta (encantar) = 정말 마음에 들어요 | viajar = 여행하다
+- Me = 저에게 | encanta (encantar) = 정말 마음에 들어요 | tomar = 찍다 | fotos (foto) = 사진
+- Me = 저에게 | encanta (encantar) = 정말 마음에 들어요 | la = 그 (여성 정관사) | música = 음악
+- Qué = 무엇을 | te = 너에게 | gusta (gustar) = 마음에 들어, 좋아 | ver = 보다 | en = ~으로 | la = 그 (여성 정관사) | tele = 텔레비전
 - Sabes (saber) = (너는) ~할 줄 알아 | bailar = 춤추다
 - Sabes (saber) = (너는) ~할 줄 알아 | nadar = 수영하다
 - Sabes (saber) = (너는) ~할 줄 알아 | andar en = ~를 타고 다니다 | bici = 자전거
 - Sabes (saber) = (너는) ~할 줄 알아 | tocar = 치다, 연주하다 | la = 그 (여성 정관사) | guitarra = 기타
 - Mira (mirar) = 봐 | están (estar) = (사람들이) ~하고 있어 | bailando (bailar) = 춤추는 중 | salsa = 살사 (춤)
-- Y = 그럼 | a ti = 너는 (강조) | qué = 무엇을 | te = 너는 | gusta (gustar) = 좋아 | hacer = 하다
+- Y = 그럼 | a ti = 너에게는 (강조) | qué = 무엇을 | te = 너에게 | gusta (gustar) = 마음에 들어, 좋아 | hacer = 하다
 - Los (el) = ~마다 (요일 앞 관사) | domingos (domingo) = 일요일 | salgo (salir) = (나는) 나가 | a = ~하러 | correr = 달리다
 - Casi = 거의 | siempre = 항상 | me quedo (quedarse) = (나는) 머물러 | en = ~에 | casa = 집
 - Te late (latir) = 어때, 마음이 당겨 (멕시코 입말) | si = ~하면 | rentamos (rentar) = (우리가) 빌려 | unas (un) = 몇 대의 | bicis (bici) = 자전거
@@ -21,15 +21,15 @@
 - Vengo (venir) = (나는) 와 | aquí = 여기에 | temprano = 일찍 | a = ~하러 | dibujar = 그리다 | patos (pato) = 오리
 - Y = 그럼 | nunca = 전혀 안 | dibujas (dibujar) = (너는) 그려 | personas (persona) = 사람
 - Solo = ~만 | a = ~을 (사람 앞에) | mi = 우리 | familia = 가족
-- Oye = 잠깐 (말을 걸 때) | no = ~지 마 | te muevas (moverse) = (네가) 움직이다
+- Oye (oír) = 잠깐 (말을 걸 때) | no = ~지 마 | te muevas (moverse) = (네가) 움직이다
 - Me = 나를 | vas a (ir a) = (네가) ~하려고 | dibujar = 그리다 | a mí = 바로 나를 (강조)
 - Claro = 당연하지 | hermana = 언니
-- Dame (dar) = 나에게 줘 | diez = 십 | minutos (minuto) = 분
+- Dame (dar) = 나에게 줘 | diez = 10 | minutos (minuto) = 분
 - Vengo (venir) = (나는) 와 | aquí = 여기에 | temprano = 일찍 | a = ~하러 | dibujar = 그리다 | perros (perro) = 강아지
-- Dame (dar) = 나에게 줘 | media hora = 삼십 분
+- Dame (dar) = 나에게 줘 | media hora = 30분
 - Más = 더 | rápido = 빨리 | Sofía = 소피아 (이름)
 - No = 안 | dormiste (dormir) = (너는) 잤어 | anoche = 어젯밤에
-- Es que = 그게 말이야 (이유를 댈 때) | me = 나는 | encanta (encantar) = 너무 좋아 | ver = 보다 | series (serie) = 드라마
+- Es que = 실은 ~거든 | me = 나에게 | encanta (encantar) = 정말 마음에 들어 | ver = 보다 | series (serie) = 드라마
 - La = 그것 (드라마) | coreana (coreano) = 한국의
 - Cuántos (cuánto) = 몇 | capítulos (capítulo) = 편, 회 | viste (ver) = (너는) 봤어
 - Ocho = 여덟 편
@@ -46,30 +46,30 @@
 - Primero = 먼저 | el = 그 (남성 정관사) | pie = 발 | izquierdo = 왼쪽의
 - Lo = 그것을 (발을) | pongo (poner) = (내가) 놓아 | aquí = 여기에
 - Ay = 아야
-- Ahí = 거기에 | está (estar) = 있어 | el mío = 내 것 (내 발)
+- Ahí = 거기에 | está (estar) = 있어 | el mío (mío) = 내 것 (내 발)
 - Perdón = 미안
 - Otra (otro) = 또 한 번의 | clase = 수업 | el = ~에 (요일 앞 관사) | domingo = 일요일
 - Sí = 그래 | pero = 대신 | vengo (venir) = (내가) 올게 | con = ~를 신고 | botas (bota) = 부츠
 - Están (estar) = (사람들이) ~하고 있어 | tocando (tocar) = 연주하는 중 | salsa = 살사 (춤곡)
 - Primero = 먼저 | el = 그 (남성 정관사) | pie = 발 | derecho = 오른쪽의
 - Y = 웬, 그런데 | ese = 그 | uniforme = 유니폼
-- Juego (jugar) = (나는) 경기를 해 | futbol = 축구 | pero = 근데 | hoy = 오늘 | no = 안 | vino (venir) = (그가) 왔어 | el = 그 (남성 정관사) | portero = 골키퍼
+- Juego (jugar) = (나는) 경기를 해 | futbol = 축구 | pero = 근데 | hoy = 오늘 | no = 안 | vino (venir) = (골키퍼가) 왔어 | el = 그 (남성 정관사) | portero = 골키퍼
 - A qué hora = 몇 시에 | van a (ir a) = (너희는) ~할 거야 | jugar = 경기하다
-- A las = ~시에 | once = 열한
+- A las = ~시에 | once = 11 (시)
 - Vamos a (ir a) = (우리는) ~할 거야 | perder = 지다
-- Yo = 나 | fui (ser) = (나는) ~였어 | portera (portero) = 골키퍼 | cuatro = 사 (4) | años (año) = 년 동안
+- Yo = 나 | fui (ser) = (나는) ~였어 | portera (portero) = 골키퍼 | cuatro = 4 | años (año) = 년 동안
 - En serio = 진짜
 - Toma (tomar) = 받아 | los (el) = 그 (남성 복수 정관사) | guantes (guante) = 장갑
-- A la = ~시에 (한 시일 때) | una (uno) = 한
-- Yo = 나 | fui (ser) = (나는) ~였어 | portera (portero) = 골키퍼 | siete = 칠 (7) | años (año) = 년 동안
-- Qué = 참 (감탄) | bonita (bonito) = 듣기 좋은 | canción = 노래 | don = 아저씨 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
-- Me = 나는 | encanta (encantar) = 참 좋아요 | tocar = 연주하다
+- A la = ~시에 (한 시일 때) | una (uno) = 1 (시)
+- Yo = 나 | fui (ser) = (나는) ~였어 | portera (portero) = 골키퍼 | siete = 7 | años (año) = 년 동안
+- Qué = 참 (감탄) | bonita (bonito) = 듣기 좋은 | canción = 노래 | don = ~ 님 (남자 어른 이름 앞 존칭) | Ernesto = 에르네스토 (이름)
+- Me = 나에게 | encanta (encantar) = 정말 마음에 들어요 | tocar = 연주하다
 - Pero = 하지만 | solo = ~만 | me sé (saberse) = (나는) 외워서 알아요 | una (uno) = 한 곡
 - Y = 그런데 | para = ~를 위한 | quién = 누구 | es (ser) = (그 곡은) ~예요
 - Para = ~을 위한 | Carmen = 카르멘 (이름)
 - Es (ser) = ~예요 | una (un) = 하나의 (여성 부정관사) | serenata = 세레나데 | el = ~에 (요일 앞 관사) | sábado = 토요일
 - A qué hora = 몇 시에 | abro (abrir) = (제가) 열까요 | la = 그 (여성 정관사) | ventana = 창문
-- A las = ~시에 | nueve = 아홉
+- A las = ~시에 | nueve = 9 (시)
 - Y = 그리고 | ni = ~도 안 돼요 | una (un) = 한 | palabra = 마디, 말
 - Es (ser) = ~예요 | una (un) = 하나의 (여성 부정관사) | serenata = 세레나데 | el = ~에 (요일 앞 관사) | viernes = 금요일
-- A las = ~시에 | ocho = 여덟
+- A las = ~시에 | ocho = 8 (시)

@@ -3,20 +3,20 @@
 - Quieres (querer) = (너는) ~할래 | ir = 가다 | a = ~하러 | cenar = 저녁을 먹다
 - Quieres (querer) = (너는) ~할래 | dar una vuelta = 한 바퀴 돌다, 바람 쐬다
 - Tengo ganas de (tener ganas de) = (나는) ~하고 싶어 | ver = 보다 | una (un) = 한 (편) | película = 영화
-- Nos vemos (verse) = (우리) 만나요 | a las = ~시에 | siete = 일곱
+- Nos vemos (verse) = (우리) 만나요 | a las = ~시에 | siete = 7 (시)
 - Nos vemos (verse) = (우리) 만나요 | el = ~에 (요일 앞 관사) | viernes = 금요일
 - Nos vemos (verse) = (우리) 만나요 | en = ~에서 | la = 그 (여성 정관사) | entrada = 입구
 - Nos vemos (verse) = (우리) 만나요 | al rato = 이따가
 - A qué hora = 몇 시에 | nos vemos (verse) = (우리) 만날까
-- Llego (llegar) = (나는) 도착해요 | en = ~ 뒤에 | diez = 십 | minutos (minuto) = 분
-- Llego (llegar) = (나는) 도착해요 | en = ~ 뒤에 | cinco = 오 (5) | minutos (minuto) = 분
-- Llego (llegar) = (나는) 도착해요 | en = ~ 뒤에 | media hora = 삼십 분
-- Llego (llegar) = (나는) 도착해요 | en = ~ 뒤에 | un ratito (un rato) = 잠깐
+- Llego (llegar) = (저는) 도착해요 | en = ~ 뒤에 | diez = 10 | minutos (minuto) = 분
+- Llego (llegar) = (저는) 도착해요 | en = ~ 뒤에 | cinco = 5 | minutos (minuto) = 분
+- Llego (llegar) = (저는) 도착해요 | en = ~ 뒤에 | media hora = 30분
+- Llego (llegar) = (저는) 도착해요 | en = ~ 뒤에 | un ratito (un rato) = 잠깐
 - Ya = 벌써 | estoy (estar) = (나는) 와 있어 | aquí = 여기에
 - Cuánto = 얼마나 | te = 너에게 | falta (faltar) = 남았어
 - Bueno = 여보세요
 - Sí = 정말 (확인하는 말) | me = 내 말을 | escuchas (escuchar) = (너는) 들어 | bien = 잘
-- Hoy = 오늘은 | no = 안 | puedo (poder) = (나는) 돼
+- Hoy = 오늘은 | no puedo (poder) = (나는) 안 돼
 - Qué tal = ~은 어때 | mañana = 내일
 - Ya = 지금 | voy (ir) = (내가) 가고 있어 | para = ~으로 | allá = 그쪽 | hay (haber) = 있어 | tráfico = 교통 체증
 - Sale = 좋아 (멕시코 입말) | me = 나에게 | avisas (avisar) = (네가) 알려 줘 | cuando = ~하면 | llegues (llegar) = (네가) 도착하다
@@ -26,29 +26,29 @@
 - Es (ser) = (그 영화는) ~야 | de = ~ 장르의 | terror = 공포
 - Casi = 거의 | no = 안 | hablan (hablar) = (인물들이) 말해
 - Perfecto = 딱 맞는 | para = ~에 | mi = 내 | nivel = 수준
-- Entonces = 그럼 | paso por (pasar por) = (내가) ~를 데리러 갈게 | ti = 너 | a las = ~시에 | seis = 여섯
+- Entonces = 그럼 | paso por (pasar por) = (내가) ~를 데리러 갈게 | ti = 너 | a las = ~시에 | seis = 6 (시)
 - Sale = 좋아 (멕시코 입말)
 - Yo = 내가 | pago (pagar) = (내가) 살게 | las (la) = 그 (여성 복수 정관사) | palomitas = 팝콘
 - Es (ser) = (그 영화는) ~야 | de = ~ 장르의 | acción = 액션
-- Entonces = 그럼 | paso por (pasar por) = (내가) ~를 데리러 갈게 | ti = 너 | a las = ~시에 | ocho = 여덟
+- Entonces = 그럼 | paso por (pasar por) = (내가) ~를 데리러 갈게 | ti = 너 | a las = ~시에 | ocho = 8 (시)
 - Diego = 디에고 (이름) | qué = 무엇을 | cenamos (cenar) = (우리) 저녁으로 먹을까 | hoy = 오늘
 - Pozole = 포솔레 (옥수수 고깃국)
 - Va = 좋아 (멕시코 입말)
 - Yo = 내가 | le = 걔한테 | aviso (avisar) = (내가) 알릴게 | a = ~한테 | Mateo = 마테오 (이름)
 - Espera (esperar) = 잠깐, 기다려
-- A = ~한테는 | él = 걔 | dile (decir) = 걔한테 말해 | que = ~라고 | a las = ~시에 | seis = 여섯
+- A = ~한테는 | él = 걔 | dile (decir) = 걔한테 말해 | que = ~라고 | a las = ~시에 | seis = 6 (시)
 - Por qué = 왜 | una (un) = 한 | hora = 시간 | antes = 일찍, 전에
 - Porque = 왜냐하면 | así = 그래야 | llega (llegar) = (걔가) 도착해 | a tiempo = 제시간에
 - Y eso que = 명색이 ~인데 | es (ser) = (걔는) ~이야 | maestro = 선생님
 - Tortas (torta) = 토르타 (멕시코식 샌드위치)
-- Nos vemos (verse) = (우리) 만나자 | a las = ~시에 | nueve = 아홉
-- A = ~한테는 | él = 걔 | dile (decir) = 걔한테 말해 | que = ~라고 | a las = ~시에 | ocho = 여덟
+- Nos vemos (verse) = (우리) 만나자 | a las = ~시에 | nueve = 9 (시)
+- A = ~한테는 | él = 걔 | dile (decir) = 걔한테 말해 | que = ~라고 | a las = ~시에 | ocho = 8 (시)
 - Mateo = 마테오 (이름) | ya = 벌써 | estoy (estar) = (나는) 와 있어 | en = ~에 | el = 그 (남성 정관사) | museo = 박물관
 - Y = 그럼 | tú = 너는
 - Ya casi = 거의 다 왔어
 - Oigo (oír) = (나에게) 들려 | agua = 물소리
 - Es (ser) = (그거) ~야 | la = 그 (여성 정관사) | regadera = 샤워기
-- Bueno = 알았어 | llego (llegar) = (나는) 도착해 | en = ~ 뒤에 | cuarenta = 사십 분
+- Bueno = 알았어 | llego (llegar) = (나는) 도착해 | en = ~ 뒤에 | cuarenta = 40분
 - Te = 너를 | espero (esperar) = (내가) 기다릴게 | pero = 대신 | tú = 네가 | pagas (pagar) = (네가) 사, 돈을 내 | los (el) = 그 (남성 복수 정관사) | boletos (boleto) = 표
 - Y = ~도 | la = 그 (여성 정관사) | comida = 점심
 - Eres (ser) = (너는) ~야 | la mejor (el mejor) = 최고
@@ -56,26 +56,26 @@
 - Bueno = 알았어 | llego (llegar) = (나는) 도착해 | en = ~ 뒤에 | una (un) = 한 | hora = 시간
 - Hola = 안녕 | Lucía = 루시아 (이름)
 - Quieres (querer) = (너는) ~할래 | ir = 가다 | a = ~하러 | bailar = 춤추다 | hoy = 오늘
-- Híjole = 어쩌지 (멕시코식 감탄사) | tengo que (tener que) = (나는) ~해야 해 | terminar = 끝내다 | un = 하나의 | diseño = 디자인
+- Híjole = 어쩌지 (멕시코식 감탄사) | tengo que (tener que) = (나는) ~해야 해 | terminar = 끝내다 | un = 하나의 (남성 부정관사) | diseño = 디자인
 - Ah = 아 | entiendo (entender) = (나는) 이해해, 그렇구나
 - Perdón = 미안
 - Adiós = 잘 있어, 끊을게
 - No = ~지 마 | cuelgues (colgar) = (네가) 전화를 끊다
-- El = ~에 (요일 앞 관사) | jueves = 목요일 | sí = 정말 (된다는 걸 강조) | puedo (poder) = (나는) 돼
+- El = ~에 (요일 앞 관사) | jueves = 목요일 | sí = 정말 (된다는 걸 강조) | puedo (poder) = (나는) 시간이 돼
 - De verdad = 정말
 - Solo = ~만 | me sé (saberse) = (나는) 익혀서 알아 | dos = 두 개의 | pasos (paso) = 스텝
 - Con = ~만 있으면 | eso = 그것 | bailamos (bailar) = (우리는) 춤춰 | toda la noche = 밤새
-- El = ~에 (요일 앞 관사) | sábado = 토요일 | sí = 정말 (된다는 걸 강조) | puedo (poder) = (나는) 돼
+- El = ~에 (요일 앞 관사) | sábado = 토요일 | sí = 정말 (된다는 걸 강조) | puedo (poder) = (나는) 시간이 돼
 - Solo = ~만 | me sé (saberse) = (나는) 익혀서 알아 | tres = 세 개의 | pasos (paso) = 스텝
 - Mija = 우리 딸 (정답게 부르는 말) | ya = 벌써 | es (ser) = (때가) ~이에요 | de noche = 밤
 - Todo = 모든 게 | bien = 괜찮은
-- Sí = 네 | doña = 아주머니 (여자 어른 이름 앞 존칭) | Carmen = 카르멘 (이름)
+- Sí = 네 | doña = ~ 님 (여자 어른 이름 앞 존칭) | Carmen = 카르멘 (이름)
 - Perdón = 죄송해요 | por = ~해서 | no = 못 | avisar = 알리다
 - Le = 미나 씨 몫으로 | guardé (guardar) = (내가) 남겨 뒀어요 | un poco de = 약간의 | sopa = 수프
 - Qué = 정말 (감탄) | linda (lindo) = 다정한
-- Nos vemos (verse) = (우리) 봬요 | a las = ~시에 | diez = 열
+- Nos vemos (verse) = (우리) 봬요 | a las = ~시에 | diez = 10 (시)
 - Con cuidado = 조심히 와요
 - Y = 그리고 | póngase (ponerse) = 입으세요 | el = 그 (남성 정관사) | suéter = 스웨터
 - Habla (hablar) = 말씀하시네요 | igual que = ~와 똑같이 | mi = 저희 | mamá = 엄마
 - Le = 미나 씨 몫으로 | guardé (guardar) = (내가) 남겨 뒀어요 | un poco de = 약간의 | pollo = 닭고기
-- Nos vemos (verse) = (우리) 봬요 | a las = ~시에 | once = 열한
+- Nos vemos (verse) = (우리) 봬요 | a las = ~시에 | once = 11 (시)

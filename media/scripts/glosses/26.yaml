@@ -2,11 +2,11 @@
 - Hace (hacer) = (날씨가) ~해요 | mucho = 심한 | frío = 추위
 - Hace (hacer) = (날씨가) ~해요 | mucho = 많은 | viento = 바람
 - Hace (hacer) = (날씨가) ~해요 | mucho = 강한 | sol = 햇볕
-- Estamos a (estar a) = (지금 기온이) ~야 | treinta = 삼십 | grados (grado) = 도
-- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 것이다 | llover = 비가 오다
-- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 것이다 | hacer frío = 날이 춥다
+- Estamos a (estar a) = (지금 기온이) ~야 | treinta = 30 | grados (grado) = 도
+- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 거예요 | llover = 비가 오다
+- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 거예요 | hacer frío = 날이 춥다
 - Parece que (parecer) = ~인 것 같아요 | ya no = 이제는 안 | llueve (llover) = 비가 와요
-- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 것이다 | salir = 나오다 | el = 그 (남성 정관사) | sol = 해
+- Parece que (parecer) = ~인 것 같아요 | va a (ir a) = 곧 ~할 거예요 | salir = 나오다 | el = 그 (남성 정관사) | sol = 해
 - Mira (mirar) = 봐 | esas (ese) = 저 | nubes (nube) = 구름 | tan = 저렇게 | negras (negro) = 시커먼
 - Traes (traer) = (너는) 갖고 있어 | paraguas = 우산
 - Traes (traer) = (너는) 갖고 있어 | chamarra = 점퍼
@@ -16,35 +16,35 @@
 - Ahí = 저기 | viene (venir) = 온다 | el = 그 (남성 정관사) | aguacero = 쏟아붓는 소나기
 - Espérate (esperarse) = 기다려 봐 | al rato = 좀 있으면 | se quita (quitarse) = (비가) 그쳐
 - Llévate (llevarse) = 챙겨 가 | un = 한 (벌) | suéter = 스웨터 | por si acaso = 혹시 모르니까
-- Métete (meterse) = 들어와 | que = ~니까 | te = 네 몸이 | vas a (ir a) = (너는) ~하겠다 | mojar (mojarse) = 젖다
+- Métete (meterse) = 들어와 | que = ~니까 | te = 네가 (mojar와 짝을 이루는 말) | vas a (ir a) = (너는) ~하겠다 | mojar (mojarse) = 젖다
 - Espera (esperar) = 잠깐, 기다려 | Mina = 미나 (이름) | llévate (llevarse) = 챙겨 가 | la = 그 (여성 정관사) | chamarra = 점퍼
 - Para qué = 뭐 하러
-- En = ~에는 | la = 그 (여성 정관사) | noche = 밤 | baja (bajar) = (기온이) 떨어져 | a = ~까지 | diez = 십 | grados (grado) = 도
+- En = ~에는 | la = 그 (여성 정관사) | noche = 밤 | baja (bajar) = (기온이) 떨어져 | a = ~까지 | diez = 10 | grados (grado) = 도
 - Verano = 여름 | e (y) = ~과 (i 소리 앞에서 쓰는 y) | invierno = 겨울 | el = 그 (남성 정관사) | mismo = 같은 | día = 날
-- Y = 그리고 | a las = ~시에 | cinco = 다섯 | lluvia = 비
+- Y = 그리고 | a las = ~시에 | cinco = 5 (시) | lluvia = 비
 - Así = 그렇게 | es (ser) = 원래 ~해 | aquí = 여기는
 - Mejor = 차라리 | salgo (salir) = (나는) 나갈래 | con = ~을 들고 | toda (todo) = 통째로 | la = 그 (여성 정관사) | maleta = 여행 가방
-- En = ~에는 | la = 그 (여성 정관사) | noche = 밤 | baja (bajar) = (기온이) 떨어져 | a = ~까지 | ocho = 팔 (8) | grados (grado) = 도
-- Y = 그리고 | a las = ~시에 | cuatro = 네 (4) | lluvia = 비
-- Uy = 어, 이런 | parece que (parecer) = ~인 것 같아 | va a (ir a) = 곧 ~할 것이다 | llover = 비가 오다
-- No importa = 상관없어
+- En = ~에는 | la = 그 (여성 정관사) | noche = 밤 | baja (bajar) = (기온이) 떨어져 | a = ~까지 | ocho = 8 | grados (grado) = 도
+- Y = 그리고 | a las = ~시에 | cuatro = 4 (시) | lluvia = 비
+- Uy = 어, 이런 | parece que (parecer) = ~인 것 같아 | va a (ir a) = 곧 ~할 거야 | llover = 비가 오다
+- No importa (importar) = 상관없어
 - Hoy = 오늘 | bailo (bailar) = (나는) 춤춰 | con = ~랑 | Lucía = 루시아 (이름)
-- Y = 그럼 | qué = 무엇을 | te = 네 몸에 | vas a (ir a) = (너는) ~할 거야 | poner (ponerse) = 입다
+- Y = 그럼 | qué = 무엇을 | te = 네가 (poner와 짝을 이루는 말) | vas a (ir a) = (너는) ~할 거야 | poner (ponerse) = 입다
 - Mi = 내 | camisa = 셔츠 | blanca (blanco) = 흰
 - La = 그것을 (셔츠를) | lavé (lavar) = (내가) 빨았어 | hoy = 오늘
-- La que = ~하는 그것 | está (estar) = 있어 | en = ~에 | la = 그 (여성 정관사) | azotea = 옥상
+- La que (el que) = ~하는 그것 | está (estar) = 있어 | en = ~에 | la = 그 (여성 정관사) | azotea = 옥상
 - Mi = 내 | camisa = 셔츠
 - Déjame (dejar) = 내가 ~하게 해 줘 | pasar = 지나가다
 - Ahora sí = 이제야 | mueves (mover) = (네가) 움직이네 | los (el) = 그 (남성 복수 정관사) | pies (pie) = 발
 - Mi = 내 | camisa = 셔츠 | azul = 파란
-- La que = ~하는 그것 | está (estar) = 있어 | en = ~에 | el = 그 (남성 정관사) | patio = 마당
+- La que (el que) = ~하는 그것 | está (estar) = 있어 | en = ~에 | el = 그 (남성 정관사) | patio = 마당
 - Mis (mi) = 내 | dibujos (dibujo) = 그림들
 - Traigo (traer) = (나는) 갖고 있어 | uno = 하나 | pero = 그런데 | es (ser) = (그게) ~해 | muy = 아주 | chiquito (chico) = 조그만
 - Y = 게다가 | el = 그 (남성 정관사) | metro = 지하철역 | está (estar) = 있어 | a = ~ 떨어진 곳에 | tres = 세 | cuadras (cuadra) = 블록
 - Entonces = 그럼 | es (ser) = (우산은) ~이야 | para = ~을 위한 것 | tus (tu) = 네 | dibujos (dibujo) = 그림들
 - Y = 그럼 | nosotras (nosotros) = 우리는 (여자끼리)
-- Nos = 우리 몸이 | vamos a (ir a) = (우리는) ~할 거야 | mojar (mojarse) = 젖다
-- No = 아니야 | somos (ser) = (우리는) ~이야 | de = ~로 만든 | papel = 종이
+- Nos = 우리가 (mojar와 짝을 이루는 말) | vamos a (ir a) = (우리는) ~할 거야 | mojar (mojarse) = 젖다
+- No somos (ser) = (우리는) ~가 아니야 | de = ~로 만든 | papel = 종이
 - A = 자, ~하자 | correr = 뛰다
 - Y = 게다가 | mi = 내 | carro = 자동차 | está (estar) = 있어 | a = ~ 떨어진 곳에 | cinco = 다섯 | cuadras (cuadra) = 블록
 - Vamos (ir) = (우리) 가자 | a = ~에 | la = 그 (여성 정관사) | alberca = 수영장
@@ -53,18 +53,18 @@
 - Es (ser) = ~이야 | granizo = 우박
 - Llueve (llover) = (비처럼) 내려 | hielo = 얼음
 - Con = ~인데도 | este = 이 | calor = 더위
-- Sí = 응 | pero = 그래도 | se quita (quitarse) = (우박이) 그쳐 | en = ~ 뒤에 | veinte = 이십 | minutos (minuto) = 분
+- Sí = 응 | pero = 그래도 | se quita (quitarse) = (우박이) 그쳐 | en = ~ 뒤에 | veinte = 20 | minutos (minuto) = 분
 - Yo = 나는 | solo = 그저 | quería (querer) = (나는) 바랐어 | algo = 뭔가 | frío = 시원한
 - Pues = 그러니까 | el = 그 (남성 정관사) | cielo = 하늘 | te = 네 말을 | escuchó (escuchar) = (하늘이) 들었어
 - Vamos (ir) = (우리) 가자 | al (a + el) = ~에 | parque = 공원
-- Sí = 응 | pero = 그래도 | se quita (quitarse) = (우박이) 그쳐 | en = ~ 뒤에 | quince = 십오 | minutos (minuto) = 분
+- Sí = 응 | pero = 그래도 | se quita (quitarse) = (우박이) 그쳐 | en = ~ 뒤에 | quince = 15 | minutos (minuto) = 분
 - Sale (salir) = 나가세요 | así = 그 차림으로 | mija = 우리 딸 (정답게 부르는 말)
 - Mi = 제 | celular = 휴대폰 | dice (decir) = (그것이) 말해요 | que = ~라고 | no = 아니다 (안 온다)
-- Me = 나는 | duele (doler) = 쑤셔요, 아파요 | la = 그 (여성 정관사) | rodilla = 무릎 | y = 그리고 | ella = 얘는 (무릎은) | sí = 정말로 (강조) | sabe (saber) = (얘는) 알아요
+- Me = 나는 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 쑤셔요, 아파요 | la = 그 (여성 정관사) | rodilla = 무릎 | y = 그리고 | ella = 얘는 (무릎은) | sí = 정말로 (강조) | sabe (saber) = (얘는) 알아요
 - Ay = 앗 | ya = 벌써 | empezó (empezar) = (비가) 시작됐어요
 - Qué = 정말 (감탄) | increíble = 놀라운
 - Le = 미나 씨에게 | presto (prestar) = (내가) 빌려줄게요 | mi = 내 | paraguas = 우산 | amarillo = 노란
 - Gracias = 감사해요
 - Mañana = 내일 | se (le) = 아주머니께 | lo = 그것을 | devuelvo (devolver) = (제가) 돌려드릴게요
-- Me = 나는 | duele (doler) = 쑤셔요, 아파요 | la = 그 (여성 정관사) | espalda = 등 | y = 그리고 | ella = 얘는 (등은) | sí = 정말로 (강조) | sabe (saber) = (얘는) 알아요
+- Me = 나는 (아픔을 느끼는 사람) | duele (doler) = (그곳이) 쑤셔요, 아파요 | la = 그 (여성 정관사) | espalda = 등 | y = 그리고 | ella = 얘는 (등은) | sí = 정말로 (강조) | sabe (saber) = (얘는) 알아요
 - El = ~에 (요일 앞 관사) | lunes = 월요일 | se (le) = 아주머니께 | lo = 그것을 | devuelvo (devolver) = (제가) 돌려드릴게요

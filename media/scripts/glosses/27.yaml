@@ -1,7 +1,7 @@
 - Dos = 두 (장) | boletos (boleto) = 표 | para = ~에 쓸 | hoy = 오늘 | por favor = 부탁해요
 - Dos = 두 (장) | boletos (boleto) = 표 | para = ~에 쓸 | mañana = 내일 | por favor = 부탁해요
 - Dos = 두 (장) | boletos (boleto) = 표 | para = ~에 들어갈 | el = 그 (남성 정관사) | museo = 박물관 | por favor = 부탁해요
-- Dos = 두 (장) | boletos (boleto) = 표 | para = ~에 쓸 | las (la) = 시각 앞에 붙는 관사 | once = 열한 시 | por favor = 부탁해요
+- Dos = 두 (장) | boletos (boleto) = 표 | para = ~에 쓸 | las (la) = 시각 앞에 붙는 관사 | once = 11시 | por favor = 부탁해요
 - Cuántos (cuánto) = 몇 장 | y = 그리고 | para = ~에 쓸 | qué = 어느 | día = 날
 - Se puede (poder) = (누구나) ~해도 돼요 | entrar = 들어가다 | con = ~을 메고 | mochila = 배낭
 - Se puede (poder) = (누구나) ~해도 돼요 | subir = 올라가다
@@ -12,14 +12,14 @@
 - Cuánto = 얼마나 | dura (durar) = (시간이) 걸려요 | el = 그 (남성 정관사) | viaje = 이동, 여정
 - Cuánto = 얼마나 | dura (durar) = (시간이) 걸려요 | el = 그 (남성 정관사) | vuelo = 비행
 - Cuánto = 얼마나 | dura (durar) = (시간이) 걸려요 | la = 그 (여성 정관사) | función = 공연
-- El = 그 (남성 정관사) | recorrido = 투어 | empieza (empezar) = 시작해요 | a las = ~시에 | diez = 열
+- El = 그 (남성 정관사) | recorrido = 투어 | empieza (empezar) = 시작해요 | a las = ~시에 | diez = 10 (시)
 - La = 그 (여성 정관사) | fila = 줄 | empieza (empezar) = 시작돼요 | allá = 저기 | atrás = 뒤에서
 - Lo = 그것을 (표를) | quiere (querer) = 원하세요 | con = ~를 포함해서 | guía = 가이드 | o = 아니면 | sin = ~ 없이 | guía = 가이드
-- La = 그 (여성 정관사) | última (último) = 마지막 | entrada = 입장 | es (ser) = ~예요 | a las = ~시에 | cuatro = 네 (4)
+- La = 그 (여성 정관사) | última (último) = 마지막 | entrada = 입장 | es (ser) = ~예요 | a las = ~시에 | cuatro = 4 (시)
 - No = ~지 마세요 | tire (tirar) = (손님이) 버리다 | su = 손님의 | boleto = 표 | por favor = 부탁해요
 - Las dos (los dos) = 두 분 다 (여자) | son (ser) = (두 분은) ~이세요 | extranjeras (extranjero) = 외국인
 - Mi = 제 | amiga (amigo) = 친구 | es (ser) = ~이에요 | de = ~ 출신 | Puebla = 푸에블라 (지명) | pero = 그런데 | es (ser) = (이번이) ~이에요 | su = 그 친구의 | primera vez = 처음
-- No me diga = 설마요, 정말요
+- No me diga (decir) = 설마요, 정말요
 - Quieren (querer) = (두 분은) 원하세요 | un = 한 (명) | guía = 가이드
 - La = 그 (여성 정관사) | guía = 가이드 | soy (ser) = (저는) ~예요 | yo = 바로 저
 - Leí (leer) = (제가) 읽었어요 | dos = 두 (권) | libros (libro) = 책
@@ -32,12 +32,12 @@
 - Uy = 어이쿠 | cómo = 어찌나 (감탄) | pesa (pesar) = 무게가 나가요
 - Qué = 무엇을 | trae (traer) = 갖고 계세요
 - Seis = 여섯 | botellas (botella) = 병 | de = ~이 든 | agua = 물 | para = ~에게 줄 | mis (mi) = 제 | amigos (amigo) = 친구들
-- Va a (ir a) = ~하실 거예요 | caminar = 걷다 | dos = 이 (2) | kilómetros (kilómetro) = 킬로미터 | joven = 젊은 분 (부르는 말)
+- Va a (ir a) = ~하실 거예요 | caminar = 걷다 | dos = 2 | kilómetros (kilómetro) = 킬로미터 | joven = 청년 (젊은이를 부르는 말)
 - Tanto = 그렇게나 많이
-- Oiga = 저기요 | no = ~지 않으세요 | tiene sed (tener sed) = 목마르세요
+- Oiga (oír) = 저기요 | no = ~지 않으세요 | tiene sed (tener sed) = 목마르세요
 - Bueno = 그럼 | le = 손님을 | ayudo (ayudar) = (제가) 거들어 드릴게요 | con = ~만큼 | una (uno) = 한 병
 - Diez = 열 | botellas (botella) = 병 | de = ~이 든 | agua = 물 | para = ~에게 줄 | mis (mi) = 제 | amigos (amigo) = 친구들
-- Va a (ir a) = ~하실 거예요 | caminar = 걷다 | cuatro = 사 (4) | kilómetros (kilómetro) = 킬로미터 | joven = 젊은 분 (부르는 말)
+- Va a (ir a) = ~하실 거예요 | caminar = 걷다 | cuatro = 4 | kilómetros (kilómetro) = 킬로미터 | joven = 청년 (젊은이를 부르는 말)
 - Ya = 곧 | sale (salir) = 출발해요 | el = 그 (남성 정관사) | grupo = 팀 | a = ~로 가는 | la = 그 (여성 정관사) | pirámide = 피라미드 | del (de + el) = ~의 | Sol = 태양
 - Señor = 아저씨 | cuánto = 얼마나 | dura (durar) = (시간이) 걸려요 | el = 그 (남성 정관사) | recorrido = 투어
 - Una (un) = 한 | hora = 시간 | si = 만약 ~면 | no hay (haber) = 없어요 | preguntas (pregunta) = 질문
@@ -49,14 +49,14 @@
 - Yo = 저는 | traigo (traer) = (저는) 갖고 왔어요 | treinta = 서른 개 | en = ~에 | mi = 제 | cuaderno = 공책
 - Dos = 두 (장) | boletos (boleto) = 표 | para = ~를 탈 | el = 그 (남성 정관사) | globo = 열기구 | por favor = 부탁해요
 - Hoy = 오늘은 | ya = 이제 | no hay (haber) = 없어요
-- Salen (salir) = (열기구들이) 출발해요 | a las = ~시에 | seis = 여섯
-- Qué = 정말 (감탄) | bueno = 다행인
-- Me = 저는 | dan miedo (dar miedo) = 무서워요 | las (la) = 그 (여성 복수 정관사) | alturas (altura) = 높은 곳
+- Salen (salir) = (열기구들이) 출발해요 | a las = ~시에 | seis = 6 (시)
+- Qué bueno = 다행이다
+- Me = 저는 (저에게) | dan miedo (dar miedo) = 무서워요 | las (la) = 그 (여성 복수 정관사) | alturas (altura) = 높은 곳
 - Pero = 그런데 | sí = 정말 (있다는 걸 강조) | hay (haber) = (표가) 있어요 | para = ~에 쓸 | el = 요일 앞에 붙는 관사 | domingo = 일요일
 - Ay = 아아
-- Está bien = 알겠어요 | es (ser) = (그게) ~이에요 | el = 그 (남성 정관사) | sueño = 꿈, 소원 | de = ~의 | mi = 제 | amiga (amigo) = 친구
+- Está bien (estar bien) = 알겠어요 | es (ser) = (그게) ~이에요 | el = 그 (남성 정관사) | sueño = 꿈, 소원 | de = ~의 | mi = 제 | amiga (amigo) = 친구
 - Usted = 손님은 | solo = 그저 | cierre (cerrar) = 감으세요 | los (el) = 그 (남성 복수 정관사) | ojos (ojo) = 눈
-- Salen (salir) = (열기구들이) 출발해요 | a las = ~시에 | siete = 일곱
+- Salen (salir) = (열기구들이) 출발해요 | a las = ~시에 | siete = 7 (시)
 - Pero = 그런데 | sí = 정말 (있다는 걸 강조) | hay (haber) = (표가) 있어요 | para = ~에 쓸 | el = 요일 앞에 붙는 관사 | martes = 화요일
 - Diego = 디에고 (이름)
 - Hay (haber) = 있어 | un = 한 (마리) | animal = 동물 | por aquí = 이 근처에
@@ -65,9 +65,9 @@
 - Qué = 정말 (감탄) | miedo = 무서움
 - Se puede (poder) = (누구나) ~해도 돼 | llevar = 가져가다 | en = ~에 | el = 그 (남성 정관사) | avión = 비행기
 - Claro = 그럼
-- Ahí = 저기서 | los (lo) = 그것들을 | venden (vender) = (상인들이) 팔아 | a = ~에 (가격) | cien = 백 | pesos (peso) = 페소
+- Ahí = 저기서 | los (lo) = 그것들을 | venden (vender) = (상인들이) 팔아 | a = ~에 (가격) | cien = 100 | pesos (peso) = 페소
 - Quiero (querer) = (나는) 갖고 싶어 | uno = 하나 | para = ~하려고 | despertar = 깨우다 | a = ~를 (사람 앞에) | mi = 우리 | papá = 아빠
 - Pobre = 불쌍한 | señor = 어르신, 아버님
-- Ahí = 저기서 | los (lo) = 그것들을 | venden (vender) = (상인들이) 팔아 | a = ~에 (가격) | ochenta = 팔십 | pesos (peso) = 페소
+- Ahí = 저기서 | los (lo) = 그것들을 | venden (vender) = (상인들이) 팔아 | a = ~에 (가격) | ochenta = 80 | pesos (peso) = 페소
 - Quiero (querer) = (나는) 갖고 싶어 | uno = 하나 | para = ~하려고 | despertar = 깨우다 | a = ~를 (사람 앞에) | mi = 우리 | jefe = 상사
 - Pobre = 불쌍한 | hombre = 남자, 그분

@@ -7,7 +7,7 @@
 - La = 그 (여성 정관사) | vista = 전망 | está (estar) = ~해요 | muy = 정말 | padre = 멋진 (멕시코 입말)
 - El = 그 (남성 정관사) | museo = 박물관 | está (estar) = ~해요 | muy = 정말 | padre = 멋진 (멕시코 입말)
 - Esta (este) = 이 | canción = 노래 | está (estar) = ~해요 | muy = 정말 | padre = 멋진 (멕시코 입말)
-- Te = 너는 | gusta (gustar) = 마음에 들어 | este = 이 | lugar = 곳
+- Te = 너에게 | gusta (gustar) = 마음에 들어, 좋아 | este = 이 | lugar = 곳
 - Creo (creer) = (나는) 생각해 | que = ~라고 | tienes razón (tener razón) = 네 말이 맞아
 - Creo (creer) = (나는) 생각해 | que = ~라고 | es (ser) = (그건) ~이야 | buena (bueno) = 좋은 | idea = 생각
 - Creo (creer) = (나는) 생각해 | que = ~라고 | está (estar) = (값이) ~해 | muy = 너무 | caro = 비싼
@@ -26,20 +26,20 @@
 - Los (el) = 그 (남성 복수 정관사) | tacos (taco) = 타코
 - Y = 그리고 | después = 그다음 | ustedes = 너희들
 - Tus (tu) = 네 | amigos (amigo) = 친구들 | en = ~에 | segundo = 두 번째 | lugar = 자리, 순위
-- Es que = 그게 말이야 (이유를 댈 때) | la = 그 (여성 정관사) | comida = 음식 | sí = 정말 (대조해서 강조) | llega (llegar) = (음식이) 나와, 도착해 | a tiempo = 제시간에
+- Es que = 실은 ~거든 | la = 그 (여성 정관사) | comida = 음식 | sí = 정말 (대조해서 강조) | llega (llegar) = (음식이) 나와, 도착해 | a tiempo = 제시간에
 - Lo peor = 제일 나쁜 점 | es (ser) = ~야 | la = 그 (여성 정관사) | lluvia = 비
-- Los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (옥수수 반죽 찜)
-- Oye = 야 (말을 걸 때) | este = 이 | lugar = 곳 | está (estar) = ~하다 | muy = 정말 | padre = 멋진 (멕시코 입말)
+- Los (el) = 그 (남성 복수 정관사) | tamales (tamal) = 타말 (잎에 싸서 찐 옥수수 반죽)
+- Oye (oír) = 야 (말을 걸 때) | este = 이 | lugar = 곳 | está (estar) = ~해 | muy = 정말 | padre = 멋진 (멕시코 입말)
 - Algún día = 언젠가 | voy a (ir a) = (나는) ~할 거야 | abrir = 열다 | un = 하나의 (남성 부정관사) | café = 카페 | así = 이런 | en = ~에 | Oaxaca = 오아하카 (지명)
 - Igual de = 똑같이, 이만큼 | grande = 큰
 - No = 아니 | de = ~짜리 | cinco = 다섯 개의 | mesas (mesa) = 테이블
 - Estoy (estar) = (내가) ~한가 | loco = 무모한, 제정신이 아닌
 - Para nada = 전혀
 - Yo = 내가 | reservo (reservar) = (내가) 예약할게 | una (uno) = 하나 (테이블)
-- Faltan (faltar) = (시간이) 남았어 | como = ~쯤 | tres = 삼 | años (año) = 년 | eh = 알지?
+- Faltan (faltar) = (시간이) 남았어 | como = ~쯤 | tres = 3 | años (año) = 년 | eh = 알지?
 - Junto a = ~ 옆에 | la = 그 (여성 정관사) | ventana = 창문 | por favor = 부탁해
 - No = 아니 | de = ~짜리 | ocho = 여덟 개의 | mesas (mesa) = 테이블
-- Faltan (faltar) = (시간이) 남았어 | como = ~쯤 | dos = 이 (2) | años (año) = 년 | eh = 알지?
+- Faltan (faltar) = (시간이) 남았어 | como = ~쯤 | dos = 2 | años (año) = 년 | eh = 알지?
 - El = 그 (남성 정관사) | correo = 메일 | de = ~에 관한 | la = 그 (여성 정관사) | beca = 장학금 | llegó (llegar) = (메일이) 왔어 | ayer = 어제
 - No = (아직) 안 | lo = 그것을 | he abierto (abrir) = (내가) 열어 봤어
 - Es (ser) = ~해 | mejor = 더 나은 | saber = 아는 것
@@ -54,23 +54,23 @@
 - Me voy (irse) = (나는) 떠나 | a = ~로 | Seúl = 서울 | en = ~에 | febrero = 2월
 - Qué = 어떻게 | te = 너에게 | parece (parecer) = 보여, 느껴져 | este = 이 | sombrero = 챙 달린 모자
 - La verdad = 솔직히
-- Es (ser) = (그건) ~이야 | demasiado = 너무 | verde = 초록색인
+- Es (ser) = (그건) ~이야 | demasiado = 너무 | verde = 초록색
 - Ay = 이런
-- Me = 나에게 | costó (costar) = (돈이) 들었어 | trescientos = 삼백 | pesos (peso) = 페소
+- Me = 나에게 | costó (costar) = (돈이) 들었어 | trescientos = 300 | pesos (peso) = 페소
 - Y = 그리고 | además = 게다가 | te = 너한테 | queda (quedar) = (크기가) ~해 | chico = 작은
-- Es que = 그게 말이야 (이유를 댈 때) | no = 아니야 | es (ser) = (그건) ~이야 | para = ~를 위한 것 | mí = 나
+- Es que = 실은 ~거든 | no es (ser) = (그건) ~이 아니야 | para = ~를 위한 것 | mí = 나
 - Es (ser) = (그건) ~이야 | para = ~를 위한 것 | ti = 너
-- Pensándolo bien = 다시 생각해 보니 | es (ser) = ~이네 | mi = 내가 | color = 색 | favorito = 제일 좋아하는
-- Es (ser) = (그건) ~이야 | demasiado = 너무 | rojo = 빨간색인
-- Me = 나에게 | costó (costar) = (돈이) 들었어 | quinientos = 오백 | pesos (peso) = 페소
+- Pensándolo bien (pensar) = 다시 생각해 보니 | es (ser) = ~이네 | mi = 내가 (나의) | color = 색 | favorito = 제일 좋아하는
+- Es (ser) = (그건) ~이야 | demasiado = 너무 | rojo = 빨간색
+- Me = 나에게 | costó (costar) = (돈이) 들었어 | quinientos = 500 | pesos (peso) = 페소
 - Qué = 정말 (감탄) | elegante = 근사한
 - Su = 아저씨의 | corbata = 넥타이 | está (estar) = ~해요 | muy = 정말 | padre = 멋진 (멕시코 입말)
-- Tiene (tener) = (그건) ~ 됐어요 | cuarenta = 사십 | años (año) = 년
+- Tiene (tener) = (그건) ~ 됐어요 | cuarenta = 40 | años (año) = 년
 - Hoy = 오늘 | ceno (cenar) = (나는) 저녁을 먹어요 | con = ~과 | Carmen = 카르멘 (이름)
 - La = 그 (여성 정관사) | serenata = 세레나데 | funcionó (funcionar) = (그게) 통했어요
 - Sí = 그래요 | y = 그래서 | estoy (estar) = (내 기분이) ~해요 | muy = 너무 | nervioso = 떨리는, 긴장한
 - A qué hora = 몇 시에 | llega (llegar) = (그분이) 오세요
-- A las = ~시에 | ocho = 여덟
-- Yo = 나는 | llegué (llegar) = (나는) 왔어요 | a las = ~시에 | cinco = 다섯
-- Tiene (tener) = (그건) ~ 됐어요 | cincuenta = 오십 | años (año) = 년
-- A las = ~시에 | nueve = 아홉
+- A las = ~시에 | ocho = 8 (시)
+- Yo = 나는 | llegué (llegar) = (나는) 왔어요 | a las = ~시에 | cinco = 5 (시)
+- Tiene (tener) = (그건) ~ 됐어요 | cincuenta = 50 | años (año) = 년
+- A las = ~시에 | nueve = 9 (시)

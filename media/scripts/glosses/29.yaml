@@ -16,7 +16,7 @@
 - Es (ser) = (그거) ~이야 | para = ~를 위한 것 | mí = 나
 - Pásale (pasar) = 들어와 (멕시코 입말) | estás (estar) = (너는) 있는 거야 | en = ~에 | tu = 너희 | casa = 집
 - Qué bueno = 정말 좋다 | que = ~해서 | viniste (venir) = (네가) 왔어
-- Ay = 아유 | no te hubieras molestado = 뭘 이런 걸 다 (선물을 받을 때)
+- Ay = 아유 | no te hubieras molestado (molestarse) = 뭘 이런 걸 다 (선물을 받을 때)
 - Te = 너에게 | sirvo (servir) = (내가) 덜어 줄까 | más = 더 | pastel = 케이크
 - Mateo = 마테오 (이름) | te = 너를 | invito (invitar) = (내가) 초대할게 | a = ~에 | mi = 내 | fiesta = 파티
 - Es (ser) = (파티는) 열려 | el = ~에 (요일 앞 관사) | jueves = 목요일
@@ -25,23 +25,23 @@
 - Ya = 이제 | regreso (regresar) = (나는) 돌아가 | a = ~에 | Corea = 한국
 - Tan = 그렇게 | pronto = 빨리
 - A qué hora = 몇 시에 | empieza (empezar) = (파티가) 시작해
-- A las = ~시에 | siete = 일곱
+- A las = ~시에 | siete = 7 (시)
 - Pero = 단 | en punto = 정각에 | eh = 알았지?
 - Esta vez = 이번에는 | llego (llegar) = (내가) 도착할게 | primero = 제일 먼저
 - Te = 너에게 | lo = 그것을 | prometo (prometer) = (내가) 약속해
 - Es (ser) = (파티는) 열려 | el = ~에 (요일 앞 관사) | martes = 화요일
-- A las = ~시에 | ocho = 여덟
+- A las = ~시에 | ocho = 8 (시)
 - Feliz cumpleaños = 생일 축하해 | Lucía = 루시아 (이름)
 - Gracias = 고마워
-- Oye = 근데 (말을 걸 때) | por qué = 왜 | tan = 그렇게 | nervioso = 긴장한
+- Oye (oír) = 근데 (말을 걸 때) | por qué = 왜 | tan = 그렇게 | nervioso = 긴장한
 - Tu = 네 | regalo = 선물 | es (ser) = ~이야 | una (un) = 한 (곡) | cumbia = 쿰비아 (춤곡)
 - Bailamos (bailar) = (우리) 춤출까
 - Hasta = ~까지, 심지어 | das vueltas (dar vueltas) = (네가) 턴을 하네
 - Cuánto = 얼마나 | practicaste (practicar) = (너는) 연습했어
-- Tres = 삼 | semanas (semana) = 주 | con = ~랑 | Diego = 디에고 (이름)
+- Tres = 3 | semanas (semana) = 주 | con = ~랑 | Diego = 디에고 (이름)
 - Con razón = 어쩐지 | camina (caminar) = (걔가) 걸어 | tan = 그렇게 | raro = 이상하게
 - Otra (otro) = 한 곡 더 | otra (otro) = 한 곡 더
-- Diez = 십 | días (día) = 일, 날 | con = ~랑 | Mateo = 마테오 (이름)
+- Diez = 10 | días (día) = 일, 날 | con = ~랑 | Mateo = 마테오 (이름)
 - Toma (tomar) = 받아
 - Un = 하나의 (남성 부정관사) | sello = 도장
 - Qué = 뭐라고 | dice (decir) = 쓰여 있어 | aquí = 여기에
@@ -53,15 +53,15 @@
 - Es (ser) = (그건) ~이야 | para = ~하기 위한 것 | firmar = 서명하다 | tus (tu) = 네 | cartas (carta) = 편지들
 - Lo = 그것을 | mandó (mandar) = (아빠가) 보냈어 | mi = 우리 | papá = 아빠 | para = ~에게 주라고 | su = 자기 | hija = 딸 | mexicana (mexicano) = 멕시코의
 - Maestro = 사부님 | te = 너에게 | invito (invitar) = (내가) 대접할게 | a = ~하도록 | cenar = 저녁을 먹다 | mañana = 내일
-- No = 안 | puedo (poder) = (나는) 돼
-- Me toca (tocar) = 내가 ~할 차례야 | trabajar = 일하다 | hasta = ~까지 | las (la) = 시각 앞에 붙는 관사 | once = 열한 시
+- No puedo (poder) = (나는) 안 돼
+- Me toca (tocar) = 내가 ~할 차례야 | trabajar = 일하다 | hasta = ~까지 | las (la) = 시각 앞에 붙는 관사 | once = 11시
 - Pero = 하지만 | es (ser) = (내일이) ~이야 | mi = 내 | última (último) = 마지막 | noche = 밤 | libre = 시간이 비는
 - Y si = ~하면 어때 | llevas (llevar) = (네가) 가져와 | la = 그 (여성 정관사) | cena = 저녁밥 | al (a + el) = ~로 | café = 카페
 - Va = 좋아 (멕시코 입말)
 - Hago (hacer) = (내가) 만들게 | pollo = 치킨 | coreano = 한국식의
 - Y = 그런데 ~은 어때 | tus (tu) = 네 | pies (pie) = 발
 - Con = ~이면 | eso = 그것 | se me curan (curarse) = (내 발이) 나아
-- Me toca (tocar) = 내가 ~할 차례야 | trabajar = 일하다 | hasta = ~까지 | las (la) = 시각 앞에 붙는 관사 | diez = 열 시
+- Me toca (tocar) = 내가 ~할 차례야 | trabajar = 일하다 | hasta = ~까지 | las (la) = 시각 앞에 붙는 관사 | diez = 10시
 - Hago (hacer) = (내가) 만들게 | sopa = 국 | coreana (coreano) = 한국식의
 - Muchas gracias = 정말 감사해요 | por = ~에 대해 | el = 그 (남성 정관사) | mole = 몰레 (고추와 향신료 소스 요리)
 - Qué = 정말 (감탄) | rico = 맛있는
@@ -70,7 +70,7 @@
 - Usted = 아주머니 (상대를 높이는 말) | también = ~도
 - Gracias = 고마워요 | pero = 그런데 | tengo que (tener que) = (나는) ~해야 해요 | lavar = 씻다 | los (el) = 그 (남성 복수 정관사) | platos (plato) = 접시, 그릇
 - Yo = 제가 | los (lo) = 그것들을 | lavo (lavar) = (제가) 씻을게요
-- Oigan = 얘들아 (여럿을 부를 때) | otra vez = 한 번 더 | Las Mañanitas = 라스 마냐니타스 (생일 노래)
+- Oigan (oír) = 얘들아 (여럿을 부를 때) | otra vez = 한 번 더 | Las Mañanitas = 라스 마냐니타스 (생일 노래)
 - Y = 그런데 | yo = 나는 | con = ~를 두른 채 | mandil = 앞치마
 - Muchas gracias = 정말 감사해요 | por = ~에 대해 | el = 그 (남성 정관사) | pollo = 닭 요리
 - Gracias = 고마워요 | pero = 그런데 | tengo que (tener que) = (나는) ~해야 해요 | lavar = 씻다 | los (el) = 그 (남성 복수 정관사) | vasos (vaso) = 컵

@@ -1,47 +1,47 @@
-- Me la pasé (pasársela) = (나는) 시간을 보냈어요 | muy = 정말 | bien = 즐겁게
-- Me la pasé (pasársela) = (나는) 시간을 보냈어요 | increíble = 믿기지 않을 만큼 좋게
-- Me la pasé (pasársela) = (나는) 시간을 보냈어요 | padrísimo (padre) = 끝내주게 (멕시코 입말)
-- Me la pasé (pasársela) = (나는) 시간을 보냈어요 | de maravilla = 더할 나위 없이
+- Me la pasé (pasársela) = (저는) 시간을 보냈어요 | muy = 정말 | bien = 즐겁게
+- Me la pasé (pasársela) = (저는) 시간을 보냈어요 | increíble = 믿기지 않을 만큼 좋게
+- Me la pasé (pasársela) = (저는) 시간을 보냈어요 | padrísimo (padre) = 끝내주게 (멕시코 입말)
+- Me la pasé (pasársela) = (저는) 시간을 보냈어요 | de maravilla = 더할 나위 없이
 - Cómo = 어떻게 | te la pasaste (pasársela) = (너는) 시간을 보냈어 | en = ~에서 | México = 멕시코
 - Pásame (pasar) = 나에게 알려 줘 | tu = 네 | número = 번호
 - Pásame (pasar) = 나에게 보내 줘 | las (la) = 그 (여성 복수 정관사) | fotos (foto) = 사진들
 - Pásame (pasar) = 나에게 알려 줘 | tu = 네 | correo = 이메일 주소
 - Pásame (pasar) = 나에게 알려 줘 | la = 그 (여성 정관사) | receta = 요리법
-- Llámame (llamar) = 나한테 전화해 | cuando quieras = 언제든 (네가 원할 때)
+- Llámame (llamar) = 나한테 전화해 | cuando quieras (querer) = 언제든 (네가 원할 때)
 - Te = 너를 | voy a (ir a) = (나는) ~할 거야 | extrañar = 그리워하다
 - Te = 너한테 | voy a (ir a) = (나는) ~할 거야 | escribir = 메시지를 쓰다
 - Te = 너한테 | voy a (ir a) = (나는) ~할 거야 | llamar = 전화하다
 - Te = 너를 | voy a (ir a) = (나는) ~할 거야 | visitar = 찾아가다
 - Ya = 이제 | te vas (irse) = (네가) 떠나는구나
 - Dame (dar) = 나에게 해 줘 | un = 한 (번) | abrazo = 포옹
-- Ya sabes = 알지? | aquí = 여기에 | tienes (tener) = (너에게) 있어 | tu = 네 | casa = 집
+- Ya sabes (saber) = 알지? | aquí = 여기에 | tienes (tener) = (너에게) 있어 | tu = 네 | casa = 집
 - Y = 그럼 | cuándo = 언제 | regresas (regresar) = (너는) 돌아와 | a = ~에 | México = 멕시코
 - Cuídate (cuidarse) = 몸조심해 | mucho = 부디, 많이 | y = 그리고 | buen viaje = 잘 가 (여행 인사)
 - Salúdame (saludar) = 내 안부를 전해 줘 | a = ~에게 | toda (todo) = 모든 | tu = 너희 | familia = 가족
 - Mateo = 마테오 (이름)
 - Llegaste (llegar) = (네가) 왔네 | antes que = ~보다 먼저 | yo = 나
-- Estoy (estar) = (나는) 와 있어 | aquí = 여기에 | desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | cinco = 다섯 시
+- Estoy (estar) = (나는) 와 있어 | aquí = 여기에 | desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | cinco = 5시
 - Lo = 그것을 | prometí (prometer) = (내가) 약속했어
 - Me la pasé (pasársela) = (나는) 시간을 보냈어 | muy = 정말 | bien = 즐겁게 | hasta = ~까지도 | esperándote (esperar) = 너를 기다리면서
 - Ten (tener) = 받아 | treinta = 서른 (통) | cartas (carta) = 편지 | de = ~이 보낸 | mis (mi) = 내 | alumnos (alumno) = 학생들
 - Aquí = 여기 | hay (haber) = 있어 | una (uno) = 한 통 | más = 더 | con = ~로 쓴 | letra = 글씨 | muy = 아주 | fea (feo) = 엉망인
 - Esa (ese) = 그건 | es (ser) = ~이야 | mía (mío) = 내 것
 - Léela (leer) = 그걸 읽어 | en = ~에서 | el = 그 (남성 정관사) | avión = 비행기
-- Estoy (estar) = (나는) 와 있어 | aquí = 여기에 | desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | tres = 세 시
+- Estoy (estar) = (나는) 와 있어 | aquí = 여기에 | desde = ~부터 | las (la) = 시각 앞에 붙는 관사 | tres = 3시
 - Léela (leer) = 그걸 읽어 | en = ~에서 | tu = 너희 | casa = 집
 - Antes de = ~하기 전에 | irte (irse) = (네가) 떠나다 | pásame (pasar) = 나에게 알려 줘 | tu = 네 | número = 번호
 - Es (ser) = (번호는) ~야 | este = 이거
-- Termina (terminar) = (번호가) 끝나 | en = ~으로 | sesenta = 육십
+- Termina (terminar) = (번호가) 끝나 | en = ~으로 | sesenta = 60
 - Y si = ~하면 어떡하지 | en = ~에서 | Corea = 한국 | no = 못 | entiendo (entender) = (내가) 알아들어 | nada = 하나도
 - Así = 그렇게 | llegué (llegar) = (나는) 왔어 | yo = 나도 | y = 그런데 | mira (mirar) = 봐 | cuántos (cuánto) = 얼마나 많은 | amigos (amigo) = 친구들
 - Entonces = 그럼 | te = 너를 | visito (visitar) = (내가) 보러 갈게 | en = ~에 | mayo = 5월
 - Te = 너를 | espero (esperar) = (내가) 기다릴게 | en = ~에서 | Busan = 부산 (지명)
 - Lleva (llevar) = 챙겨 와 | tortillas (tortilla) = 토르티야
-- Termina (terminar) = (번호가) 끝나 | en = ~으로 | setenta = 칠십
+- Termina (terminar) = (번호가) 끝나 | en = ~으로 | setenta = 70
 - Entonces = 그럼 | te = 너를 | visito (visitar) = (내가) 보러 갈게 | en = ~에 | abril = 4월
 - Terminé (terminar) = (내가) 끝냈어 | tu = 너를 그린 | dibujo = 그림
-- Me = 나에게 | tomó (tomar) = (시간이) 걸렸어 | dos = 이 (2) | semanas (semana) = 주
-- Soy (ser) = (나는) ~야 | yo = 바로 나 | comiendo (comer) = 먹고 있는 | un = 한 (개) | churro = 추로 (막대 모양 튀김 과자)
+- Me = 나에게 | tomó (tomar) = (시간이) 걸렸어 | dos = 2 | semanas (semana) = 주
+- Soy (ser) = (나는) ~야 | yo = 바로 나 | comiendo (comer) = 먹고 있는 | un = 한 (개) | churro = 추로 (추로스 한 개)
 - Mina = 미나 (이름)
 - Te = 너에게서 | salió (salir) = (소리가) 제대로 나왔어 | la = 그 (여성 정관사) | erre = rr 소리
 - Justo = 하필 | hoy = 오늘
@@ -60,7 +60,7 @@
 - Fue (ser) = (그건) ~이었어 | un = 하나의 (남성 부정관사) | ensayo = 예행연습
 - Te = 너에게 | devuelvo (devolver) = (내가) 돌려줄까 | el = 그 (남성 정관사) | regalo = 선물
 - No = 아니 | pero = 대신 | me = 나에게 | debes (deber) = (너는) 빚졌어 | otro = 또 한 번의 | abrazo = 포옹
-- Toma (tomar) = 받아 | mole = 몰레 (고추와 향신료로 만든 소스) | de = ~의 | mi = 우리 | pueblo = 고향 마을
+- Toma (tomar) = 받아 | mole = 몰레 (고추와 향신료 소스 요리) | de = ~의 | mi = 우리 | pueblo = 고향 마을
 - Cambiaron (cambiar) = (항공사가) 바꿨어 | mi = 내 | vuelo = 항공편 | al (a + el) = ~로 | lunes = 월요일
 - Ven (venir) = 이리 와 | mija = 우리 딸 (정답게 부르는 말)
 - Pásame (pasar) = 나에게 알려 주렴 | tu = 네 | dirección = 주소
