@@ -7,7 +7,6 @@ import Screen from "@/src/lib/components/screen";
 import StackHeader from "@/src/lib/components/stack-header";
 import { getLicenses } from "@/src/lib/data/licenses";
 import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
-import { SPACING } from "@/src/lib/theme";
 import LicenseRow from "./license-row";
 
 export default function LicensesScreen(): ReactNode {
