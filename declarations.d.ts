@@ -15,3 +15,8 @@ declare module "*.ttf" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.mp4" {
+  const assetId: number;
+  export default assetId;
+}
