@@ -27,7 +27,7 @@ test("acceptance 5: watching 0-30 s and 50-60 s reads 67% and is not completed",
   await seekTo(page, 50);
   await resumePlayback(page);
 
-  await expect(page.getByText(/% 들었어요/)).toHaveText("67% 들었어요. 90%부터 완료예요");
+  await expect(page.getByText(/% 들었어요/)).toHaveText("67% 들었어요. 90% 이상 들으면 완료돼요");
 });
 
 test("acceptance 6: watching the skipped 30-50 s reads 100% and is completed", async ({ page }) => {

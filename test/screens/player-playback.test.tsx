@@ -151,7 +151,7 @@ test("a video that becomes ready in the background does not start", async () => 
 test("a corrupt video shows an error, and a retry plays it", async () => {
   fakeVideo.corruptPaths.add(catalog.episodes.getById("short_001").video);
   await openPlayer("short_001");
-  expect(getText("이 에피소드를 재생할 수 없어요")).toBeOnTheScreen();
+  expect(getText("이 레슨을 재생할 수 없어요")).toBeOnTheScreen();
 
   fakeVideo.corruptPaths.clear();
   await pressControl("다시 시도하기");
