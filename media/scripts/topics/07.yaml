@@ -144,7 +144,7 @@ dialogues:
       questions:
         - 준호가 받아야 할 거스름돈은 얼마일까요? | 40페소 | Son cuarenta
         - 준호는 어떤 과일을 샀을까요? | 파파야 | la papaya
-  - titleKo: 오 분짜리 과일 장수
+  - titleKo: 5분짜리 과일 장수
     situationKo: 잠깐 가게를 맡은 미나 앞에 친구 루시아가 나타나요.
     noteKo: a ver는 "어디 보자"예요. 물건을 살피거나 말을 꺼낼 때 써요.
     icon: storefront

@@ -104,7 +104,7 @@ dialogues:
     cast: [mina, ernesto]
     lines:
       - ernesto | Mina, sin lentes no veo el mapa. | 미나 씨, 안경이 없으니 지도가 안 보이네요.
-      - mina | ¿Qué busca, don Ernesto? | 어디를 찾으세요, 에르네스토 할아버지?
+      - mina | ¿Qué busca, don Ernesto? | 어디를 찾으세요, 에르네스토 어르신?
       - ernesto | La panadería nueva. | 새로 생긴 빵집이요.
       - mina | Ah, siga derecho [dos cuadras]. | 아, 두 블록 쭉 가세요.
       - ernesto | ¿Y usted cómo sabe? | 아니, 그걸 어떻게 알아요?

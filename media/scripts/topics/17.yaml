@@ -150,7 +150,7 @@ dialogues:
       - ernesto | Siéntese. Se ve cansada. | 앉아요. 피곤해 보이네요.
       - mina | Hoy vi cuatro museos. Tengo [mucho sueño]. | 오늘 박물관을 네 군데 봤어요. 너무 졸려요.
       - ernesto | Descanse. La despierto en diez minutos. | 좀 쉬어요. 10분 뒤에 깨워 줄게요.
-      - mina | ¡Qué [amable]! ¿Don Ernesto? | 친절하셔라! 할아버지?
+      - mina | ¡Qué [amable]! ¿Don Ernesto? | 친절하셔라! 어르신?
       - ernesto | ¿Eh? Perdón, yo también tengo [sueño]. | 어? 미안해요, 나도 졸려서 그만.
     question: 미나는 박물관을 몇 군데 봤을까요? | 네 군데 | cuatro museos
     fast:

@@ -150,7 +150,7 @@ dialogues:
       - mateo | Treinta. ¿Vienes el lunes a hablar de Corea? | 서른 명. 월요일에 와서 한국 얘기 해 줄래?
       - mina | Me da pena [hablar en público]. | 사람들 앞에서 말하는 건 쑥스러운데.
       - mateo | Con dulces, te van a querer. | 사탕만 있으면 다들 널 좋아할걸.
-      - mina | Bueno, llevo un kilo. | 좋아, 일 킬로 가져갈게.
+      - mina | Bueno, llevo un kilo. | 좋아, 1킬로 가져갈게.
     question: 마테오의 학생은 몇 명일까요? | 30명 | Treinta
     fast:
       titleKo: 학교에 언제 갈까?

@@ -145,7 +145,7 @@ dialogues:
     icon: book-open-page-variant
     cast: [mina, ernesto]
     lines:
-      - mina | Don Ernesto, ¿cómo se dice [esto] en español? | 아저씨, 이건 스페인어로 뭐라고 해요?
+      - mina | Don Ernesto, ¿cómo se dice [esto] en español? | 어르신, 이건 스페인어로 뭐라고 해요?
       - ernesto | Pavo. Pero aquí es guajolote. | 파보, 칠면조예요. 여기선 과홀로테라고 하죠.
       - mina | ¿Puede [hablar más despacio]? | 좀 더 천천히 말씀해 주시겠어요?
       - ernesto | Guajolote. Es rico con mole. | 과홀로테. 몰레랑 먹으면 맛있어요.

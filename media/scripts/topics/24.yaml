@@ -67,13 +67,13 @@ dialogues:
       - mina | ¿Y nunca dibujas personas? | 사람은 안 그려?
       - lucia | Solo a mi familia. Oye, no te muevas. | 우리 가족만 그려. 잠깐, 움직이지 마.
       - mina | ¿Me vas a dibujar a mí? | 나를 그리려고?
-      - lucia | Claro, hermana. Dame diez minutos. | 당연하지, 언니. 십 분만 줘.
+      - lucia | Claro, hermana. Dame diez minutos. | 당연하지, 언니. 10분만 줘.
     question: 미나를 그리는 데 얼마나 걸릴까요? | 10분 | diez minutos
     fast:
       titleKo: 루시아는 뭘 그릴까?
       changes:
         2: Vengo aquí temprano a dibujar perros. | 아침 일찍 여기 와서 강아지를 그려.
-        6: Claro, hermana. Dame media hora. | 당연하지, 언니. 삼십 분만 줘.
+        6: Claro, hermana. Dame media hora. | 당연하지, 언니. 30분만 줘.
       questions:
         - 루시아는 공원에서 주로 뭘 그릴까요? | 강아지 | perros
         - 미나를 그리는 데 얼마나 걸릴까요? | 30분 | media hora
@@ -129,14 +129,14 @@ dialogues:
       - mateo | Juego futbol, pero hoy no vino el portero. | 축구해. 근데 오늘 골키퍼가 안 왔어.
       - mina | ¿A qué hora [van a jugar]? | 몇 시에 경기하는데?
       - mateo | A las once. Vamos a perder. | 열한 시. 우린 질 거야.
-      - mina | Yo fui portera cuatro años. | 나 골키퍼 사 년 했어.
+      - mina | Yo fui portera cuatro años. | 나 골키퍼 4년 했어.
       - mateo | ¿En serio? ¡Toma los guantes! | 진짜? 여기 장갑 받아!
     question: 경기는 몇 시에 시작할까요? | 11시 | A las once
     fast:
       titleKo: 경기는 몇 시일까?
       changes:
         4: A la una. Vamos a perder. | 한 시. 우린 질 거야.
-        5: Yo fui portera siete años. | 나 골키퍼 칠 년 했어.
+        5: Yo fui portera siete años. | 나 골키퍼 7년 했어.
       questions:
         - 마테오의 경기는 몇 시에 시작할까요? | 1시 | A la una
         - 미나는 골키퍼를 몇 년 했을까요? | 7년 | siete años
@@ -146,7 +146,7 @@ dialogues:
     icon: guitar-acoustic
     cast: [mina, ernesto]
     lines:
-      - mina | ¡Qué [bonita canción], don Ernesto! | 노래가 참 좋네요, 아저씨!
+      - mina | ¡Qué [bonita canción], don Ernesto! | 노래가 참 좋네요, 어르신!
       - ernesto | Me encanta [tocar]. Pero solo me sé una. | 연주를 참 좋아해요. 한 곡밖에 모르지만요.
       - mina | ¿Y para quién es? | 누구 들려주시려고요?
       - ernesto | Para Carmen. Es una serenata, el sábado. | 카르멘이요. 토요일에 세레나데를 할 거예요.

@@ -35,15 +35,15 @@ expressions:
       - Nos vemos [al rato]. | 이따가 | 이따가 만나요.
     recallPrompt: sofia | ¿A qué hora nos vemos? | 우리 몇 시에 만날까?
   - es: Llego en [diez minutos].
-    ko: 십 분 뒤에 도착해요.
+    ko: 10분 뒤에 도착해요.
     pattern: Llego en + 걸리는 시간
     register: neutral
     noteKo: 곧 일어날 일은 현재형으로 말해요. 강세를 뒤에 둔 llegó는 누가 도착했다는 뜻이에요.
     patternNoteKo: en 뒤에 시간을 넣으면 지금부터 그만큼 뒤라는 뜻이에요.
     keywords: [늦어요, 지각, 가는 중]
     substitutions:
-      - Llego en [cinco minutos]. | 5분 | 오 분 뒤에 도착해요.
-      - Llego en [media hora]. | 30분 | 삼십 분 뒤에 도착해요.
+      - Llego en [cinco minutos]. | 5분 | 5분 뒤에 도착해요.
+      - Llego en [media hora]. | 30분 | 30분 뒤에 도착해요.
       - Llego en [un ratito]. | 잠깐 | 조금 있으면 도착해요.
     recallPrompt: diego | Ya estoy aquí. ¿Cuánto te falta? | 난 벌써 왔어. 얼마나 남았어?
 localReplies:
@@ -105,9 +105,9 @@ dialogues:
     cast: [mina, mateo]
     lines:
       - mina | Mateo, ya estoy en el museo. ¿Y tú? | 마테오, 나 박물관에 왔어. 너는?
-      - mateo | Ya casi. Llego en [diez minutos]. | 거의 다 왔어. 십 분 뒤에 도착해.
+      - mateo | Ya casi. Llego en [diez minutos]. | 거의 다 왔어. 10분 뒤에 도착해.
       - mina | Oigo agua. ¿Es la regadera? | 물소리가 나는데. 그거 샤워기야?
-      - mateo | Bueno, llego en [cuarenta]. | 알았어, 사십 분 뒤에 도착해.
+      - mateo | Bueno, llego en [cuarenta]. | 알았어, 40분 뒤에 도착해.
       - mina | Te espero, pero tú pagas los boletos. | 기다릴게, 대신 표는 네가 사.
       - mateo | ¡Y la comida! Eres la mejor. | 점심도 살게! 네가 최고야.
     question: 마테오는 실제로 몇 분 뒤에 올까요? | 40분 | cuarenta
@@ -193,7 +193,7 @@ mission:
         - Yo vendo los boletos. | word_choice | vendo는 판다는 뜻이고, 산다는 compro예요.
     - line: ¡Por fin es viernes! Ya estoy en el cine. ¿Cuánto te falta? | 드디어 금요일! 난 영화관이야. 얼마나 남았어?
       intentKo: 약속 당일, 차가 막혀요. 10분쯤 더 걸린다고 알려요.
-      reply: Perdón, llego en diez minutos. | 미안, 십 분 뒤에 도착해.
+      reply: Perdón, llego en diez minutos. | 미안, 10분 뒤에 도착해.
       distractors:
         - Perdón, llego en diez horas. | word_choice | horas는 시간이라서 열 시간 뒤에 간다는 말이 돼요.
         - Llega en diez minutos. | person | llega는 다른 사람이 도착한다는 뜻이라서 내 얘기는 llego예요.

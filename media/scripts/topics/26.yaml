@@ -20,7 +20,7 @@ expressions:
       - Hace mucho [frío]. | 추위 | 날이 너무 추워요.
       - Hace mucho [viento]. | 바람 | 바람이 많이 불어요.
       - Hace mucho [sol]. | 햇볕 | 햇볕이 아주 강해요.
-    recallPrompt: diego | ¡Estamos a treinta grados! | 지금 삼십 도야!
+    recallPrompt: diego | ¡Estamos a treinta grados! | 지금 30도야!
   - es: Parece que [va a llover].
     ko: 비가 올 것 같아요.
     pattern: Parece que + 문장
@@ -63,7 +63,7 @@ dialogues:
     lines:
       - sofia | Espera, Mina, llévate la chamarra. | 잠깐, 미나, 점퍼 챙겨 가.
       - mina | ¿Para qué? Hace mucho [calor]. | 뭐 하러? 날이 너무 더운데.
-      - sofia | En la noche baja a diez grados. | 밤에는 십 도까지 떨어져.
+      - sofia | En la noche baja a diez grados. | 밤에는 10도까지 떨어져.
       - mina | ¿Verano e invierno el mismo día? | 하루에 여름과 겨울이 다 있다고?
       - sofia | Y a las cinco, lluvia. Así es aquí. | 다섯 시에는 비도 오고. 여긴 원래 그래.
       - mina | Mejor salgo con toda la maleta. | 차라리 여행 가방을 통째로 들고 나갈래.
@@ -71,7 +71,7 @@ dialogues:
     fast:
       titleKo: 밤에는 몇 도일까?
       changes:
-        3: En la noche baja a ocho grados. | 밤에는 팔 도까지 떨어져.
+        3: En la noche baja a ocho grados. | 밤에는 8도까지 떨어져.
         5: Y a las cuatro, lluvia. Así es aquí. | 네 시에는 비도 오고. 여긴 원래 그래.
       questions:
         - 밤에는 기온이 몇 도까지 떨어질까요? | 8도 | ocho grados
@@ -127,7 +127,7 @@ dialogues:
       - junho | Hace mucho [calor]. ¡Vamos a la alberca! | 너무 덥다. 수영장 가자!
       - mateo | Espérate. ¿Oyes eso? Es granizo. | 잠깐. 저 소리 들려? 우박이야.
       - junho | ¿Llueve hielo? ¿Con este calor? | 얼음이 내린다고? 이 더위에?
-      - mateo | Sí, pero se quita en veinte minutos. | 응, 그래도 이십 분이면 그쳐.
+      - mateo | Sí, pero se quita en veinte minutos. | 응, 그래도 20분이면 그쳐.
       - junho | Yo solo quería algo frío. | 난 시원한 걸 바랐을 뿐인데.
       - mateo | Pues el cielo te escuchó. | 하늘이 소원을 들어줬네.
     question: 우박은 얼마 뒤에 그칠까요? | 20분 | veinte minutos
@@ -135,7 +135,7 @@ dialogues:
       titleKo: 어디에 가려고 했을까?
       changes:
         1: Hace mucho [calor]. ¡Vamos al parque! | 너무 덥다. 공원 가자!
-        4: Sí, pero se quita en quince minutos. | 응, 그래도 십오 분이면 그쳐.
+        4: Sí, pero se quita en quince minutos. | 응, 그래도 15분이면 그쳐.
       questions:
         - 준호는 어디에 가자고 했을까요? | 공원 | al parque
         - 우박은 얼마 뒤에 그칠까요? | 15분 | quince minutos
@@ -190,7 +190,7 @@ mission:
       distractors:
         - No, yo también traigo. | korean_transfer | 한국어로는 똑같이 ‘나도’지만, 없을 때는 también이 아니라 tampoco예요.
         - No, tú tampoco traes. | person | tú traes는 친구 얘기라서 내 얘기는 yo traigo로 해요.
-    - line: En la farmacia venden. Cuestan setenta pesos. | 약국에서 팔아. 칠십 페소야.
+    - line: En la farmacia venden. Cuestan setenta pesos. | 약국에서 팔아. 70페소야.
       intentKo: 들은 값을 확인하고 내가 하나 사겠다고 해요.
       reply: ¿Setenta? Yo compro uno. | 칠십? 내가 하나 살게.
       distractors:

@@ -84,7 +84,7 @@ dialogues:
       - junho | Oficial, ¿se puede [entrar con mochila]? | 저기요, 배낭을 메고 들어가도 되나요?
       - raul | Sí. ¡Uy, cómo pesa! ¿Qué trae? | 네. 어이쿠, 무겁네요! 뭐가 들었어요?
       - junho | Seis botellas de agua, para mis amigos. | 물 여섯 병이요. 친구들 주려고요.
-      - raul | Va a caminar dos kilómetros, joven. | 이 킬로미터는 걸어야 할 텐데요.
+      - raul | Va a caminar dos kilómetros, joven. | 2킬로미터는 걸어야 할 텐데요.
       - junho | ¿Tanto? Oiga, ¿no tiene sed? | 그렇게나요? 저기, 목마르지 않으세요?
       - raul | Bueno, le ayudo con una. | 그럼 한 병은 제가 거들어 드리죠.
     question: 배낭에는 물이 몇 병 들었을까요? | 6병 | Seis botellas
@@ -92,7 +92,7 @@ dialogues:
       titleKo: 물을 몇 병 챙겼을까?
       changes:
         3: Diez botellas de agua, para mis amigos. | 물 열 병이요. 친구들 주려고요.
-        4: Va a caminar cuatro kilómetros, joven. | 사 킬로미터는 걸어야 할 텐데요.
+        4: Va a caminar cuatro kilómetros, joven. | 4킬로미터는 걸어야 할 텐데요.
       questions:
         - 준호의 배낭에는 물이 몇 병 들었을까요? | 10병 | Diez botellas
         - 준호는 몇 킬로미터를 걷게 될까요? | 4킬로미터 | cuatro kilómetros
@@ -148,14 +148,14 @@ dialogues:
       - mina | ¡Diego! ¿Hay [un animal] por aquí? | 디에고! 이 근처에 동물이 있어?
       - diego | Es mi silbato. Hace como jaguar. | 내 피리야. 재규어 소리가 나.
       - mina | ¡Qué [miedo]! ¿Se puede [llevar en el avión]? | 무서워라! 비행기에 갖고 타도 돼?
-      - diego | Claro. Ahí los venden a cien pesos. | 그럼. 저기서 백 페소에 팔아.
+      - diego | Claro. Ahí los venden a cien pesos. | 그럼. 저기서 100페소에 팔아.
       - mina | Quiero uno para despertar a mi papá. | 아빠 깨울 때 쓰게 하나 사야겠다.
       - diego | ¡Pobre señor! | 아버님 불쌍해서 어떡해!
     question: 피리에서는 어떤 동물 소리가 날까요? | 재규어 | jaguar
     fast:
       titleKo: 피리는 얼마일까?
       changes:
-        4: Claro. Ahí los venden a ochenta pesos. | 그럼. 저기서 팔십 페소에 팔아.
+        4: Claro. Ahí los venden a ochenta pesos. | 그럼. 저기서 80페소에 팔아.
         5: Quiero uno para despertar a mi jefe. | 상사 깨울 때 쓰게 하나 사야겠다.
         6: ¡Pobre hombre! | 그분 불쌍해서 어떡해!
       questions:

@@ -66,7 +66,7 @@ dialogues:
       - mina | Enorme. Lo peor es el tráfico. | 엄청 커. 제일 힘든 건 교통 체증이야.
       - mateo | Lo sé. ¿Y lo mejor? | 알지. 그럼 제일 좋은 건?
       - mina | Los tacos. Y después, ustedes. | 타코. 그다음이 너희들.
-      - mateo | ¿Tus amigos en segundo lugar? | 친구들이 이 등이라고?
+      - mateo | ¿Tus amigos en segundo lugar? | 친구들이 2등이라고?
       - mina | Es que la comida sí llega a tiempo. | 음식은 제시간에 나오거든.
     question: 미나가 꼽은 제일 힘든 점은 뭘까요? | 교통 체증 | el tráfico
     fast:
@@ -88,14 +88,14 @@ dialogues:
       - junho | ¿Igual de grande? | 이만큼 크게?
       - diego | No, de cinco mesas. ¿Estoy loco? | 아니, 테이블 다섯 개짜리. 무모한가?
       - junho | Para nada. Yo reservo una. | 전혀. 하나는 내가 예약할게.
-      - diego | Faltan como tres años, ¿eh? | 삼 년쯤은 걸릴 텐데?
+      - diego | Faltan como tres años, ¿eh? | 3년쯤은 걸릴 텐데?
       - junho | Junto a la ventana, por favor. | 창가 자리로 부탁해.
     question: 디에고의 카페에는 테이블이 몇 개일까요? | 5개 | cinco mesas
     fast:
       titleKo: 카페는 몇 년 뒤에 열까?
       changes:
         4: No, de ocho mesas. ¿Estoy loco? | 아니, 테이블 여덟 개짜리. 무모한가?
-        6: Faltan como dos años, ¿eh? | 이 년쯤은 걸릴 텐데?
+        6: Faltan como dos años, ¿eh? | 2년쯤은 걸릴 텐데?
       questions:
         - 디에고는 몇 년쯤 뒤에 카페를 열까요? | 2년 | dos años
         - 디에고의 카페에는 테이블이 몇 개일까요? | 8개 | ocho mesas
@@ -128,7 +128,7 @@ dialogues:
     lines:
       - junho | ¿Qué te parece [este sombrero]? | 이 모자 어떤 것 같아?
       - lucia | ¿La verdad? Es demasiado verde. | 솔직히? 너무 초록색이야.
-      - junho | Ay. Me costó trescientos pesos. | 이런. 삼백 페소 줬는데.
+      - junho | Ay. Me costó trescientos pesos. | 이런. 300페소 줬는데.
       - lucia | Y además te queda chico. | 게다가 너한테 작잖아.
       - junho | Es que no es para mí. Es para ti. | 내 거 아니거든. 너 주려고 산 거야.
       - lucia | Pensándolo bien, ¡es mi color favorito! | 다시 생각해 보니 내가 제일 좋아하는 색이네!
@@ -137,7 +137,7 @@ dialogues:
       titleKo: 모자는 얼마였을까?
       changes:
         2: ¿La verdad? Es demasiado rojo. | 솔직히? 너무 빨개.
-        3: Ay. Me costó quinientos pesos. | 이런. 오백 페소 줬는데.
+        3: Ay. Me costó quinientos pesos. | 이런. 500페소 줬는데.
       questions:
         - 준호가 산 모자는 얼마였을까요? | 500페소 | quinientos pesos
         - 준호가 산 모자는 무슨 색일까요? | 빨간색 | rojo
@@ -148,7 +148,7 @@ dialogues:
     cast: [mina, ernesto]
     lines:
       - mina | ¡Qué [elegante]! [Su corbata] está muy padre. | 근사하세요! 넥타이가 정말 멋져요.
-      - ernesto | Tiene cuarenta años. Hoy ceno con Carmen. | 사십 년 된 거예요. 오늘 카르멘과 저녁을 먹어요.
+      - ernesto | Tiene cuarenta años. Hoy ceno con Carmen. | 40년 된 거예요. 오늘 카르멘과 저녁을 먹어요.
       - mina | ¡La serenata funcionó! | 세레나데가 통했군요!
       - ernesto | Sí, y estoy muy [nervioso]. | 그래요, 그래서 너무 떨려요.
       - mina | ¿A qué hora [llega]? | 몇 시에 오시는데요?
@@ -157,7 +157,7 @@ dialogues:
     fast:
       titleKo: 넥타이는 몇 년 됐을까?
       changes:
-        2: Tiene cincuenta años. Hoy ceno con Carmen. | 오십 년 된 거예요. 오늘 카르멘과 저녁을 먹어요.
+        2: Tiene cincuenta años. Hoy ceno con Carmen. | 50년 된 거예요. 오늘 카르멘과 저녁을 먹어요.
         6: A las nueve. Yo llegué a las cinco. | 아홉 시요. 난 다섯 시에 왔어요.
       questions:
         - 에르네스토의 넥타이는 몇 년 됐을까요? | 50년 | cincuenta años
@@ -192,9 +192,9 @@ mission:
       distractors:
         - Prefieres ir en taxi. | person | prefieres는 네가 더 좋아한다는 뜻이라서 내 의견은 prefiero예요.
         - Prefiero ir a las diez. | question_type | cómo는 방법을 묻는 말인데 시각을 답했어요.
-    - line: Pero en taxi es una hora, y en metro, quince minutos. | 근데 택시는 한 시간이고 지하철은 십오 분이야.
+    - line: Pero en taxi es una hora, y en metro, quince minutos. | 근데 택시는 한 시간이고 지하철은 15분이야.
       intentKo: 지하철로 걸린다는 시간을 되물으며 놀라요.
-      reply: ¿Solo quince minutos? | 겨우 십오 분?
+      reply: ¿Solo quince minutos? | 겨우 15분?
       distractors:
         - ¿Solo cinco minutos? | misheard_detail | cinco는 5이고, 친구는 15인 quince라고 했어요.
         - ¿Solo cincuenta minutos? | misheard_detail | cincuenta는 50이고, 친구는 15인 quince라고 했어요.

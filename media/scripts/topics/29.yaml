@@ -87,7 +87,7 @@ dialogues:
       - lucia | ¡Gracias! Oye, ¿por qué tan nervioso? | 고마워! 근데 왜 그렇게 긴장했어?
       - junho | Tu regalo es una cumbia. ¿Bailamos? | 선물이 쿰비아 한 곡이거든. 같이 출까?
       - lucia | ¡Hasta das vueltas! ¿Cuánto practicaste? | 턴까지 하네! 얼마나 연습한 거야?
-      - junho | Tres semanas, con Diego. | 삼 주. 디에고랑.
+      - junho | Tres semanas, con Diego. | 3주. 디에고랑.
       - lucia | Con razón camina tan raro. ¡Otra, otra! | 어쩐지 걔 걸음이 이상하더라. 한 곡 더!
     question: 준호는 얼마 동안 연습했을까요? | 3주 | Tres semanas
     fast:

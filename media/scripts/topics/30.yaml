@@ -104,7 +104,7 @@ dialogues:
     icon: image-frame
     cast: [mina, lucia]
     lines:
-      - lucia | Terminé tu dibujo. Me tomó dos semanas. | 네 초상화 다 그렸어. 이 주 걸렸어.
+      - lucia | Terminé tu dibujo. Me tomó dos semanas. | 네 초상화 다 그렸어. 2주 걸렸어.
       - mina | ¡Soy yo, comiendo un churro! | 나잖아, 추로 먹고 있는!
       - lucia | ¡Mina! ¡Te salió la erre! | 미나! 방금 rr 발음 됐어!
       - mina | ¿Justo hoy? Ay, te voy a [extrañar]. | 하필 오늘? 아, 네가 보고 싶을 거야.
