@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import type { PlaywrightTestConfig } from "@playwright/test";
 import { findChromium } from "./find-chromium";
@@ -7,10 +8,12 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? "8091";
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+const WORKER_COUNT = Math.min(availableParallelism(), 4);
 
 /** Runs Playwright in the system's Chromium against the dev entry's browser preview. */
 export const baseConfig: PlaywrightTestConfig = {
-  timeout: 180_000,
+  // The first page load includes building the bundle.
+  timeout: 300_000,
   expect: { timeout: 15_000 },
   reporter: "list",
   outputDir: path.join(PROJECT_DIRECTORY, "test-results"),
@@ -26,7 +29,8 @@ export const baseConfig: PlaywrightTestConfig = {
     },
   },
   webServer: {
-    command: `npx expo start dev --localhost --port ${PREVIEW_PORT}`,
+    // By default, Metro uses one worker on two cores.
+    command: `npx expo start dev --localhost --port ${PREVIEW_PORT} --max-workers ${WORKER_COUNT}`,
     cwd: PROJECT_DIRECTORY,
     url: `${PREVIEW_URL}/status`,
     reuseExistingServer: true,

@@ -1,11 +1,16 @@
-import { expect, test, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
+import { pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
 import { pauseAt, pressAtPosition } from "@/dev/chromium/player";
 import type { EpisodeProgress } from "@/src/lib/schemas/records";
 import { buildEpisodeProgress, buildSettings } from "@/test/fixtures/records";
+import { test } from "./fixtures";
+
+const FAST_RATE = 1.5;
+const SLOW_RATE = 0.25;
 
 async function openShort(page: Page, episodeProgress: EpisodeProgress[] = []) {
-  const settings = buildSettings({ recallOn: false, playbackRate: 1.5 });
+  const settings = buildSettings({ recallOn: false, playbackRate: FAST_RATE });
   await openApp(page, "/player/short_001", { records: { settings, episodeProgress } });
 }
 
@@ -16,14 +21,34 @@ async function seekTo(page: Page, positionSec: number) {
 }
 
 async function resumePlayback(page: Page) {
-  await page.getByRole("button", { name: "재생", exact: true }).click();
+  await pressButton(page, "재생");
+}
+
+async function setRateAtPosition(page: Page, rate: number, positionSec: number) {
+  await page.waitForFunction(
+    (target) => {
+      const video = document.querySelector("video");
+      if (video === null || video.currentTime < target.positionSec) return false;
+      video.playbackRate = target.rate;
+      return true;
+    },
+    { rate, positionSec },
+    { timeout: 60_000 },
+  );
+}
+
+/** Plays the last second slowly, so that a late animation frame barely overshoots `positionSec`. */
+async function pressExactlyAt(page: Page, label: string, positionSec: number) {
+  await setRateAtPosition(page, SLOW_RATE, positionSec - 1);
+  await pressAtPosition(page, label, positionSec);
 }
 
 test("acceptance 5: watching 0-30 s and 50-60 s reads 67% and is not completed", async ({
   page,
 }) => {
   await openShort(page);
-  await pauseAt(page, 30);
+  await pressExactlyAt(page, "일시정지", 30);
+  await setRateAtPosition(page, FAST_RATE, 30);
   await seekTo(page, 50);
   await resumePlayback(page);
 
@@ -51,7 +76,7 @@ test("acceptance 6: watching the skipped 30-50 s reads 100% and is completed", a
 test("acceptance 7: an episode left at 42 s resumes at 42 s", async ({ page }) => {
   await openShort(page);
   await seekTo(page, 38);
-  await pressAtPosition(page, "뒤로", 42);
+  await pressExactlyAt(page, "뒤로", 42);
   await page.getByRole("tab", { name: "홈" }).waitFor();
   await page.goto("/player/short_001");
   await pauseAt(page, 43);
