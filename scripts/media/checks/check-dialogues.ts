@@ -1,4 +1,4 @@
-import { type Course, getFastLines } from "@/scripts/media/sources/course";
+import { type Course, getFastLines, listTaughtTopics } from "@/scripts/media/sources/course";
 import { getFeaturedIndex, matchExpressions } from "@/scripts/media/sources/expressions";
 import { containsPhrase, countSyllables } from "@/scripts/media/sources/spanish-text";
 import type {
@@ -23,7 +23,7 @@ function checkExpressionUse(
   { source, lines }: Variant,
   featured: ExpressionScript,
 ): string[] {
-  const taughtCourse = { topics: course.topics.filter(({ id }) => id <= topic.id) };
+  const taughtCourse = { topics: listTaughtTopics(course, topic) };
   const bracketProblems = lines.flatMap((line) =>
     catchProblem(() => matchExpressions(taughtCourse, line)),
   );

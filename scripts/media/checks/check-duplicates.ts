@@ -19,6 +19,7 @@ function listUniqueTexts(topic: TopicScript): UniqueText[] {
       { kind: `icon in topic ${topic.id}`, text: dialogue.icon, source: dialogue },
     ]),
     ...expressions.flatMap((expression) => [
+      { kind: "expression", text: normalizeText(expression.es), source: expression },
       { kind: "Korean recall prompt", text: normalizeText(expression.ko), source: expression },
       {
         kind: "Spanish recall prompt",

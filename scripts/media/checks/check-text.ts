@@ -34,7 +34,7 @@ export function checkText(line: SpanishLine): string[] {
     ...checkCondition(
       forbiddenText === undefined,
       line,
-      `"${forbiddenText}" is not allowed in Spanish text, which has only letters and ,.:;¿?¡![] in it: ${line.es}`,
+      `"${forbiddenText}" is not allowed in Spanish text (expected letters, brackets or ,.:;¿?¡!): ${line.es}`,
     ),
     ...checkCondition(
       BALANCED_BRACKETS_PATTERN.test(line.es),

@@ -72,6 +72,11 @@ test("a duplicate title is reported", () => {
   expectProblem(dialogue, "Duplicate title");
 });
 
+test("a duplicate expression is reported", () => {
+  topic.expressions[0].es = topic.expressions[1].es;
+  expectProblem(topic.expressions[0], "Duplicate expression");
+});
+
 test("a duplicate recall prompt is reported", () => {
   topic.expressions[0].ko = topic.expressions[1].ko;
   expectProblem(topic.expressions[0], "Duplicate Korean recall prompt");

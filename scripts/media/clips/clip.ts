@@ -1,9 +1,9 @@
 import path from "node:path";
+import { hashJson } from "@/scripts/lib/hash";
 import { runTool } from "@/scripts/lib/run-tool";
 import type { Output } from "@/scripts/lib/update-outputs";
 import { AUDIO_DIRECTORY } from "@/scripts/media/directories";
 import { PCM_FORMAT_ARGS } from "@/scripts/media/speech/decode-audio";
-import { hashJson } from "@/scripts/media/speech/hash";
 import type { SpeechRequest } from "@/scripts/media/speech/speech";
 import { hashSpeechRequest, synthesizeLine } from "@/scripts/media/speech/synthesize-line";
 

@@ -1,7 +1,7 @@
+import { hashJson } from "@/scripts/lib/hash";
 import type { Course } from "@/scripts/media/sources/course";
 import type { LabAnnotation, LabWordScript } from "@/scripts/media/sources/practice-scripts";
 import { decodeAudioFile } from "@/scripts/media/speech/decode-audio";
-import { hashJson } from "@/scripts/media/speech/hash";
 import { TARGET_LOUDNESS_DB } from "@/scripts/media/speech/loudness";
 import { synthesizeSpainWord } from "@/scripts/media/speech/pico";
 import { getRecordingPath, hasRecording } from "@/scripts/media/speech/recording";

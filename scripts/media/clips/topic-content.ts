@@ -1,3 +1,4 @@
+import { hashJson } from "@/scripts/lib/hash";
 import type { Course } from "@/scripts/media/sources/course";
 import { formatTopicId, getExpressionId } from "@/scripts/media/sources/expressions";
 import {
@@ -6,7 +7,6 @@ import {
   splitTextParts,
 } from "@/scripts/media/sources/spanish-text";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
-import { hashJson } from "@/scripts/media/speech/hash";
 import { createSpeechRequest, getReplySpeakerId } from "@/scripts/media/speech/requests";
 import type { Expression, Mission, MissionTurn } from "@/src/lib/schemas/content";
 import { addSpeechClip, type ClipSet } from "./clip";

@@ -1,12 +1,12 @@
 import path from "node:path";
 import { z } from "zod";
+import { hashJson } from "@/scripts/lib/hash";
 import { runTool } from "@/scripts/lib/run-tool";
 import { type Output, updateOutputs } from "@/scripts/lib/update-outputs";
 import { PICTURE_DIRECTORY } from "@/scripts/media/directories";
 import type { NumberedPlan } from "@/scripts/media/episodes/plan-course";
 import type { Course } from "@/scripts/media/sources/course";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
-import { hashJson } from "@/scripts/media/speech/hash";
 import { createSceneStage, drawStage } from "@/scripts/media/video/stage";
 import {
   createSvg,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { textSchema } from "./topic-script";
+import { textSchema } from "./field-schemas";
 
 const castMemberSchema = z
   .strictObject({
@@ -14,9 +14,5 @@ const castMemberSchema = z
 
 export const castScriptSchema = z.array(castMemberSchema);
 
-/** Spellings used for synthesis only, by written word. */
-export const respellingsSchema = z.record(textSchema, textSchema);
-
 export type CastMember = z.infer<typeof castMemberSchema>;
 export type Voice = CastMember["voice"];
-export type Respellings = z.infer<typeof respellingsSchema>;

@@ -3,13 +3,9 @@ import path from "node:path";
 import { z } from "zod";
 import { assertNoProblems } from "@/scripts/lib/errors";
 import { SCRIPTS_DIRECTORY } from "@/scripts/media/directories";
-import {
-  type CastMember,
-  castScriptSchema,
-  type Respellings,
-  respellingsSchema,
-} from "./cast-script";
+import { type CastMember, castScriptSchema } from "./cast-script";
 import { formatTopicId } from "./expressions";
+import { type Respellings, respellingsSchema } from "./field-schemas";
 import { glossFileSchema, type GlossRow } from "./glosses";
 import {
   type LabAnnotation,
@@ -97,6 +93,11 @@ export function loadCourse(): Course {
   const { course, problems } = readCourse();
   assertNoProblems(problems);
   return course;
+}
+
+/** Returns `topic` and the topics before it, whose expressions its lines may use. */
+export function listTaughtTopics(course: Course, topic: TopicScript): TopicScript[] {
+  return course.topics.filter(({ id }) => id <= topic.id);
 }
 
 export function getGlossFileName(scope: GlossScope): string {

@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { contrastSchema, subjectSchema, verbSchema } from "@/src/lib/schemas/content";
-import { respellingsSchema } from "./cast-script";
+import { createRowSchema, respellingsSchema, textSchema, translationSchema } from "./field-schemas";
 import { removeBrackets } from "./spanish-text";
-import { createRowSchema, textSchema, translationSchema } from "./topic-script";
 
 /** Ids become part of file names, which must be valid Android resource names. */
 const idSchema = z.string().regex(/^[a-z][a-z0-9_]*$/);

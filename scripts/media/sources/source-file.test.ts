@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { z } from "zod";
+import { translationSchema } from "./field-schemas";
 import { getLocation, parseSource } from "./source-file";
-import { translationSchema } from "./topic-script";
 
 const schema = z.strictObject({ id: z.int(), lines: z.array(translationSchema) });
 const SOURCE = "id: 1\nlines:\n  - Hola. | 안녕.\n  - Adiós. | 잘 가.\n";

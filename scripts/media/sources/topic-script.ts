@@ -1,24 +1,7 @@
 import { z } from "zod";
 import { faultSchema, registerSchema } from "@/src/lib/schemas/content";
+import { createRowSchema, respellingsSchema, textSchema, translationSchema } from "./field-schemas";
 
-export const textSchema = z.string().trim().min(1);
-
-/** Returns a schema that parses "a | b | c" into the fields of `shape`, in their order. */
-export function createRowSchema<Shape extends z.ZodRawShape>(
-  shape: Shape,
-): z.ZodType<z.output<z.ZodObject<Shape>>> {
-  const fieldNames = Object.keys(shape);
-  return z
-    .string()
-    .transform((row) => row.split("|").map((value) => value.trim()))
-    .refine((values) => values.length === fieldNames.length, `Expected "${fieldNames.join(" | ")}"`)
-    .transform((values): unknown =>
-      Object.fromEntries(fieldNames.map((name, index) => [name, values[index]])),
-    )
-    .pipe(z.object(shape));
-}
-
-export const translationSchema = createRowSchema({ es: textSchema, ko: textSchema });
 const spokenLineSchema = createRowSchema({ speaker: textSchema, es: textSchema, ko: textSchema });
 const questionSchema = createRowSchema({
   ko: textSchema,
@@ -94,8 +77,7 @@ export const topicScriptSchema = z.strictObject({
   sceneKo: textSchema,
   summaryKo: textSchema,
   lessonSkillsKo: z.strictObject({ learn: textSchema, substitute: textSchema, listen: textSchema }),
-  /** Spellings used for synthesis only, by written word. */
-  respellings: z.record(textSchema, textSchema).default({}),
+  respellings: respellingsSchema.default({}),
   expressions: z.array(expressionScriptSchema).length(3),
   localReplies: z.strictObject({
     speaker: textSchema,

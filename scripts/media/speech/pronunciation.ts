@@ -1,4 +1,4 @@
-import type { Respellings } from "@/scripts/media/sources/cast-script";
+import type { Respellings } from "@/scripts/media/sources/field-schemas";
 import { normalizeWord, removePunctuation, splitWords } from "@/scripts/media/sources/spanish-text";
 import { getStressIndex, splitSyllables } from "@/src/lib/rules/syllables";
 import type { PhoneTiming } from "./speech";

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { hashBytes, hashJson } from "@/scripts/lib/hash";
 import { RECORDINGS_DIRECTORY } from "@/scripts/media/directories";
 import { createSlug, normalizeWord, splitWords } from "@/scripts/media/sources/spanish-text";
 import { decodeAudioFile } from "./decode-audio";
-import { hashBytes, hashJson } from "./hash";
 import { normalizeLoudness } from "./loudness";
 import { getSampleIndex, type SpeechRequest, type TimeRange } from "./speech";
 import { trimPauses, type Utterance } from "./utterance";

@@ -1,5 +1,5 @@
-import type { Respellings } from "@/scripts/media/sources/cast-script";
 import { type Course, getFastLines, MAIN_SPEAKER_ID } from "@/scripts/media/sources/course";
+import type { Respellings } from "@/scripts/media/sources/field-schemas";
 import {
   listLabWords,
   listReadingExamples,

@@ -1,4 +1,5 @@
-import type { Respellings, Voice } from "@/scripts/media/sources/cast-script";
+import type { Voice } from "@/scripts/media/sources/cast-script";
+import type { Respellings } from "@/scripts/media/sources/field-schemas";
 
 export const SAMPLE_RATE = 24_000;
 

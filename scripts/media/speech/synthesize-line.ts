@@ -1,5 +1,5 @@
+import { hashJson } from "@/scripts/lib/hash";
 import { splitSentences, splitWords } from "@/scripts/media/sources/spanish-text";
-import { hashJson } from "./hash";
 import { applyRespellings, countSpokenWords, getWordPhones } from "./pronunciation";
 import { getRecordingPath, hashRecording, hasRecording, loadRecording } from "./recording";
 import { quantizeSignal } from "./signal";

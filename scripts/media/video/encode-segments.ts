@@ -1,9 +1,9 @@
+import { hashJson } from "@/scripts/lib/hash";
 import { updateOutputs } from "@/scripts/lib/update-outputs";
 import { SEGMENT_DIRECTORY } from "@/scripts/media/directories";
 import { NEUTRAL_APPEARANCE } from "@/scripts/media/pictures/art";
 import type { OutlinedCourse } from "@/scripts/media/sources/outline";
 import { splitWords } from "@/scripts/media/sources/spanish-text";
-import { hashJson } from "@/scripts/media/speech/hash";
 import { hashSpeechRequest, synthesizeLine } from "@/scripts/media/speech/synthesize-line";
 import { animateCharacter } from "./animation";
 import { encodeVideo, VIDEO_ENCODER_ARGS } from "./encode-video";

@@ -1,4 +1,4 @@
-import { type Course, getGlossRows } from "@/scripts/media/sources/course";
+import { type Course, getGlossRows, listTaughtTopics } from "@/scripts/media/sources/course";
 import { matchExpressions } from "@/scripts/media/sources/expressions";
 import { getLineGlosses, type LineGlosses } from "@/scripts/media/sources/glosses";
 import type { TopicScript } from "@/scripts/media/sources/topic-script";
@@ -44,7 +44,7 @@ export function createTopicLine(
   line: VoicedLine & { ko: string },
   { pace = "normal", preferredExpressionId, ...leadIn }: TopicLineOptions,
 ): ScriptLine {
-  const taughtTopics = course.topics.filter(({ id }) => id <= topic.id);
+  const taughtTopics = listTaughtTopics(course, topic);
   const matches = matchExpressions({ topics: taughtTopics }, line);
   const match =
     matches.find(({ expressionId }) => expressionId === preferredExpressionId) ?? matches.at(0);

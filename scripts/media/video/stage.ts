@@ -6,6 +6,7 @@ import {
   drawFill,
   type Placement,
 } from "@/scripts/media/pictures/art";
+import { drawCircle } from "@/scripts/media/pictures/shapes";
 import { VIDEO_HEIGHT, VIDEO_WIDTH } from "./format";
 
 /** The part of a media segment's picture that does not move, and where its characters stand. */
@@ -47,9 +48,9 @@ export function createSceneStage(sceneId: string, characterIds: string[]): Stage
 export function createDrillStage(task: DrillTask, characterIds: string[]): Stage {
   const { fill, disc } = BACKDROP_COLORS[task];
   const characters = placeCharacters(characterIds);
-  const discs = characters.map(
-    ({ placement }) =>
-      `<circle cx="${placement.centerX}" cy="236" r="${characters.length === 1 ? 196 : 146}" fill="${disc}"/>`,
+  const radius = characters.length === 1 ? 196 : 146;
+  const discs = characters.map(({ placement }) =>
+    drawCircle({ x: placement.centerX, y: 236, radius }, disc),
   );
   return { backgroundMarkup: drawFill(fill) + discs.join(""), characters };
 }
