@@ -36,5 +36,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
+  // A worker grows with each screen test file, and a large heap is slow to collect and to exit.
+  workerIdleMemoryLimit: "700MB",
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

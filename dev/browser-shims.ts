@@ -10,6 +10,7 @@ const HANDLED_PLAY_ERROR_NAMES = [
 
 /** expo-audio and expo-video discard the promise of `play()`, so its rejection is unhandled. */
 function handlePlayRejections(): void {
+  // eslint-disable-next-line @typescript-eslint/unbound-method -- called with `this` below
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function playMedia(): Promise<void> {
     return play.call(this).catch((error: DOMException) => {
