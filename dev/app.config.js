@@ -1,5 +1,5 @@
 // Only fields without paths: relative paths in app.json would resolve against this directory.
-const { name, slug, version, scheme, orientation, userInterfaceStyle } =
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } =
   require("../app.json").expo;
 
-module.exports = { name, slug, version, scheme, orientation, userInterfaceStyle };
+module.exports = { name, slug, version, scheme, orientation, userInterfaceStyle, experiments };

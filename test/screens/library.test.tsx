@@ -1,7 +1,7 @@
 import { describe, expect, jest, test } from "@jest/globals";
 import { fireEvent } from "@testing-library/react-native";
 import { catalog } from "@/src/lib/data/catalog";
-import * as episodeTitle from "@/src/lib/rules/episode-title";
+import * as watchedSegments from "@/src/lib/rules/watched-segments";
 import { buildEpisodeProgress, buildFavorite } from "@/test/fixtures/records";
 import { launchApp, navigateTo } from "@/test/support/app";
 import { playUntil } from "@/test/support/player";
@@ -76,17 +76,16 @@ describe("rows", () => {
     ]);
   });
 
-  test("a save by the Player renders only the row of its episode", async () => {
+  test("a save by the Player recomputes only the row of its episode", async () => {
     const episodeProgress = [buildEpisodeProgress({ episodeId: "short_002" })];
     await launchApp("/episodes", { records: { episodeProgress } });
     await pressControl(UNFINISHED_FILTER);
     await pressControl(getRowLabels()[0]);
-    // A row splits its title on every render.
-    const splitSpy = jest.spyOn(episodeTitle, "splitEpisodeTitle");
+    const percentSpy = jest.spyOn(watchedSegments, "getProgressPercent");
     await playUntil(12);
-    const renderedEpisodes = new Set(splitSpy.mock.calls.map(([episode]) => episode));
-    splitSpy.mockRestore();
-    expect([...renderedEpisodes]).toEqual([catalog.episodes.getById("short_001")]);
+    const episodeIds = new Set(percentSpy.mock.calls.map(([progress]) => progress?.episodeId));
+    percentSpy.mockRestore();
+    expect([...episodeIds]).toEqual(["short_001"]);
   });
 
   test("a locked row leads to Unlock", async () => {
