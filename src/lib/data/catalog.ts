@@ -30,7 +30,7 @@ function createCollection<Item extends { id: string | number }>(
   let itemsById: Map<Item["id"], Item> | undefined;
 
   function getAll(): Item[] {
-    items ??= z.array(itemSchema).parse(loadJson());
+    items ??= z.compile(z.array(itemSchema)).parse(loadJson());
     return items;
   }
 

@@ -41,7 +41,7 @@ async function readEntry<Value>(
   }
   if (storedValue === null) return { status: "absent" };
   const data = parseEnvelope(storedValue);
-  const result = schema.safeParse(data);
+  const result = z.compile(schema).safeParse(data);
   if (result.success) return { status: "valid", data: result.data };
   appendLog(`Invalid stored value of ${key}: ${result.error.issues[0].message}`);
   return { status: "invalid", data, key, storedValue };

@@ -89,12 +89,12 @@ function hasTooManyContainers(text: string): boolean {
 function validateBackup(fields: Record<string, unknown>): BackupResult {
   // `validate` stops early, whereas `safeParse` would describe each of a million invalid rows.
   const collectionName = COLLECTION_NAMES.find(
-    (name) => !z.validate(backupSchema.shape[name], fields[name]),
+    (name) => !z.validate(z.compile(backupSchema.shape[name]), fields[name]),
   );
   if (collectionName !== undefined) {
     return { success: false, reason: "invalidCollection", collectionName };
   }
-  const result = backupSchema.safeParse(fields);
+  const result = z.compile(backupSchema).safeParse(fields);
   if (!result.success) return createFailure("invalidHeader");
 
   const backup = { ...result.data, ...normalizeRecords(result.data) };
