@@ -20,3 +20,8 @@ declare module "*.mp4" {
   const assetId: number;
   export default assetId;
 }
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,11 +1,12 @@
 // Usage: npm run icons
-// Renders the app, splash, notification and store icons from assets/svgs.
+// Renders the app, splash, notification and store icons, the logo and the mascot from assets/svgs.
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { Resvg } from "@resvg/resvg-js";
 import appJson from "@/app.json";
 
 const CANVAS_SIZE = 240;
+const MASCOT_POSES = ["celebrating", "listening", "puzzled", "sleeping"];
 
 type Image = { outputPath: string; sizePx: number; markup: string };
 
@@ -56,6 +57,13 @@ function listImages(): Image[] {
       sizePx: 96,
       markup: positionSvg(monochromeSvg, CANVAS_SIZE),
     },
+    // As SVG, each of these would mount 44 to 73 native views. The sizes suit a 3x screen.
+    { outputPath: "assets/images/logo.png", sizePx: 132, markup: icon },
+    ...MASCOT_POSES.map((pose) => ({
+      outputPath: `assets/images/mascot-${pose}.png`,
+      sizePx: 720,
+      markup: positionSvg(readSvg(`mascot-${pose}`), CANVAS_SIZE),
+    })),
   ];
 }
 

@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import AppIcon from "@/assets/svgs/app-icon.svg";
+import { Image } from "react-native";
+import logoImage from "@/assets/images/logo.png";
 
 type Props = { size: number };
 
 export default function AppLogo({ size }: Props): ReactNode {
-  return (
-    <View aria-hidden style={{ borderRadius: size * 0.28, overflow: "hidden" }}>
-      <AppIcon width={size} height={size} />
-    </View>
-  );
+  const style = { width: size, height: size, borderRadius: size * 0.28 };
+  return <Image aria-hidden source={logoImage} fadeDuration={0} style={style} />;
 }

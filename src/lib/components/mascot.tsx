@@ -1,19 +1,18 @@
-import { useEffect, useState, type FC, type ReactNode } from "react";
-import { Animated, StyleSheet } from "react-native";
-import type { SvgProps } from "react-native-svg";
-import CelebratingMascot from "@/assets/svgs/mascot-celebrating.svg";
-import ListeningMascot from "@/assets/svgs/mascot-listening.svg";
-import PuzzledMascot from "@/assets/svgs/mascot-puzzled.svg";
-import SleepingMascot from "@/assets/svgs/mascot-sleeping.svg";
+import { useEffect, useState, type ReactNode } from "react";
+import { Animated, Image, StyleSheet } from "react-native";
+import celebratingImage from "@/assets/images/mascot-celebrating.png";
+import listeningImage from "@/assets/images/mascot-listening.png";
+import puzzledImage from "@/assets/images/mascot-puzzled.png";
+import sleepingImage from "@/assets/images/mascot-sleeping.png";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
 
 export type MascotPose = "listening" | "celebrating" | "sleeping" | "puzzled";
 
-const ILLUSTRATIONS: Record<MascotPose, FC<SvgProps>> = {
-  listening: ListeningMascot,
-  celebrating: CelebratingMascot,
-  sleeping: SleepingMascot,
-  puzzled: PuzzledMascot,
+const POSE_IMAGES: Record<MascotPose, number> = {
+  listening: listeningImage,
+  celebrating: celebratingImage,
+  sleeping: sleepingImage,
+  puzzled: puzzledImage,
 };
 
 function startPoseAnimation(pose: MascotPose, scale: Animated.Value): void {
@@ -44,11 +43,15 @@ export default function Mascot({ pose, size }: Props): ReactNode {
     return () => scale.setValue(1);
   }, [pose, scale, isMotionReduced]);
 
-  const Illustration = ILLUSTRATIONS[pose];
   const transform = pose === "sleeping" ? [{ scaleY: scale }] : [{ scale }];
   return (
     <Animated.View aria-hidden style={[styles.mascot, { transform }]}>
-      <Illustration width={size} height={size} />
+      <Image
+        source={POSE_IMAGES[pose]}
+        resizeMethod="resize"
+        fadeDuration={0}
+        style={{ width: size, height: size }}
+      />
     </Animated.View>
   );
 }
