@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "@/src/lib/components/card";
+import DeferredMount from "@/src/lib/components/deferred-mount";
 import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
 import Screen from "@/src/lib/components/screen";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
@@ -42,17 +43,19 @@ export default function TopicScreen({ topicId }: Props): ReactNode {
         <TopicSceneCard topic={topic} summary={summarizeSteps(steps, progress)} />
         <SectionHeader title={t("course.topic.expressions")} />
         <TopicExpressions topicId={topicId} />
-        <SectionHeader
-          title={t("course.topic.steps")}
-          caption={t("course.stepCount", { total: steps.length })}
-        />
-        <Card hasPadding={false}>
-          <StepList steps={steps} progress={progress} />
-        </Card>
-        <SectionHeader title={t("course.topic.closingSteps")} />
-        <Card hasPadding={false}>
-          <StepList steps={closingSteps} progress={progress} />
-        </Card>
+        <DeferredMount>
+          <SectionHeader
+            title={t("course.topic.steps")}
+            caption={t("course.stepCount", { total: steps.length })}
+          />
+          <Card hasPadding={false}>
+            <StepList steps={steps} progress={progress} />
+          </Card>
+          <SectionHeader title={t("course.topic.closingSteps")} />
+          <Card hasPadding={false}>
+            <StepList steps={closingSteps} progress={progress} />
+          </Card>
+        </DeferredMount>
       </ScreenScrollView>
       {nextStep !== undefined && (
         <NextStepFooter step={nextStep} isFirstStep={nextStep === steps[0]} />

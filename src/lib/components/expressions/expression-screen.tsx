@@ -6,6 +6,7 @@ import AppText from "@/src/lib/components/app-text";
 import Badge from "@/src/lib/components/badge";
 import Button from "@/src/lib/components/button";
 import Card from "@/src/lib/components/card";
+import DeferredMount from "@/src/lib/components/deferred-mount";
 import FavoriteButton from "@/src/lib/components/favorite-button";
 import Icon from "@/src/lib/components/icon";
 import PatternText from "@/src/lib/components/pattern-text";
@@ -81,7 +82,9 @@ export default function ExpressionScreen({ expression }: Props): ReactNode {
         <ExpressionCard expression={expression} />
         <UsageCard expression={expression} />
         <ExpressionExamples examples={expression.examples} />
-        <ExpressionEpisodes expression={expression} />
+        <DeferredMount>
+          <ExpressionEpisodes expression={expression} />
+        </DeferredMount>
       </ScreenScrollView>
       <ScreenFooter>
         <AddToReviewButton expression={expression} />

@@ -65,7 +65,7 @@ export default function MissionListScreen(): ReactNode {
             illustration={<MissionsIllustration width={96} height={96} />}
           />
         }
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={1}
         contentContainerStyle={[styles.list, endPadding]}
       />

@@ -68,6 +68,7 @@ export default function ResultList({ query, results }: Props): ReactNode {
         )
       }
       stickySectionHeadersEnabled={false}
+      initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardDismissMode="on-drag"

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import CollectionsNote from "@/src/lib/components/collections-note";
+import DeferredMount from "@/src/lib/components/deferred-mount";
 import Screen from "@/src/lib/components/screen";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import StackHeader from "@/src/lib/components/stack-header";
@@ -39,11 +40,13 @@ export default function SettingsScreen(): ReactNode {
           <RestoreRow />
           <ResetRow />
         </SettingsSection>
-        <PurchaseSection />
-        <SettingsSection title={t("settings.sections.about")}>
-          <AboutNote />
-        </SettingsSection>
-        <SupportSection />
+        <DeferredMount>
+          <PurchaseSection />
+          <SettingsSection title={t("settings.sections.about")}>
+            <AboutNote />
+          </SettingsSection>
+          <SupportSection />
+        </DeferredMount>
       </ScreenScrollView>
     </Screen>
   );
