@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 import { Bar } from "react-native-progress";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
@@ -27,20 +27,20 @@ export default function ProgressBar({
   const colors = useColors();
   const isMotionReduced = useIsMotionReduced();
   return (
-    <View aria-hidden style={style}>
-      <Bar
-        progress={ratio}
-        width={null}
-        height={height}
-        borderWidth={0}
-        borderRadius={isRounded ? height / 2 : 0}
-        color={colors[color]}
-        unfilledColor={colors.border}
-        animated={!isMotionReduced}
-        animationType="timing"
-        animationConfig={ANIMATION_CONFIG}
-        useNativeDriver
-      />
-    </View>
+    <Bar
+      aria-hidden
+      progress={ratio}
+      width={null}
+      height={height}
+      borderWidth={0}
+      borderRadius={isRounded ? height / 2 : 0}
+      color={colors[color]}
+      unfilledColor={colors.border}
+      animated={!isMotionReduced}
+      animationType="timing"
+      animationConfig={ANIMATION_CONFIG}
+      useNativeDriver
+      style={style}
+    />
   );
 }
