@@ -44,7 +44,10 @@ export default function CueCard(): ReactNode {
   }
 
   return (
-    <Card style={[styles.card, isInGap && { borderColor: colors.primary }]}>
+    <Card
+      testID="current-subtitle"
+      style={[styles.card, isInGap && { borderColor: colors.primary }]}
+    >
       {isInGap ? <GapCountdown cue={cue} /> : <CueHeader cueIndex={cueIndex} />}
       <FadeIn key={cueIndex} style={isCompact ? styles.compactLines : styles.lines}>
         <CueWords cue={cue} maskedWords={maskedWords} onSelect={openWordHelp} />

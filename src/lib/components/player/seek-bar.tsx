@@ -69,7 +69,7 @@ export default function SeekBar(): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <View testID="seek-bar" style={styles.row}>
       <AppText
         aria-hidden
         variant="label"
