@@ -10,7 +10,7 @@ import type { InitialState } from "@/dev/storage-entries";
 import { getCourseOutline } from "@/src/lib/data/course-path";
 import { isTopicLocked } from "@/src/lib/rules/access";
 import { formatDateKey } from "@/src/lib/rules/dates";
-import { captureState } from "./capture";
+import { captureState, SMALL_VIEWPORT } from "./capture";
 
 function buildStateBefore(stepId: string, now: Date): InitialState {
   const dayLogs = [{ date: formatDateKey(now), studySeconds: 780 }];
@@ -46,3 +46,10 @@ for (const [name, buildState] of Object.entries(STATE_BUILDERS)) {
     await captureState(page, name);
   });
 }
+
+test("home-tiles", async ({ page }) => {
+  await openApp(page, "/", { records: buildSampleRecords(new Date()) });
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.getByRole("button", { name: /^복습, / }).scrollIntoViewIfNeeded();
+  await captureState(page, "home-tiles");
+});

@@ -1,5 +1,7 @@
 import { test } from "@playwright/test";
 import { openApp } from "@/dev/chromium/open-app";
+import { buildCompletedRecords } from "@/dev/sample-records";
+import { getCourseOutline } from "@/src/lib/data/course-path";
 import { buildEpisodeProgress, buildFavorite } from "@/test/fixtures/records";
 import { captureState } from "./capture";
 
@@ -39,6 +41,14 @@ test("library with the longest titles", async ({ page }) => {
   await captureState(page, "library-longest");
 });
 
+test("library with every episode completed", async ({ page }) => {
+  const completedRecords = buildCompletedRecords(getCourseOutline().steps, new Date());
+  await openApp(page, "/episodes?type=speed", { records: completedRecords, isUnlocked: true });
+  await captureState(page, "library-speed");
+  await page.getByRole("button", { name: "미완료만 보기" }).click();
+  await captureState(page, "library-all-completed");
+});
+
 test("favorites", async ({ page }) => {
   await openApp(page, "/favorites", { records });
   await captureState(page, "favorites-episodes");
@@ -49,4 +59,6 @@ test("favorites", async ({ page }) => {
 test("favorites without items", async ({ page }) => {
   await openApp(page, "/favorites");
   await captureState(page, "favorites-empty");
+  await page.getByRole("tab", { name: "표현" }).click();
+  await captureState(page, "favorites-empty-expressions");
 });

@@ -58,6 +58,12 @@ test("lab and reading guide", async ({ page }) => {
   await captureState(page, "lab-guide");
 });
 
+test("lab contrasts", async ({ page }) => {
+  await openApp(page, "/lab");
+  await getButton(page, "그 외").click();
+  await captureState(page, "lab-other-sounds");
+});
+
 test("lab quiz", async ({ page }) => {
   await openApp(page, "/lab", { records: { labStats: { bestScore: 6, practiceCount: 4 } } });
   const random = await fixRandomSource(page, 0.5);
@@ -139,6 +145,17 @@ test("mission list", async ({ page }) => {
   }).toPass();
   await page.mouse.wheel(0, 5000);
   await captureState(page, "missions-list-end");
+});
+
+test("mission without mistakes", async ({ page }) => {
+  const { id, turns } = catalog.missions.getById("mission_01");
+  await openApp(page, `/missions/${id}`);
+  for (const [index, { choices, correctIndex }] of turns.entries()) {
+    await pressAfterGuard(getButton(page, choices[correctIndex]));
+    if (index === 0) await captureState(page, "mission-correct");
+    await showNextQuestion(page);
+  }
+  await captureState(page, "mission-perfect");
 });
 
 test("mission with the longest turn", async ({ page }) => {

@@ -34,6 +34,7 @@ test("settings on a fresh install", async ({ page }) => {
 
 test("settings in use", async ({ page }) => {
   await openApp(page, "/settings", { records: { settings: REMINDER_SETTINGS }, isUnlocked: true });
+  await captureState(page, "settings-reminder");
   await pressButton(page, /^알림 시간/);
   await captureState(page, "settings-time-picker");
   await pressButton(page, "닫기");
