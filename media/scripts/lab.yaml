@@ -1,14 +1,14 @@
 # words: id | spelling | meaning | card note. distractors: id | spelling | meaning.
 - id: pero
   contrast: r_rr
-  noteKo: r는 ‘나라’의 ㄹ처럼 혀끝을 한 번 튕기고, rr는 여러 번 떨어요. l은 ‘빨리’처럼 혀끝을 잇몸에 붙인 채 소리 내요.
+  noteKo: r는 ‘나라’의 ㄹ처럼 혀끝을 한 번 튕기고, rr는 여러 번 떨어요. l(엘)은 ‘빨리’처럼 혀끝을 잇몸에 붙인 채 소리 내요.
   words:
     - pero | pero | 하지만 | 혀끝을 한 번만 튕겨요
     - perro | perro | 개 | 혀끝을 여러 번 떨어요
     - pelo | pelo | 머리카락 | ‘빨리’처럼 혀를 붙여요
 - id: cero
   contrast: r_rr
-  noteKo: 첫소리는 같고 가운데 소리만 달라요. 한 번 튕기면 r, 떨리면 rr, 끊기지 않고 이어지면 l이에요.
+  noteKo: 첫소리는 같고 가운데 소리만 달라요. 한 번 튕기면 r, 떨리면 rr, 끊기지 않고 이어지면 l(엘)이에요.
   words:
     - cero | cero | 숫자 0 | ‘나라’의 ㄹ처럼 짧아요
     - cerro | cerro | 언덕 | 가운데가 길게 떨려요

@@ -2,7 +2,9 @@ import { expect, test } from "@jest/globals";
 import { readEditLists } from "@/scripts/media/assembly/edit-lists";
 import { containsPhrase } from "@/scripts/media/sources/spanish-text";
 import { convertSecToFrames } from "@/scripts/media/video/format";
+import { catalog } from "@/src/lib/data/catalog";
 import { getEpisodeTimeline } from "@/src/lib/data/timelines";
+import { isGapAnswer } from "@/src/lib/rules/subtitles";
 import { characterSchema, episodeSchema } from "@/src/lib/schemas/content";
 import { readCollection } from "./collections";
 
@@ -177,4 +179,10 @@ test("lessons, and only lessons, have chapters from their start", () => {
   expect(
     findInvalidIds(({ type, chapters }) => (type === "nine") === (chapters.at(0)?.startSec === 0)),
   ).toEqual([]);
+});
+
+test("the first lesson hides no sentence of the topic that it previews", () => {
+  const { cues } = getEpisodeTimeline(catalog.episodes.getById("nine_001"));
+  const hiddenIds = cues.filter(isGapAnswer).flatMap(({ expressionId }) => expressionId ?? []);
+  expect(new Set(hiddenIds)).toEqual(new Set(["expr_01_1", "expr_01_2", "expr_01_3"]));
 });

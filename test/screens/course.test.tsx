@@ -52,7 +52,7 @@ describe("the guided path", () => {
     }
     await pressAndWait(NEXT_STEP_LABEL);
     await finishFirstMission();
-    await pressAndWait("돌아가기");
+    await pressAndWait("이어서 공부하기");
     expect(getText("‘인사’ 완료!")).toBeOnTheScreen();
     await pressControl(DISMISS_LABEL);
     expect(getControl(NEXT_STEP_LABEL)).toHaveAccessibleName(/02-1/);
@@ -177,7 +177,7 @@ describe("milestones", () => {
     await pressAndWait(NEXT_STEP_LABEL);
     await finishFirstMission();
     expect(queryAllControls(DISMISS_LABEL)).toEqual([]);
-    await pressAndWait("돌아가기");
+    await pressAndWait("이어서 공부하기");
     expect(getText("‘인사’ 완료!")).toBeOnTheScreen();
     await pressControl(DISMISS_LABEL);
     expect(getText("코스를 완주했어요!")).toBeOnTheScreen();

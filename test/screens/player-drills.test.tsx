@@ -137,7 +137,7 @@ test("adding an expression names its meaning", async () => {
   await pressControl("복습에 담기");
 
   const { ko } = catalog.expressions.getById(episode.expressionIds[0]);
-  expect(getText(`복습에 담았어요: ${ko}`)).toBeOnTheScreen();
+  expect(getText(`복습에 담았어요 ${ko}`)).toBeOnTheScreen();
 });
 
 test("a verb drill adds its verb sentence to review", async () => {

@@ -226,3 +226,16 @@ test("the last episode of a topic leads to its mission", async () => {
 
   expect(app.getPathname()).toBe("/missions/mission_01");
 });
+
+test.each([
+  [0, /초만 더 들으면 연속 학습에 들어가요$/],
+  [300, "오늘 목표까지 5분 남았어요"],
+  [590, "오늘 목표를 채웠어요!"],
+])("after %i s of earlier study, the end panel says %s", async (studySeconds, expectedText) => {
+  const dayLogs = [{ date: TODAY, studySeconds }];
+  await openPlayer("short_001", { records: { ...LEFT_AT_42.records, dayLogs } });
+  await playUntil(59);
+  await watchToEnd();
+
+  expect(getText(expectedText)).toBeOnTheScreen();
+});

@@ -119,6 +119,13 @@ describe("search", () => {
     expect(queryAllControls(/favor. 듣기$/).length).toBeGreaterThan(5);
   });
 
+  test("an expression found only through a keyword is listed as related", async () => {
+    await launchApp("/search", { isUnlocked: true });
+    await enterQuery("맥주");
+    expect(getText("비슷한 상황의 표현")).toBeOnTheScreen();
+    expect(queryText("표현")).toBeNull();
+  });
+
   test("a regular expression finds nothing", async () => {
     await launchApp("/search");
     await enterQuery(".*");

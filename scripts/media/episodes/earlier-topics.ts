@@ -24,7 +24,7 @@ export function convertToPreview({ outline }: OutlinedCourse, step: StepPlan): S
     ...step,
     subtitleMode: "full",
     question: null,
-    hasFirstWordHint: true,
+    isPreview: true,
     notesKo: [outline.previewNoteKo],
   };
 }

@@ -13,6 +13,8 @@ export type StepPlan = {
   notesKo: string[];
   question: QuestionPlan | null;
   hasFirstWordHint: boolean;
+  /** True if the learner has not met the topic yet. A drill then asks only for repetition. */
+  isPreview: boolean;
   /** To reach its length, an episode drops "optional" steps and adds "reserve" steps. */
   inclusion: "required" | "optional" | "reserve";
 };
@@ -39,6 +41,7 @@ export function planStep(segmentId: string, options: Partial<StepPlan> = {}): St
     notesKo: [],
     question: null,
     hasFirstWordHint: false,
+    isPreview: false,
     inclusion: "required",
     ...options,
   };

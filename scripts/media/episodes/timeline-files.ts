@@ -12,6 +12,7 @@ import {
   type StepRow,
   type TimelineFile,
 } from "@/src/lib/schemas/stored-timeline";
+import type { Task } from "@/src/lib/schemas/timeline";
 import { findAnswer } from "./answers";
 import type { ComposedEpisode, ComposedStep } from "./compose-episode";
 
@@ -57,6 +58,12 @@ function buildCueRow(cue: SegmentCue, lines: Table<LineRow>, glosses: Table<Glos
   ];
 }
 
+function getStepTask({ segment, plan }: ComposedStep): Task {
+  if (plan.question !== null) return "answer";
+  const hasGap = segment.cues.some((cue) => cue.gap !== null);
+  return plan.isPreview && hasGap ? "repeat" : segment.task;
+}
+
 function buildStepRow(step: ComposedStep): StepRow {
   const { segment, plan } = step;
   const { question } = plan;
@@ -64,7 +71,7 @@ function buildStepRow(step: ComposedStep): StepRow {
     segment.fileId,
     segment.id,
     step.frameCount * FRAME_DURATION_MS,
-    question === null ? segment.task : "answer",
+    getStepTask(step),
     plan.subtitleMode,
     plan.hasFirstWordHint && segment.task === "recall",
     step.chapterKo,

@@ -84,7 +84,7 @@ export default function Dialog({
 const styles = StyleSheet.create({
   overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: 20 },
   dialog: { width: "100%", maxWidth: 380, flexShrink: 1, gap: 20, borderRadius: RADII.panel },
-  content: { gap: 8, paddingHorizontal: 4, paddingTop: 8 },
+  content: { gap: 8, paddingTop: 8 },
   mascot: { alignItems: "center" },
   buttons: { flexDirection: "row", gap: 8 },
   button: { flex: 1, paddingHorizontal: 8 },

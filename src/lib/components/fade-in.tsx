@@ -4,7 +4,7 @@ import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
 import { DURATIONS_MS, EASING } from "@/src/lib/theme";
 
 type Props = ViewProps & {
-  /** The distance in dp from which the view slides up. */
+  /** The vertical offset in dp from which the view slides into place. */
   offsetY?: number;
 };
 

@@ -8,9 +8,8 @@ import AppText from "./app-text";
 import FadeIn from "./fade-in";
 
 const TOAST_DURATION_MS = 2500;
-/** Clears the tallest bottom panel, which holds the Player's controls. */
-const BOTTOM_OFFSET = 200;
 
+/** Shows toasts over the header, where they cover no sentence and no main control. */
 export default function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -32,10 +31,10 @@ export default function ToastProvider({ children }: PropsWithChildren): ReactNod
     <ToastContext value={showToast}>
       {children}
       {toast !== null && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { top: insets.top + 4 }]}>
           <FadeIn
             key={toast.message}
-            offsetY={12}
+            offsetY={-12}
             style={[styles.toast, { backgroundColor: colors.text }]}
           >
             <AppText color="surface" isBold isCentered>

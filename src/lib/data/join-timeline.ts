@@ -9,7 +9,7 @@ import {
   storedStepSchema,
   type TimelineFile,
 } from "@/src/lib/schemas/stored-timeline";
-import type { Cue, EpisodeTimeline, Step } from "@/src/lib/schemas/timeline";
+import type { Cue, EpisodeTimeline, Gap, Step } from "@/src/lib/schemas/timeline";
 
 const storedCuesSchema = storedCueSchema.array();
 const storedStepsSchema = storedStepSchema.array();
@@ -18,7 +18,20 @@ function getEpisodeSec(stepStartMs: number, offsetMs: number): number {
   return (stepStartMs + offsetMs) / 1000;
 }
 
-function buildCue(cue: StoredCue, file: TimelineFile, stepIndex: number, stepStartMs: number): Cue {
+/** A step with the task "repeat" shows the answers of whichever drill it plays. */
+function buildGap({ gap }: StoredCue, step: StoredStep, stepStartMs: number): Gap | null {
+  if (gap === null) return null;
+  const task = step.task === "repeat" ? "repeat" : gap.task;
+  return { task, startSec: getEpisodeSec(stepStartMs, gap.startMs) };
+}
+
+function buildCue(
+  cue: StoredCue,
+  file: TimelineFile,
+  step: StoredStep,
+  stepIndex: number,
+  stepStartMs: number,
+): Cue {
   const line = storedLineSchema.parse(file.lines[cue.lineIndex]);
   const distinctGlossIndices = [...new Set(line.glossIndices)];
   const words = line.es.split(" ").map((text, index) => ({
@@ -37,10 +50,7 @@ function buildCue(cue: StoredCue, file: TimelineFile, stepIndex: number, stepSta
     speakerId: cue.speakerId,
     expressionId: line.expressionId,
     isSlow: cue.isSlow,
-    gap:
-      cue.gap === null
-        ? null
-        : { task: cue.gap.task, startSec: getEpisodeSec(stepStartMs, cue.gap.startMs) },
+    gap: buildGap(cue, step, stepStartMs),
     words,
     glosses: distinctGlossIndices.map((index) => storedGlossSchema.parse(file.glosses[index])),
     stepIndex,
@@ -81,7 +91,7 @@ export function joinTimeline(
   for (const [stepIndex, step] of storedStepsSchema.parse(stepsByEpisodeId[episode.id]).entries()) {
     const file = loadFile(step.fileId);
     for (const cue of storedCuesSchema.parse(file.cuesBySegmentId[step.segmentId])) {
-      timeline.cues.push(buildCue(cue, file, stepIndex, startMs));
+      timeline.cues.push(buildCue(cue, file, step, stepIndex, startMs));
     }
     timeline.steps.push(buildStep(step, startMs));
     if (step.chapterKo !== null) {

@@ -7,6 +7,8 @@ export type SearchResult = {
   id: string;
   /** Set if the expression was found through one of its examples. */
   matchedExample?: ExpressionExample;
+  /** Set if the expression was found through a keyword, so its meaning can differ from the query. */
+  isRelated?: true;
 };
 
 type Entry = SearchEntry<SearchResult>;
@@ -40,7 +42,7 @@ function createExampleEntries(): Entry[] {
 /** Each entry repeats the expression's texts, so that a query can mix them with a synonym. */
 function createSynonymEntries(expressionEntries: Entry[]): Entry[] {
   return expressionEntries.map(({ item, texts }) => ({
-    item,
+    item: { ...item, isRelated: true },
     texts: catalog.expressions.getById(item.id).keywords.map(createSearchText),
     keywords: texts,
   }));

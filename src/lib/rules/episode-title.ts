@@ -1,25 +1,22 @@
 import type { Episode } from "@/src/lib/schemas/content";
 
-/** A series name ends with a colon ("1단원 복습: ") or is a dialogue number alone ("01-1 "). */
-const SERIES_PATTERN = /^(.+?(?=: )|\d+-\d+):? /;
+/** "08-2 고수는 빼 주세요" or "08-2 빠르게: 뭘 빼 달라고 했을까?" */
+const DIALOGUE_TITLE_PATTERN = /^\d+-(\d+(?: [^:]+(?=:))?):? (.+)$/;
+/** "타코 가게 ② 바꿔 말하기: 내 입맛대로 주문" */
+const LESSON_TITLE_PATTERN = /^(.+?): (.+)$/;
 
 type TitleLines = { caption: string; headline: string };
 
-/**
- * Splits a title into its series and its headline, for the two lines of a row.
- * The caption names the topic once, except for a lesson that covers several topics.
- */
+/** Splits a title into two lines. In the caption, the topic's name replaces its number. */
 export function splitEpisodeTitle(
-  { titleKo, blueprint }: Pick<Episode, "titleKo" | "blueprint">,
+  { titleKo }: Pick<Episode, "titleKo">,
   topicNameKo: string,
 ): TitleLines {
-  const match = SERIES_PATTERN.exec(titleKo);
-  if (match === null) return { caption: topicNameKo, headline: titleKo };
-  const [prefix, series] = match;
-  const hasSeveralTopics = blueprint === "unitReview" || blueprint === "rehearsal";
-  const needsTopicName = !hasSeveralTopics && !series.startsWith(topicNameKo);
-  return {
-    caption: needsTopicName ? `${topicNameKo} · ${series}` : series,
-    headline: titleKo.slice(prefix.length),
-  };
+  const dialogueMatch = DIALOGUE_TITLE_PATTERN.exec(titleKo);
+  if (dialogueMatch !== null) {
+    return { caption: `${topicNameKo} ${dialogueMatch[1]}`, headline: dialogueMatch[2] };
+  }
+  const lessonMatch = LESSON_TITLE_PATTERN.exec(titleKo);
+  if (lessonMatch !== null) return { caption: lessonMatch[1], headline: lessonMatch[2] };
+  return { caption: topicNameKo, headline: titleKo };
 }

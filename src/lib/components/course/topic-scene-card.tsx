@@ -28,7 +28,7 @@ export default function TopicSceneCard({ topic, summary }: Props): ReactNode {
   const message = t(`course.topic.${state}`);
   return (
     <Card hasPadding={false}>
-      <CoverBanner topicId={topic.id} aspectRatio={2} />
+      <CoverBanner topicId={topic.id} aspectRatio={2.7} />
       <View style={styles.description}>
         <View style={styles.row}>
           <AppText role="heading" variant="headline" style={styles.flexible}>

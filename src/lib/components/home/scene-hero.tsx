@@ -34,7 +34,11 @@ export default function SceneHero({ item, onPress }: Props): ReactNode {
       )}
       <View style={styles.footer}>
         <View style={styles.text}>
-          <PlanItemCaption action={action ?? t("home.hero.current")} caption={caption} />
+          <PlanItemCaption
+            action={action ?? t("home.hero.current")}
+            caption={caption}
+            lineCount={2}
+          />
           <AppText variant="title">{headline}</AppText>
         </View>
         <View style={[styles.play, { backgroundColor: colors.primary }]}>

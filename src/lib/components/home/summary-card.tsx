@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
 import Divider from "@/src/lib/components/divider";
+import GoalRing from "@/src/lib/components/goal-ring";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { getCurrentStreak } from "@/src/lib/rules/streak";
@@ -12,7 +13,6 @@ import { getWholeMinutes } from "@/src/lib/rules/study-history";
 import { getStudySeconds, isGoalMet } from "@/src/lib/rules/study-time";
 import type { Records } from "@/src/lib/schemas/records";
 import { MIN_TOUCH_SIZE } from "@/src/lib/theme";
-import GoalRing from "./goal-ring";
 
 type SummaryCellProps = PropsWithChildren<{
   title: string;
@@ -57,6 +57,7 @@ export default function SummaryCard({ records, today, dueCardCount }: Props): Re
   const { goalMinutes } = records.settings;
   const studySeconds = getStudySeconds(records.dayLogs, today);
   const minutes = getWholeMinutes(studySeconds);
+  const isFirstMinute = minutes === 0 && studySeconds > 0;
   const streak = getCurrentStreak(records.dayLogs, today);
   const goalTitle = t(
     isGoalMet(studySeconds, goalMinutes) ? "home.summary.goalMet" : "home.summary.goal",
@@ -65,7 +66,7 @@ export default function SummaryCard({ records, today, dueCardCount }: Props): Re
     <Card style={styles.card}>
       <SummaryCell
         title={goalTitle}
-        value={String(minutes)}
+        value={isFirstMinute ? t("common.seconds", { seconds: studySeconds }) : String(minutes)}
         suffix={t("home.summary.goalSuffix", { goalMinutes })}
         label={t("home.summary.goalLabel", { title: goalTitle, goalMinutes, minutes })}
         href="/stats"

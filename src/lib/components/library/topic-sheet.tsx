@@ -57,7 +57,7 @@ export default function TopicSheet({ selectedTopicId, onSelect, onDismiss }: Pro
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingBottom: 4 },
+  content: { gap: 6, paddingBottom: 4 },
   unit: { marginBottom: 2, marginLeft: 4 },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

@@ -38,7 +38,7 @@ export default function MissionScreen({ missionId }: Props): ReactNode {
       getClipPaths={getClipPaths}
       renderQuestion={(controller) => <MissionChat mission={mission} controller={controller} />}
       renderResult={(controller) => (
-        <QuizResult controller={controller} mascotRatio={RESULT_MASCOT_RATIO}>
+        <QuizResult controller={controller} mascotRatio={RESULT_MASCOT_RATIO} suggestsRetry={false}>
           <RegisterNoteCard registerNote={mission.registerNote} />
           <MissedList
             title={t("missions.missedTitle")}

@@ -13,6 +13,7 @@ import { useCourseProgress } from "@/src/lib/hooks/use-course-progress";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
 import { isStepLocked } from "@/src/lib/rules/course-outline";
 import { getFirstUnwatchedPosition } from "@/src/lib/rules/episode-progress";
+import DailyGoalRow from "./daily-goal-row";
 import EpisodeExpressionsCard from "./episode-expressions-card";
 import NextStepCard from "./next-step-card";
 import SeekBar from "./seek-bar";
@@ -58,6 +59,7 @@ export default function EndPanel(): ReactNode {
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
+        <DailyGoalRow />
         <NextStepCard step={nextStep} onPress={openNextStep} />
         {isLastFreeEpisode && <UnlockLink />}
         <EpisodeExpressionsCard expressionIds={episode.expressionIds} />

@@ -26,7 +26,7 @@ export default function GapCountdown({ cue }: Props): ReactNode {
       </AppText>
       <ProgressBar ratio={remainingSec / gapSec} style={styles.bar} />
       <AppText role="timer" variant="caption" color="primaryText" isBold style={styles.seconds}>
-        {t("player.cue.countdown", { seconds: Math.ceil(remainingSec / rate) })}
+        {t("common.seconds", { seconds: Math.ceil(remainingSec / rate) })}
       </AppText>
     </View>
   );

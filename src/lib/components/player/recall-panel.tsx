@@ -52,7 +52,7 @@ export default function RecallPanel(): ReactNode {
                 <AppText
                   key={index}
                   variant={variant}
-                  color="primaryText"
+                  color={word.isPattern ? "primaryText" : "text"}
                   isSpanish
                   style={styles.hint}
                 >

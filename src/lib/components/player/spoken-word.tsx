@@ -50,7 +50,9 @@ export default function SpokenWord({
       isSpanish
       style={[
         styles.word,
-        isSpoken && { backgroundColor: colors.primaryContainer },
+        isSpoken && {
+          backgroundColor: isAnswer ? colors.successContainer : colors.primaryContainer,
+        },
         isAnswer && styles.underlined,
       ]}
     >

@@ -50,7 +50,7 @@ function TranscriptRow({ cue, mode, isCurrent = false, onSeek }: Props): ReactNo
         variant="caption"
         color={isCurrent ? "primaryText" : "textTertiary"}
         isBold={isCurrent}
-        style={styles.timecode}
+        style={[styles.timecode, mode === "full" && styles.besideFirstLine]}
       >
         {timecode}
       </AppText>
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.thumbnail,
   },
   timecode: { fontVariant: ["tabular-nums"] },
+  besideFirstLine: { alignSelf: "flex-start", marginTop: 2 },
   text: { flex: 1 },
   placeholder: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
 });

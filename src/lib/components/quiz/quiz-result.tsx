@@ -20,12 +20,15 @@ type Props = PropsWithChildren<{
   controller: QuizController<unknown>;
   /** The mascot's size as a share of the window height. */
   mascotRatio?: number;
+  /** If false, the primary button leaves instead of restarting. */
+  suggestsRetry?: boolean;
 }>;
 
 /** The result of a finished quiz or mission, with `children` below the score. */
 export default function QuizResult({
   controller: { quiz, previousStats, restartQuiz, leaveQuiz },
   mascotRatio = 0.25,
+  suggestsRetry = true,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +37,10 @@ export default function QuizResult({
   const total = quiz.questions.length;
   const { bestScore, practiceCount } = addScoreToStats(previousStats, score);
   const rating = rateScore(score, total, previousStats);
-  const isPerfect = rating === "perfect";
+  const retryAction = { title: t("quiz.retry"), onPress: restartQuiz };
+  const [secondaryAction, primaryAction] = suggestsRetry
+    ? [{ title: t("quiz.back"), onPress: leaveQuiz }, retryAction]
+    : [retryAction, { title: t("quiz.continueCourse"), onPress: leaveQuiz }];
   const title = t(`quiz.ratings.${rating}.title`);
   useAnnouncement(`${title} ${t("quiz.scoreLabel", { score, total })}`);
   return (
@@ -63,18 +69,8 @@ export default function QuizResult({
         {children}
       </ScreenScrollView>
       <ScreenFooter style={styles.footer}>
-        <Button
-          title={t("quiz.back")}
-          variant={isPerfect ? "primary" : "outlined"}
-          onPress={leaveQuiz}
-          style={styles.button}
-        />
-        <Button
-          title={t("quiz.retry")}
-          variant={isPerfect ? "outlined" : "primary"}
-          onPress={restartQuiz}
-          style={styles.button}
-        />
+        <Button {...secondaryAction} variant="outlined" style={styles.button} />
+        <Button {...primaryAction} style={styles.button} />
       </ScreenFooter>
     </>
   );

@@ -8,11 +8,20 @@ import { useEndPadding } from "@/src/lib/hooks/use-end-padding";
 import { SPACING } from "@/src/lib/theme";
 import ResultRow from "./result-row";
 
-type Kind = SearchResult["kind"];
+type Kind = SearchResult["kind"] | "related";
 type Section = { key: Kind; resultCount: number };
 
-const KINDS: Kind[] = ["expression", "verbSentence", "episode"];
-const PREVIEW_COUNTS: Record<Kind, number> = { expression: 5, verbSentence: 3, episode: 3 };
+const KINDS: Kind[] = ["expression", "related", "verbSentence", "episode"];
+const PREVIEW_COUNTS: Record<Kind, number> = {
+  expression: 5,
+  related: 3,
+  verbSentence: 3,
+  episode: 3,
+};
+
+function getSectionKind({ kind, isRelated }: SearchResult): Kind {
+  return isRelated === true ? "related" : kind;
+}
 
 type Props = { query: string; results: SearchResult[] };
 
@@ -24,7 +33,7 @@ export default function ResultList({ query, results }: Props): ReactNode {
   const [expansion, setExpansion] = useState<{ query: string; kinds: Kind[] } | null>(null);
   const expandedKinds = expansion?.query === query ? expansion.kinds : [];
   const sections = KINDS.map((key) => {
-    const kindResults = results.filter(({ kind }) => kind === key);
+    const kindResults = results.filter((result) => getSectionKind(result) === key);
     const data = expandedKinds.includes(key)
       ? kindResults
       : kindResults.slice(0, PREVIEW_COUNTS[key]);

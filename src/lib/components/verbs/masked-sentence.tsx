@@ -20,6 +20,7 @@ export default function MaskedSentence({ sentence, variant, onReveal }: Props): 
   const { t } = useTranslation();
   const colors = useColors();
   const { prefix, suffix } = splitAroundForm(sentence);
+  const suffixWords = suffix.trim().split(" ");
   const maskStyle = [
     styles.mask,
     { backgroundColor: colors.background, borderColor: colors.outline },
@@ -44,15 +45,17 @@ export default function MaskedSentence({ sentence, variant, onReveal }: Props): 
           </View>
         </Touchable>
       )}
-      <AppText variant={variant} isSpanish style={styles.suffix}>
-        {suffix.trim()}
-      </AppText>
+      {suffixWords.map((word, index) => (
+        <AppText key={index} variant={variant} isSpanish>
+          {word}
+        </AppText>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 5 },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   mask: {
     minWidth: 84,
@@ -64,5 +67,4 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderRadius: RADII.badge,
   },
-  suffix: { flexShrink: 1 },
 });
