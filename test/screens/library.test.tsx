@@ -76,16 +76,21 @@ describe("rows", () => {
     ]);
   });
 
-  test("a save by the Player recomputes only the row of its episode", async () => {
-    const episodeProgress = [buildEpisodeProgress({ episodeId: "short_002" })];
-    await launchApp("/episodes", { records: { episodeProgress } });
-    await pressControl(UNFINISHED_FILTER);
+  test("a save by the Player recomputes no covered row", async () => {
+    await launchApp("/episodes");
     await pressControl(getRowLabels()[0]);
     const percentSpy = jest.spyOn(watchedSegments, "getProgressPercent");
     await playUntil(12);
-    const episodeIds = new Set(percentSpy.mock.calls.map(([progress]) => progress?.episodeId));
+    expect(percentSpy).not.toHaveBeenCalled();
     percentSpy.mockRestore();
-    expect([...episodeIds]).toEqual(["short_001"]);
+  });
+
+  test("a row shows its new progress on return from the Player", async () => {
+    await launchApp("/episodes");
+    await pressControl(getRowLabels()[0]);
+    await playUntil(12);
+    await pressControl("뒤로");
+    expect(getRowLabels()[0]).toMatch(/, 20%$/);
   });
 
   test("a locked row leads to Unlock", async () => {

@@ -7,24 +7,22 @@ import AssetImage from "@/src/lib/components/asset-image";
 import FavoriteButton from "@/src/lib/components/favorite-button";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
-import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
-import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import { isTopicLocked } from "@/src/lib/rules/access";
 import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 import { formatTimecode } from "@/src/lib/rules/timecode";
 import { getProgressPercent } from "@/src/lib/rules/watched-segments";
 import type { Episode } from "@/src/lib/schemas/content";
+import type { EpisodeProgress } from "@/src/lib/schemas/records";
 import { ART_COLORS, RADII, SPACING } from "@/src/lib/theme";
 import EpisodeProgressLine from "./episode-progress-line";
 
-type Props = { episode: Episode };
+type Props = { episode: Episode; progress: EpisodeProgress | undefined };
 
-/** A full-width row with its own margins. It subscribes to the records of `episode` only. */
-function EpisodeRow({ episode }: Props): ReactNode {
+/** A full-width row with its own margins. */
+function EpisodeRow({ episode, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const isLocked = isTopicLocked(episode.topicId, useIsUnlocked());
-  const progress = useRecords((records) => findEpisodeProgress(records, episode.id));
   const percent = getProgressPercent(progress, episode.durationSec);
   const isCompleted = progress?.completed ?? false;
   const topicNameKo = catalog.topics.getById(episode.topicId).nameKo;
