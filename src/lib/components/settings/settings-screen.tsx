@@ -40,8 +40,8 @@ export default function SettingsScreen(): ReactNode {
           <RestoreRow />
           <ResetRow />
         </SettingsSection>
+        <PurchaseSection />
         <DeferredMount>
-          <PurchaseSection />
           <SettingsSection title={t("settings.sections.about")}>
             <AboutNote />
           </SettingsSection>
