@@ -138,7 +138,7 @@ export function buildCompletedRecords(steps: PathStep[], now: Date): Records {
   };
 }
 
-/** Returns the steps that precede `stepId` in the order of the syllabus. */
+/** Returns the steps that precede `stepId` in course order. */
 export function getStepsBefore(stepId: string): PathStep[] {
   const { steps } = getCourseOutline();
   const stepIndex = steps.findIndex((step) => step.id === stepId);

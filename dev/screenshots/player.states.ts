@@ -18,9 +18,18 @@ function listLines(): Line[] {
   });
 }
 
-/** Returns the first line of the course with the highest score. */
-function findLine(getScore: (line: Line) => number | boolean): Line {
-  return listLines().reduce((best, line) => (getScore(line) > getScore(best) ? line : best));
+function findLine(isMatch: (line: Line) => boolean, lines = listLines()): Line {
+  const line = lines.find(isMatch);
+  if (line === undefined) throw new Error("No line satisfies isMatch");
+  return line;
+}
+
+function findLongestLine(
+  isMatch: (line: Line) => boolean,
+  getLength: (line: Line) => number,
+): Line {
+  const linesByLength = listLines().sort((first, second) => getLength(second) - getLength(first));
+  return findLine(isMatch, linesByLength);
 }
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -53,21 +62,25 @@ async function openPaused(page: Page, episode: Episode, positionSec: number): Pr
   await pauseAt(page, positionSec);
 }
 
-const LINE_SCORES: Record<string, (line: Line) => number | boolean> = {
-  dialogue: ({ cue }) => cue.pattern !== null,
-  spanish: ({ step }) => step.subtitleMode === "spanish" && step.noteKo !== null,
-  question: ({ cue, step }) =>
-    step.subtitleMode === "hidden" && cue.es.length + 2 * (step.question?.ko.length ?? 0),
-  slow: ({ cue }) => cue.isSlow,
-  longest: ({ cue, step }) =>
-    step.subtitleMode === "full" &&
-    cue.pattern !== null &&
-    cue.es.length + cue.ko.length + (step.noteKo?.length ?? 0),
+const LINE_GETTERS: Record<string, () => Line> = {
+  dialogue: () => findLine(({ cue }) => cue.pattern !== null),
+  spanish: () => findLine(({ step }) => step.subtitleMode === "spanish" && step.noteKo !== null),
+  question: () =>
+    findLongestLine(
+      ({ step }) => step.subtitleMode === "hidden",
+      ({ cue, step }) => cue.es.length + 2 * (step.question?.ko.length ?? 0),
+    ),
+  slow: () => findLine(({ cue }) => cue.isSlow),
+  longest: () =>
+    findLongestLine(
+      ({ cue, step }) => step.subtitleMode === "full" && cue.pattern !== null,
+      ({ cue, step }) => cue.es.length + cue.ko.length + (step.noteKo?.length ?? 0),
+    ),
 };
 
-for (const [name, getScore] of Object.entries(LINE_SCORES)) {
+for (const [name, getLine] of Object.entries(LINE_GETTERS)) {
   test(`line: ${name}`, async ({ page }) => {
-    const { episode, cue } = findLine(getScore);
+    const { episode, cue } = getLine();
     await openPaused(page, episode, cue.startSec + 0.1);
     await captureState(page, `player-${name}`);
   });
@@ -90,8 +103,9 @@ test("answer", async ({ page }) => {
 });
 
 test("recall", async ({ page }) => {
-  const { episode, step } = findLine(
-    ({ cue }) => cue.gap?.task === "recall" && cue.es.length + cue.ko.length,
+  const { episode, step } = findLongestLine(
+    ({ cue }) => cue.gap?.task === "recall",
+    ({ cue }) => cue.es.length + cue.ko.length,
   );
   await openPlayer(page, episode, step.startSec);
   await page.getByRole("button", { name: "정답 보고 듣기" }).waitFor();

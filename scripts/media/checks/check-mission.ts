@@ -5,7 +5,7 @@ import type { MissionScript, TopicScript } from "@/scripts/media/sources/topic-s
 import { checkCondition } from "./problems";
 
 const MAX_REGISTER_DISTRACTOR_COUNT = 2;
-/** The specification's acceptance check scores the first mission out of six. */
+/** The test "acceptance 9" scores the first mission out of six. */
 const FIRST_MISSION_TURN_COUNT = 6;
 
 /** Checks that always choosing the longest, or the shortest, choice scores at most half. */

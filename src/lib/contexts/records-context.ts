@@ -14,7 +14,10 @@ export function useRecordsStore(): RecordsStore {
   return useRequiredContext(RecordsContext).store;
 }
 
-/** `selector` must return a stored value or a primitive, never a new array or object. */
+/**
+ * `selector` must return a stored value or a primitive, never a new array or object, unless it is
+ * wrapped in `useShallow`.
+ */
 export function useRecords<Value>(selector: (records: Records) => Value): Value {
   return useStore(useRecordsStore(), selector);
 }

@@ -11,6 +11,8 @@ export const WRITE_RETRY_DELAY_MS = 5000;
 
 export type StorageStatus = Pick<LoadedRecords, "unreadableCollections" | "invalidCollections"> & {
   hasWriteFailure: boolean;
+  /** Incremented by each restore or reset, directly after the records store has changed. */
+  replacementCount: number;
 };
 
 export type Persistence = {
@@ -35,6 +37,7 @@ export function startPersistence(
     unreadableCollections: loaded.unreadableCollections,
     invalidCollections: loaded.invalidCollections,
     hasWriteFailure: false,
+    replacementCount: 0,
   }));
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isRetryEnabled = true;
@@ -56,8 +59,12 @@ export function startPersistence(
     try {
       await enqueueTask(async () => {
         await writer.commitReplacement(records);
-        statusStore.setState({ unreadableCollections: [], invalidCollections: [] });
         store.setState(records, true);
+        statusStore.setState(({ replacementCount }) => ({
+          unreadableCollections: [],
+          invalidCollections: [],
+          replacementCount: replacementCount + 1,
+        }));
       });
     } finally {
       // Writes the eight keys, or removes what a rejected commit left of the journal.

@@ -9,7 +9,7 @@ import { createTaskQueue } from "@/src/lib/data/task-queue";
 import { appendErrorLog } from "@/src/lib/logger";
 import { useToday } from "./use-today";
 
-type ReminderSync = {
+export type ReminderSync = {
   /** True after reminders were turned off because the permission was missing. */
   isGuidanceVisible: boolean;
   dismissGuidance: () => void;

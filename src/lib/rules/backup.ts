@@ -98,7 +98,7 @@ function validateBackup(fields: Record<string, unknown>): BackupResult {
   if (!result.success) return createFailure("invalidHeader");
 
   const backup = { ...result.data, ...normalizeRecords(result.data) };
-  // Cards are graded and removed by id, so two different cards must not share one.
+  // The app generates unique ids, so a duplicate indicates a damaged file.
   if (new Set(backup.reviewCards.map((card) => card.id)).size < backup.reviewCards.length) {
     return { success: false, reason: "invalidCollection", collectionName: "reviewCards" };
   }

@@ -19,7 +19,7 @@ export type CourseOutline = {
   units: UnitOutline[];
   topics: TopicOutline[];
   rehearsalSteps: PathStep[];
-  /** Every step, in the order of the syllabus. */
+  /** Every step, in course order. */
   steps: PathStep[];
 };
 

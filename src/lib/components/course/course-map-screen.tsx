@@ -37,7 +37,7 @@ export default function CourseMapScreen(): ReactNode {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.cardGap, animated: false });
   }
 
-  function renderUnit(outline: UnitOutline, index: number): ReactNode {
+  function renderUnit(outline: UnitOutline): ReactNode {
     const isCurrent = outline.unit.id === currentUnitId;
     return (
       <UnitSection
@@ -45,7 +45,7 @@ export default function CourseMapScreen(): ReactNode {
         outline={outline}
         progress={progress}
         isInitiallyExpanded={isCurrent}
-        onLayout={index > 0 && isCurrent ? scrollToUnitOnce : undefined}
+        onLayout={outline !== units[0] && isCurrent ? scrollToUnitOnce : undefined}
       />
     );
   }

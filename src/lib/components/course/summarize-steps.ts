@@ -8,7 +8,7 @@ export type StepsSummary = {
   state: "locked" | "notStarted" | "inProgress" | "completed";
   completedCount: number;
   total: number;
-  /** The state in words, for a screen reader. */
+  /** The state as interface text. */
   label: string;
 };
 

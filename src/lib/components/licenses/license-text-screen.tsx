@@ -14,9 +14,10 @@ type Props = { entryIndex: number };
 export default function LicenseTextScreen({ entryIndex }: Props): ReactNode {
   const { t } = useTranslation();
   const { entries, texts } = getLicenses();
-  if (!(entryIndex in entries)) return <NotFoundScreen />;
+  const entry = entries.find((_, index) => index === entryIndex);
+  if (entry === undefined) return <NotFoundScreen />;
 
-  const { name, license, textIndex } = entries[entryIndex];
+  const { name, license, textIndex } = entry;
   return (
     <Screen background="surface" hasBottomInset={false}>
       <StackHeader title={t("about.licenses.title")} />

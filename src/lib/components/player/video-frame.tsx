@@ -29,10 +29,13 @@ const EpisodeVideo = memo(function EpisodeVideo(): ReactNode {
 /** Returns the visible `height` of the video, and the `pictureHeight` before cropping. */
 export function useVideoFrameSize(): { height: number; pictureHeight: number } {
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const pictureHeight = window.width / ASPECT_RATIO;
+  const windowSize = useWindowDimensions();
+  const pictureHeight = windowSize.width / ASPECT_RATIO;
   const freeHeight =
-    window.height - insets.top - insets.bottom - RESERVED_HEIGHT * Math.max(window.fontScale, 1);
+    windowSize.height -
+    insets.top -
+    insets.bottom -
+    RESERVED_HEIGHT * Math.max(windowSize.fontScale, 1);
   const height = Math.min(Math.max(freeHeight, pictureHeight * MIN_VISIBLE_RATIO), pictureHeight);
   return { height, pictureHeight };
 }

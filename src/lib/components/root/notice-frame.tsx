@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePersistence } from "@/src/lib/contexts/records-context";
 import { useServices } from "@/src/lib/contexts/services-context";
-import { useReminderSync } from "@/src/lib/hooks/use-reminder-sync";
+import { useReminderSync, type ReminderSync } from "@/src/lib/hooks/use-reminder-sync";
 import { useStorageStatus } from "@/src/lib/hooks/use-storage-status";
 import { appendErrorLog } from "@/src/lib/logger";
 import LoadFailureDialog from "./load-failure-dialog";
@@ -23,11 +23,10 @@ function useWriteFailureNotice(): Notice | null {
   };
 }
 
-/** Keeps the reminders reconciled, and returns the guidance once that has turned them off. */
-function useReminderNotice(): Notice | null {
+/** Returns the guidance once a missing permission has turned the reminders off. */
+function useReminderNotice({ isGuidanceVisible, dismissGuidance }: ReminderSync): Notice | null {
   const { t } = useTranslation();
   const { reminders } = useServices();
-  const { isGuidanceVisible, dismissGuidance } = useReminderSync();
   if (!isGuidanceVisible) return null;
   return {
     variant: "warning",
@@ -42,13 +41,14 @@ function useReminderNotice(): Notice | null {
 }
 
 /**
- * Shows storage and reminder problems above every screen. Those that can arise while a dialog is
- * open are banners, because iOS presents one modal at a time.
+ * Keeps the reminders reconciled, and shows storage and reminder problems above every screen. Those
+ * that can arise while a dialog is open are banners, because iOS presents one modal at a time.
  */
 export default function NoticeFrame({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const writeFailureNotice = useWriteFailureNotice();
-  const reminderNotice = useReminderNotice();
+  const reminderSync = useReminderSync();
+  const reminderNotice = useReminderNotice(reminderSync);
   const notice = writeFailureNotice ?? reminderNotice;
   return (
     <View style={styles.frame}>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Note from "@/src/lib/components/note";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
-import { EMPTY_RECORDS, recordsSchema } from "@/src/lib/schemas/records";
+import { EMPTY_RECORDS } from "@/src/lib/schemas/records";
 import LinkRow from "./link-row";
 import ReplaceRecordsDialog from "./replace-records-dialog";
 
@@ -22,8 +22,7 @@ export default function ResetRow(): ReactNode {
       {isDialogOpen && (
         <ReplaceRecordsDialog
           operation="reset"
-          // A copy: a replacement is recognized by a new reference for every collection.
-          records={recordsSchema.parse(EMPTY_RECORDS)}
+          records={EMPTY_RECORDS}
           pose="puzzled"
           runGuarded={runGuarded}
           onClose={() => setIsDialogOpen(false)}

@@ -14,7 +14,7 @@ import PaidContentList from "./paid-content-list";
 import StoreNotice from "./store-notice";
 import UnlockHeader from "./unlock-header";
 
-/** The market. */
+/** The topic whose cover illustrates the offer. */
 const COVER_TOPIC_ID = 7;
 
 export default function UnlockOffer(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import BuntingArt from "@/assets/svgs/bunting.svg";
 
-/** Papel picado along the top edge of its parent. */
+/** A decorative banner image along the top edge of its parent. */
 export default function Bunting(): ReactNode {
   return (
     <View aria-hidden style={styles.bunting}>
