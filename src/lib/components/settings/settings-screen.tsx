@@ -31,15 +31,15 @@ export default function SettingsScreen(): ReactNode {
           <ReminderTimeRow />
         </SettingsSection>
         <PlaybackSection />
-        <CollectionsNote
-          collectionNames={unreadableCollections}
-          message={t("records.loadFailure.settingsWarning")}
-        />
         <SettingsSection title={t("settings.sections.records")}>
           <BackupRow />
           <RestoreRow />
           <ResetRow />
         </SettingsSection>
+        <CollectionsNote
+          collectionNames={unreadableCollections}
+          message={t("records.loadFailure.settingsWarning")}
+        />
         <PurchaseSection />
         <DeferredMount>
           <SettingsSection title={t("settings.sections.about")}>
