@@ -8,6 +8,7 @@ import { roundPosition } from "@/src/lib/rules/watched-segments";
 import type { Episode, Expression, Mission, VerbSentence } from "@/src/lib/schemas/content";
 import {
   EMPTY_RECORDS,
+  REVIEW_BOXES,
   type DayLog,
   type EpisodeProgress,
   type Favorite,
@@ -23,7 +24,6 @@ const DAILY_MINUTES = [8, 12, 10, 0, 5, 14, 0, 11, 13, 7, 18, 12, 15, 6];
 const RESUME_EPISODE_ID = "short_014";
 const RESUME_POSITION_SEC = 42;
 const LAB_BEST_SCORE = 8;
-const BOXES = [1, 2, 3, 4, 5] as const;
 const TEN_YEAR_DAY_COUNT = 3650;
 const TEN_YEAR_ATTEMPT_COUNT = 5000;
 const FRAGMENT_COUNT = 20;
@@ -70,7 +70,7 @@ function buildCards(expressions: Expression[], sentences: VerbSentence[], now: D
     ...sentences.map(({ id }): CardSource => ({ sourceKind: "verbSentence", refId: id })),
   ];
   return sources.map((source, index) => {
-    const box = BOXES[index % BOXES.length];
+    const box = REVIEW_BOXES[index % REVIEW_BOXES.length];
     return {
       id: `card_${source.refId}`,
       ...source,

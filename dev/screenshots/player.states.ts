@@ -1,4 +1,5 @@
 import { test, type Page } from "@playwright/test";
+import { pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
 import { pauseAt } from "@/dev/chromium/player";
 import { catalog } from "@/src/lib/data/catalog";
@@ -30,10 +31,6 @@ function findLongestLine(
 ): Line {
   const linesByLength = listLines().sort((first, second) => getLength(second) - getLength(first));
   return findLine(isMatch, linesByLength);
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).first().click();
 }
 
 /** Opens `episode` playing, shortly before `positionSec`. */

@@ -1,4 +1,5 @@
-import { expect, test, type Locator, type Page } from "@playwright/test";
+import { expect, test, type Page } from "@playwright/test";
+import { getButton, pressAfterGuard, pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
 import { catalog } from "@/src/lib/data/catalog";
 import { buildLabQuestions } from "@/src/lib/rules/lab-questions";
@@ -7,19 +8,6 @@ import { buildVerbQuestions } from "@/src/lib/rules/verb-questions";
 import type { MissionTurn } from "@/src/lib/schemas/content";
 import { buildQuizAttempt } from "@/test/fixtures/records";
 import { captureState } from "./capture";
-
-/** Longer than the double-tap guard interval. */
-const TAP_INTERVAL_MS = 400;
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
-
-async function pressAfterGuard(control: Locator): Promise<void> {
-  await control.waitFor();
-  await control.page().waitForTimeout(TAP_INTERVAL_MS);
-  await control.click();
-}
 
 /** Makes `Math.random` return `value` in the page, and returns the same source for this process. */
 async function fixRandomSource(page: Page, value: number): Promise<() => number> {
@@ -50,17 +38,17 @@ function countCharacters({ es, intentKo, choices }: MissionTurn): number {
 test("lab and reading guide", async ({ page }) => {
   await openApp(page, "/lab", { records: { labStats: { bestScore: 8, practiceCount: 5 } } });
   await captureState(page, "lab-all");
-  await getButton(page, "숫자").click();
+  await pressButton(page, "숫자");
   await getButton(page, "setecientos 멕시코 발음 듣기").scrollIntoViewIfNeeded();
   await captureState(page, "lab-numbers");
-  await getButton(page, /^전체/).click();
-  await getButton(page, "스페인어 읽는 법").click();
+  await pressButton(page, /^전체/);
+  await pressButton(page, "스페인어 읽는 법");
   await captureState(page, "lab-guide");
 });
 
 test("lab contrasts", async ({ page }) => {
   await openApp(page, "/lab");
-  await getButton(page, "그 외").click();
+  await pressButton(page, "그 외");
   await captureState(page, "lab-other-sounds");
 });
 
@@ -75,7 +63,7 @@ test("lab quiz", async ({ page }) => {
   const numberQuestion = questions.find(({ prompt }) => prompt.target.contrast === "number");
   const positionQuestion = questions.find(({ prompt }) => prompt.kind === "position");
   const syllableQuestion = questions.find(({ prompt }) => prompt.kind === "syllable");
-  await getButton(page, "퀴즈 시작하기").click();
+  await pressButton(page, "퀴즈 시작하기");
   for (const question of questions) {
     if (question === numberQuestion) await captureState(page, "lab-quiz-question");
     await selectChoice(
@@ -93,7 +81,7 @@ test("lab quiz", async ({ page }) => {
 
 test("verb practice", async ({ page }) => {
   await openApp(page, "/verbs?verb=querer");
-  const mask = getButton(page, /눌러서 확인$/).first();
+  const mask = getButton(page, /눌러서 확인$/);
   await pressAfterGuard(mask);
   await captureState(page, "verbs-revealed");
   await pressAfterGuard(getButton(page, "놓쳤어요"));
@@ -112,7 +100,7 @@ test("verb quiz", async ({ page }) => {
   await openApp(page, "/verbs");
   const random = await fixRandomSource(page, 0.63);
   const questions = buildVerbQuestions(catalog.verbSentences.getAll(), random);
-  await getButton(page, "동사 퀴즈 풀기").click();
+  await pressButton(page, "동사 퀴즈 풀기");
   await captureState(page, "verb-quiz-question");
   for (const [index, question] of questions.entries()) {
     await selectChoice(page, question, index >= 6);
@@ -171,9 +159,9 @@ test("mission with the longest turn", async ({ page }) => {
       await captureState(page, "mission-longest");
       await pressAfterGuard(getButton(page, choices[(correctIndex + 1) % choices.length]));
       await captureState(page, "mission-incorrect");
-      await getButton(page, "닫기").click();
+      await pressButton(page, "닫기");
       await captureState(page, "mission-leave");
-      await getButton(page, "계속하기").click();
+      await pressButton(page, "계속하기");
     } else {
       await pressAfterGuard(getButton(page, choices[correctIndex]));
     }

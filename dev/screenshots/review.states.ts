@@ -1,4 +1,5 @@
-import { test, type Page } from "@playwright/test";
+import { test } from "@playwright/test";
+import { pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
 import { catalog } from "@/src/lib/data/catalog";
 import { addDaysToDateKey, formatDateKey } from "@/src/lib/rules/dates";
@@ -18,22 +19,18 @@ function buildCards(dayCount: number): ReviewCard[] {
   ];
 }
 
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).click();
-}
-
 test("review session", async ({ page }) => {
   await openApp(page, "/review", { records: { reviewCards: buildCards(0) } });
   await captureState(page, "review-front");
   await pressButton(page, "정답 보고 듣기");
   await captureState(page, "review-back");
-  await pressButton(page, "기억했어요");
+  await pressButton(page, /^기억했어요/);
   await pressButton(page, "이 카드 빼기");
   await captureState(page, "review-remove");
   await pressButton(page, "취소");
   await pressButton(page, "정답 보고 듣기");
   await captureState(page, "review-verb-back");
-  await pressButton(page, "다시 볼래요");
+  await pressButton(page, /^다시 볼래요/);
   await captureState(page, "review-finished");
 });
 

@@ -1,5 +1,6 @@
 import { test, type Page } from "@playwright/test";
 import { subDays } from "date-fns/subDays";
+import { pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
 import { buildSampleRecords } from "@/dev/sample-records";
 import { getCollectionKey } from "@/src/lib/data/storage-format";
@@ -8,10 +9,6 @@ import { EMPTY_RECORDS } from "@/src/lib/schemas/records";
 import { captureState } from "./capture";
 
 const REMINDER_SETTINGS = { ...EMPTY_RECORDS.settings, reminderOn: true, reminderTime: "20:30" };
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function pickFile(page: Page, text: string): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");

@@ -55,6 +55,17 @@ export const DARK_COLORS: Colors = {
   scrim: "#000000B3",
 };
 
+/** A background colour, and the colour of text and icons on it. */
+export type ColorPair = { fill: ColorName; content: ColorName };
+
+export const CONTAINER_COLORS = {
+  primary: { fill: "primaryContainer", content: "primaryText" },
+  accent: { fill: "accentContainer", content: "accentText" },
+  info: { fill: "infoContainer", content: "info" },
+  success: { fill: "successContainer", content: "success" },
+  error: { fill: "errorContainer", content: "error" },
+} satisfies Record<string, ColorPair>;
+
 /** Illustration colours, identical in both themes. */
 export const ART_COLORS = {
   cream: "#FFF6E6",

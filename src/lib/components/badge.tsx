@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { RADII, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, RADII, type ColorPair } from "@/src/lib/theme";
 import AppText from "./app-text";
 import Icon, { type IconName } from "./icon";
 
 type BadgeVariant = "casual" | "polite" | "neutral" | "primary" | "success" | "error";
 
-const BADGE_COLORS: Record<BadgeVariant, { fill: ColorName; content: ColorName }> = {
-  casual: { fill: "accentContainer", content: "accentText" },
-  polite: { fill: "infoContainer", content: "info" },
+const BADGE_COLORS: Record<BadgeVariant, ColorPair> = {
+  casual: CONTAINER_COLORS.accent,
+  polite: CONTAINER_COLORS.info,
   neutral: { fill: "surfaceVariant", content: "textSecondary" },
-  primary: { fill: "primaryContainer", content: "primaryText" },
-  success: { fill: "successContainer", content: "success" },
-  error: { fill: "errorContainer", content: "error" },
+  primary: CONTAINER_COLORS.primary,
+  success: CONTAINER_COLORS.success,
+  error: CONTAINER_COLORS.error,
 };
 
 type Props = { title: string; variant?: BadgeVariant; icon?: IconName };

@@ -1,18 +1,16 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { MIN_TOUCH_SIZE, RADII, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, MIN_TOUCH_SIZE, RADII, type ColorPair } from "@/src/lib/theme";
 import AppText from "./app-text";
 import Icon, { type IconName } from "./icon";
 import Touchable from "./touchable";
 
 export type ButtonVariant = "primary" | "tonal" | "neutral" | "outlined" | "destructive";
 
-type ButtonColors = { fill: ColorName; content: ColorName };
-
-export const BUTTON_COLORS: Record<ButtonVariant | "disabled", ButtonColors> = {
+export const BUTTON_COLORS: Record<ButtonVariant | "disabled", ColorPair> = {
   primary: { fill: "primary", content: "onPrimary" },
-  tonal: { fill: "primaryContainer", content: "primaryText" },
+  tonal: CONTAINER_COLORS.primary,
   neutral: { fill: "surfaceVariant", content: "textSecondary" },
   outlined: { fill: "surface", content: "text" },
   destructive: { fill: "error", content: "surface" },

@@ -1,13 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADII } from "@/src/lib/theme";
 import AppText from "./app-text";
 import Button from "./button";
-import { useCardStyle } from "./card";
-import FadeIn from "./fade-in";
+import { DialogCard, DialogOverlay } from "./dialog-frame";
 import Mascot, { type MascotPose } from "./mascot";
-import Overlay from "./overlay";
 
 type Props = PropsWithChildren<{
   title: string;
@@ -31,17 +27,13 @@ export default function Dialog({
   isPending = false,
   children,
 }: Props): ReactNode {
-  const insets = useSafeAreaInsets();
-  const cardStyle = useCardStyle();
-  const insetStyle = { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 };
-
   function handleDismiss(): void {
     if (!isPending) onDismiss();
   }
 
   return (
-    <Overlay onDismiss={handleDismiss} style={[styles.overlay, insetStyle]}>
-      <FadeIn offsetY={12} style={[cardStyle, styles.dialog]}>
+    <DialogOverlay onDismiss={handleDismiss}>
+      <DialogCard style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {pose !== undefined && (
             <View style={styles.mascot}>
@@ -76,14 +68,13 @@ export default function Dialog({
             />
           )}
         </View>
-      </FadeIn>
-    </Overlay>
+      </DialogCard>
+    </DialogOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: 20 },
-  dialog: { width: "100%", maxWidth: 380, flexShrink: 1, gap: 20, borderRadius: RADII.panel },
+  dialog: { gap: 20 },
   content: { gap: 8, paddingTop: 8 },
   mascot: { alignItems: "center" },
   buttons: { flexDirection: "row", gap: 8 },

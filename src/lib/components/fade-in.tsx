@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Animated, type ViewProps } from "react-native";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
-import { DURATIONS_MS, EASING } from "@/src/lib/theme";
+import { useTimingAnimation } from "@/src/lib/hooks/use-timing-animation";
+import { DURATIONS_MS } from "@/src/lib/theme";
 
 type Props = ViewProps & {
   /** The vertical offset in dp from which the view slides into place. */
@@ -11,20 +12,9 @@ type Props = ViewProps & {
 /** Fades in when mounted. Change its `key` to run the animation again. */
 export default function FadeIn({ offsetY = 0, style, ...viewProps }: Props): ReactNode {
   const isMotionReduced = useIsMotionReduced();
-  const [opacity] = useState(() => new Animated.Value(0));
-  const fullDuration = offsetY === 0 ? DURATIONS_MS.fade : DURATIONS_MS.slide;
-  const duration = isMotionReduced ? DURATIONS_MS.reducedMotion : fullDuration;
-
-  useEffect(() => {
-    const animation = Animated.timing(opacity, {
-      toValue: 1,
-      duration,
-      easing: EASING,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [opacity, duration]);
+  const fullDurationMs = offsetY === 0 ? DURATIONS_MS.fade : DURATIONS_MS.slide;
+  const durationMs = isMotionReduced ? DURATIONS_MS.reducedMotion : fullDurationMs;
+  const opacity = useTimingAnimation({ initialValue: 0, toValue: 1, durationMs });
 
   const translateY = opacity.interpolate({
     inputRange: [0, 1],

@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { RADII, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, RADII, type ColorPair } from "@/src/lib/theme";
 
 type NoteVariant = "success" | "warning" | "error";
 
-const NOTE_STYLES: Record<NoteVariant, { icon: IconName; fill: ColorName; content: ColorName }> = {
-  success: { icon: "shield-check-outline", fill: "successContainer", content: "success" },
-  warning: { icon: "alert-outline", fill: "accentContainer", content: "accentText" },
-  error: { icon: "alert-circle-outline", fill: "errorContainer", content: "error" },
+const NOTE_STYLES: Record<NoteVariant, ColorPair & { icon: IconName }> = {
+  success: { icon: "shield-check-outline", ...CONTAINER_COLORS.success },
+  warning: { icon: "alert-outline", ...CONTAINER_COLORS.accent },
+  error: { icon: "alert-circle-outline", ...CONTAINER_COLORS.error },
 };
 
 type Props = { variant: NoteVariant; title?: string; message: string };

@@ -1,3 +1,4 @@
+import { getTotalSeconds } from "@/src/lib/rules/study-history";
 import type { Favorite, Records } from "@/src/lib/schemas/records";
 import { catalog } from "./catalog";
 import { getCompletedEpisodes, getKnownCards } from "./selectors";
@@ -23,7 +24,7 @@ export function summarizeRecords(records: Records): RecordsSummary {
   return {
     lastStudyDate: studyDates.at(-1),
     studyDayCount: studyDates.length,
-    totalStudySeconds: studyLogs.reduce((total, dayLog) => total + dayLog.studySeconds, 0),
+    totalStudySeconds: getTotalSeconds(studyLogs),
     completedEpisodeCount: getCompletedEpisodes(records.episodeProgress).length,
     cardCount: getKnownCards(records.reviewCards).length,
     favoriteCount: records.favorites.filter(isKnownFavorite).length,

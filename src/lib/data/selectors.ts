@@ -1,4 +1,5 @@
 import { isCardDue } from "@/src/lib/rules/review";
+import { getStudySeconds, isGoalMet } from "@/src/lib/rules/study-time";
 import type { Episode } from "@/src/lib/schemas/content";
 import type { EpisodeProgress, Favorite, Records, ReviewCard } from "@/src/lib/schemas/records";
 import { catalog } from "./catalog";
@@ -35,4 +36,8 @@ export function getCompletedEpisodes(episodeProgress: EpisodeProgress[]): Episod
   return episodeProgress
     .filter((progress) => progress.completed)
     .flatMap((progress) => catalog.episodes.findById(progress.episodeId) ?? []);
+}
+
+export function isGoalMetOnDate({ dayLogs, settings }: Records, date: string): boolean {
+  return isGoalMet(getStudySeconds(dayLogs, date), settings.goalMinutes);
 }

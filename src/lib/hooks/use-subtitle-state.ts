@@ -1,8 +1,10 @@
 import { usePlayback, useTimeline } from "@/src/lib/contexts/playback-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
-import { isBeforeGapEnd, type SubtitleState } from "@/src/lib/rules/subtitles";
+import { isBeforeGapEnd, isGapAnswer, type SubtitleState } from "@/src/lib/rules/subtitles";
 import { getCueIndex } from "@/src/lib/rules/timeline-position";
 import type { Cue, Step } from "@/src/lib/schemas/timeline";
+
+type CurrentSubtitle = SubtitleState & { cue: Cue; step: Step; isAnswerHidden: boolean };
 
 export function useCurrentStep(): Step {
   const timeline = useTimeline();
@@ -21,10 +23,17 @@ export function useSubtitleMode(): Pick<SubtitleState, "mode" | "isModeAutomatic
 }
 
 /** Returns the displayed cue and how to show it. The caller renders once per line and per gap. */
-export function useSubtitleState(): SubtitleState & { cue: Cue; step: Step } {
+export function useSubtitleState(): CurrentSubtitle {
   const timeline = useTimeline();
   const cueIndex = usePlayback(({ positionSec }) => getCueIndex(timeline, positionSec));
   const cue = timeline.cues[cueIndex];
   const isInGap = usePlayback(({ positionSec }) => isBeforeGapEnd(cue, positionSec));
-  return { ...useSubtitleMode(), cueIndex, cue, step: timeline.steps[cue.stepIndex], isInGap };
+  return {
+    ...useSubtitleMode(),
+    cueIndex,
+    cue,
+    step: timeline.steps[cue.stepIndex],
+    isInGap,
+    isAnswerHidden: isInGap && isGapAnswer(cue),
+  };
 }

@@ -5,7 +5,7 @@ const DIALOGUE_TITLE_PATTERN = /^\d+-(\d+(?: [^:]+(?=:))?):? (.+)$/;
 /** "타코 가게 ② 바꿔 말하기: 내 입맛대로 주문" */
 const LESSON_TITLE_PATTERN = /^(.+?): (.+)$/;
 
-type TitleLines = { caption: string; headline: string };
+export type TitleLines = { caption: string; headline: string };
 
 /** Splits a title into two lines. In the caption, the topic's name replaces its number. */
 export function splitEpisodeTitle(

@@ -28,6 +28,10 @@ export function demoteCard(card: ReviewCard, today: string): ReviewCard {
   return { ...card, ...getSchedule(1, today) };
 }
 
+export function hasReviewCard(reviewCards: ReviewCard[], refId: string): boolean {
+  return reviewCards.some((card) => card.refId === refId);
+}
+
 export function isCardDue(card: ReviewCard, today: string): boolean {
   return card.dueDate <= today;
 }

@@ -15,6 +15,10 @@ export function getWholeMinutes(studySeconds: number): number {
   return Math.floor(studySeconds / 60);
 }
 
+export function getTotalSeconds(dayLogs: DayLog[]): number {
+  return dayLogs.reduce((total, dayLog) => total + dayLog.studySeconds, 0);
+}
+
 export function getTotalMinutes(dayLogs: DayLog[]): number {
-  return getWholeMinutes(dayLogs.reduce((total, dayLog) => total + dayLog.studySeconds, 0));
+  return getWholeMinutes(getTotalSeconds(dayLogs));
 }

@@ -5,6 +5,7 @@ export const MIN_GOAL_MINUTES = 5;
 export const MAX_GOAL_MINUTES = 60;
 export const GOAL_STEP_MINUTES = 5;
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
+export const REVIEW_BOXES = [1, 2, 3, 4, 5] as const;
 
 /** Far above any episode's duration. Rounding an unbounded position could overflow to Infinity. */
 const MAX_POSITION_SEC = 86_400;
@@ -56,7 +57,7 @@ const reviewCardSchema = z.object({
   id: idSchema,
   sourceKind: z.enum(["expression", "verbSentence"]),
   refId: idSchema,
-  box: z.literal([1, 2, 3, 4, 5]),
+  box: z.literal(REVIEW_BOXES),
   dueDate: dateKeySchema,
   createdAt: timestampSchema,
 });

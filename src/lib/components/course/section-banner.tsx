@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import { SPACING, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, SPACING, type ColorPair } from "@/src/lib/theme";
 import type { StepsSummary } from "./summarize-steps";
 
-const BANNER_COLORS: { fill: ColorName; content: ColorName }[] = [
-  { fill: "primaryContainer", content: "primaryText" },
-  { fill: "accentContainer", content: "accentText" },
-  { fill: "infoContainer", content: "info" },
-  { fill: "successContainer", content: "success" },
+const BANNER_COLORS: ColorPair[] = [
+  CONTAINER_COLORS.primary,
+  CONTAINER_COLORS.accent,
+  CONTAINER_COLORS.info,
+  CONTAINER_COLORS.success,
 ];
 
 type Props = {

@@ -1,7 +1,5 @@
 import { router } from "expo-router";
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon, { type IconName } from "@/src/lib/components/icon";
@@ -10,6 +8,7 @@ import { useColors } from "@/src/lib/contexts/colors-context";
 import { getStepRoute } from "@/src/lib/data/course-path";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import type { CourseProgress } from "@/src/lib/hooks/use-course-progress";
+import { i18n } from "@/src/lib/i18n";
 import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
 import { getProgressPercent } from "@/src/lib/rules/watched-segments";
 import { RADII, type ColorName } from "@/src/lib/theme";
@@ -19,27 +18,29 @@ import StepThumbnail from "./step-thumbnail";
 /** `text` is read by a screen reader, and displayed if there is no `icon`. */
 type StepStatus = { text: string; color: ColorName; icon?: IconName };
 
-function getStepStatus(step: PathStep, progress: CourseProgress, t: TFunction): StepStatus | null {
+function getStepStatus(step: PathStep, progress: CourseProgress): StepStatus | null {
   if (isStepLocked(step, progress.isUnlocked)) {
-    return { text: t("common.locked"), color: "outline", icon: "lock" };
+    return { text: i18n.t("common.locked"), color: "outline", icon: "lock" };
   }
   if (progress.completedStepIds.has(step.id)) {
-    return { text: t("common.completed"), color: "success", icon: "check-circle" };
+    return { text: i18n.t("common.completed"), color: "success", icon: "check-circle" };
   }
   const episodeProgress = findEpisodeProgress(progress.records, step.id);
   const percent =
     step.kind === "episode" ? getProgressPercent(episodeProgress, step.episode.durationSec) : 0;
-  if (percent > 0) return { text: t("course.step.percent", { percent }), color: "primaryText" };
-  return step === progress.nextStep ? { text: t("course.step.next"), color: "primaryText" } : null;
+  if (percent > 0)
+    return { text: i18n.t("course.step.percent", { percent }), color: "primaryText" };
+  return step === progress.nextStep
+    ? { text: i18n.t("course.step.next"), color: "primaryText" }
+    : null;
 }
 
 type Props = { step: PathStep; progress: CourseProgress };
 
 export default function StepRow({ step, progress }: Props): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const { headline, caption, label } = getStepText(step);
-  const status = getStepStatus(step, progress, t);
+  const status = getStepStatus(step, progress);
   return (
     <Touchable
       label={status === null ? label : `${label}, ${status.text}`}

@@ -1,8 +1,7 @@
-import { catalog } from "@/src/lib/data/catalog";
 import { getStepTitle } from "@/src/lib/data/course-path";
+import { getEpisodeTitleLines } from "@/src/lib/data/episode-title-lines";
 import { i18n } from "@/src/lib/i18n";
 import type { PathStep } from "@/src/lib/rules/course-outline";
-import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 
 /** The two displayed lines of a step, and the `label` that a screen reader gets instead. */
 type StepText = { headline: string; caption: string; label: string };
@@ -13,8 +12,8 @@ export function getStepText(step: PathStep): StepText {
     const caption = i18n.t(`course.step.${step.kind}`);
     return { headline: title, caption, label: `${title}, ${caption}` };
   }
-  const { episode, topicId } = step;
-  const { headline, caption } = splitEpisodeTitle(episode, catalog.topics.getById(topicId).nameKo);
+  const { episode } = step;
+  const { headline, caption } = getEpisodeTitleLines(episode);
   const duration = i18n.t("common.minutes", { minutes: Math.round(episode.durationSec / 60) });
   return { headline, caption: `${caption} · ${duration}`, label: `${title}, ${duration}` };
 }

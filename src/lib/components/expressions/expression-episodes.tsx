@@ -1,11 +1,10 @@
-import { Fragment, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Card from "@/src/lib/components/card";
-import Divider from "@/src/lib/components/divider";
 import Icon from "@/src/lib/components/icon";
 import CompactEpisodeRow from "@/src/lib/components/library/compact-episode-row";
+import ListCard from "@/src/lib/components/list-card";
 import SectionHeader from "@/src/lib/components/section-header";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
@@ -48,14 +47,11 @@ export default function ExpressionEpisodes({ expression }: Props): ReactNode {
           )}
         </View>
       </SectionHeader>
-      <Card hasPadding={false}>
-        {listedEpisodes.map((episode, index) => (
-          <Fragment key={episode.id}>
-            {index > 0 && <Divider />}
-            <CompactEpisodeRow episode={episode} />
-          </Fragment>
+      <ListCard>
+        {listedEpisodes.map((episode) => (
+          <CompactEpisodeRow key={episode.id} episode={episode} />
         ))}
-      </Card>
+      </ListCard>
     </View>
   );
 }

@@ -1,9 +1,8 @@
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Card from "@/src/lib/components/card";
-import Divider from "@/src/lib/components/divider";
+import ListCard from "@/src/lib/components/list-card";
 import PatternText from "@/src/lib/components/pattern-text";
 import SectionHeader from "@/src/lib/components/section-header";
 import type { ExpressionExample } from "@/src/lib/schemas/content";
@@ -16,17 +15,14 @@ export default function ExpressionExamples({ examples }: Props): ReactNode {
   return (
     <>
       <SectionHeader title={t("expression.examples")} />
-      <Card hasPadding={false}>
-        {examples.map(({ es, ko, parts }, index) => (
-          <Fragment key={es}>
-            {index > 0 && <Divider />}
-            <View style={styles.row}>
-              <PatternText parts={parts} variant="subtitle" />
-              <AppText color="textSecondary">{ko}</AppText>
-            </View>
-          </Fragment>
+      <ListCard>
+        {examples.map(({ es, ko, parts }) => (
+          <View key={es} style={styles.row}>
+            <PatternText parts={parts} variant="subtitle" />
+            <AppText color="textSecondary">{ko}</AppText>
+          </View>
         ))}
-      </Card>
+      </ListCard>
     </>
   );
 }

@@ -19,6 +19,7 @@ import Touchable from "@/src/lib/components/touchable";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
 import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-to-review";
+import { hasReviewCard } from "@/src/lib/rules/review";
 import type { Expression } from "@/src/lib/schemas/content";
 import { MIN_TOUCH_SIZE } from "@/src/lib/theme";
 import ExpressionEpisodes from "./expression-episodes";
@@ -58,9 +59,7 @@ function ExpressionCard({ expression }: Props): ReactNode {
 function AddToReviewButton({ expression }: Props): ReactNode {
   const { t } = useTranslation();
   const addExpressionsToReview = useAddExpressionsToReview();
-  const isInReview = useRecords(({ reviewCards }) =>
-    reviewCards.some(({ refId }) => refId === expression.id),
-  );
+  const isInReview = useRecords(({ reviewCards }) => hasReviewCard(reviewCards, expression.id));
   return (
     <Button
       title={t(isInReview ? "expression.inReview" : "expression.addToReview")}

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import ClipIconButton from "@/src/lib/components/clip-icon-button";
@@ -22,7 +21,6 @@ export default function SentenceRow({
   onPress,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const { es, ko, parts, audio } = sentence;
   return (
     <View style={styles.row}>
@@ -38,7 +36,7 @@ export default function SentenceRow({
         {matchedExample !== undefined && <MatchedExample example={matchedExample} />}
       </Touchable>
       {children}
-      <ClipIconButton path={audio} variant="neutral" label={t("common.listenTo", { text: es })} />
+      <ClipIconButton path={audio} variant="neutral" text={es} />
     </View>
   );
 }

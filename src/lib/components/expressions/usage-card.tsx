@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
@@ -13,7 +12,6 @@ type Props = { expression: Expression };
 
 /** The pattern, the usage note and the form in the other register. */
 export default function UsageCard({ expression }: Props): ReactNode {
-  const { t } = useTranslation();
   const { pattern, noteKo, otherRegister } = expression;
   return (
     <Card style={styles.card}>
@@ -32,11 +30,7 @@ export default function UsageCard({ expression }: Props): ReactNode {
                 {otherRegister.ko}
               </AppText>
             </View>
-            <ClipIconButton
-              path={otherRegister.audio}
-              variant="neutral"
-              label={t("common.listenTo", { text: otherRegister.es })}
-            />
+            <ClipIconButton path={otherRegister.audio} variant="neutral" text={otherRegister.es} />
           </View>
         </>
       )}

@@ -5,11 +5,10 @@ import Screen from "@/src/lib/components/screen";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import TabHeader from "@/src/lib/components/tab-header";
 import { getStepRoute } from "@/src/lib/data/course-path";
-import { getDueCards } from "@/src/lib/data/selectors";
+import { getDueCards, isGoalMetOnDate } from "@/src/lib/data/selectors";
 import { useCourseProgress } from "@/src/lib/hooks/use-course-progress";
 import { useToday } from "@/src/lib/hooks/use-today";
 import { buildDailyPlan, type PlanItem } from "@/src/lib/rules/daily-plan";
-import { getStudySeconds, isGoalMet } from "@/src/lib/rules/study-time";
 import PlanList from "./plan-list";
 import PracticeTiles from "./practice-tiles";
 import ReviewHero from "./review-hero";
@@ -23,10 +22,7 @@ export default function HomeScreen(): ReactNode {
   const { records, isUnlocked } = progress;
   const dueCardCount = getDueCards(records.reviewCards, today).length;
   const hasDueCards = dueCardCount > 0;
-  const hasMetGoal = isGoalMet(
-    getStudySeconds(records.dayLogs, today),
-    records.settings.goalMinutes,
-  );
+  const hasMetGoal = isGoalMetOnDate(records, today);
   const planItems = buildDailyPlan(progress, dueCardCount, today);
 
   function openItem({ step }: PlanItem): void {

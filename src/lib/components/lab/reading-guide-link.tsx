@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import LabIllustration from "@/assets/svgs/tile-lab.svg";
 import AppText from "@/src/lib/components/app-text";
 import { useCardStyle } from "@/src/lib/components/card";
+import PracticeArt from "@/src/lib/components/course/practice-art";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 
@@ -17,7 +17,7 @@ export default function ReadingGuideLink(): ReactNode {
       onPress={() => router.navigate("/lab/guide")}
       style={[cardStyle, styles.card]}
     >
-      <LabIllustration width={50} height={50} />
+      <PracticeArt kind="lab" size={50} />
       <View style={styles.text}>
         <AppText variant="subtitle">{t("lab.guide.title")}</AppText>
         <AppText variant="caption" color="textTertiary">

@@ -7,9 +7,8 @@ import AssetImage from "@/src/lib/components/asset-image";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
-import { catalog } from "@/src/lib/data/catalog";
+import { getEpisodeTitleLines } from "@/src/lib/data/episode-title-lines";
 import { isTopicLocked } from "@/src/lib/rules/access";
-import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 import { formatTimecode } from "@/src/lib/rules/timecode";
 import type { Episode } from "@/src/lib/schemas/content";
 import { RADII } from "@/src/lib/theme";
@@ -22,8 +21,7 @@ function CompactEpisodeRow({ episode }: Props): ReactNode {
   const isLocked = isTopicLocked(episode.topicId, useIsUnlocked());
   const detail = isLocked ? t("common.locked") : formatTimecode(episode.durationSec);
   const typeName = t(`common.episodeTypes.${episode.type}`);
-  const topicNameKo = catalog.topics.getById(episode.topicId).nameKo;
-  const { caption, headline } = splitEpisodeTitle(episode, topicNameKo);
+  const { caption, headline } = getEpisodeTitleLines(episode);
   return (
     <Touchable
       label={[episode.titleKo, typeName, detail].join(", ")}

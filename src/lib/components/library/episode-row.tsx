@@ -8,8 +8,8 @@ import FavoriteButton from "@/src/lib/components/favorite-button";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { catalog } from "@/src/lib/data/catalog";
+import { getEpisodeTitleLines } from "@/src/lib/data/episode-title-lines";
 import { isTopicLocked } from "@/src/lib/rules/access";
-import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
 import { formatTimecode } from "@/src/lib/rules/timecode";
 import { getProgressPercent } from "@/src/lib/rules/watched-segments";
 import type { Episode } from "@/src/lib/schemas/content";
@@ -26,7 +26,7 @@ function EpisodeRow({ episode, progress }: Props): ReactNode {
   const percent = getProgressPercent(progress, episode.durationSec);
   const isCompleted = progress?.completed ?? false;
   const topicNameKo = catalog.topics.getById(episode.topicId).nameKo;
-  const { caption, headline } = splitEpisodeTitle(episode, topicNameKo);
+  const { caption, headline } = getEpisodeTitleLines(episode);
   const duration = formatTimecode(episode.durationSec);
 
   function getStatusText(): string {

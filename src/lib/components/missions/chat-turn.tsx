@@ -16,7 +16,6 @@ import TranslatedLine from "./translated-line";
 type PartnerBubbleProps = { prompt: MissionPrompt; isTranslated: boolean };
 
 function PartnerBubble({ prompt, isTranslated }: PartnerBubbleProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const colorStyle = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
@@ -24,7 +23,7 @@ function PartnerBubble({ prompt, isTranslated }: PartnerBubbleProps): ReactNode 
       <AssetImage path={catalog.characters.getById(prompt.speaker).avatar} style={styles.avatar} />
       <View style={[styles.bubble, styles.partnerBubble, colorStyle]}>
         <TranslatedLine es={prompt.es} ko={isTranslated ? prompt.ko : undefined} />
-        <ClipIconButton path={prompt.audio} label={t("common.listenTo", { text: prompt.es })} />
+        <ClipIconButton path={prompt.audio} text={prompt.es} />
       </View>
     </FadeIn>
   );
@@ -53,14 +52,13 @@ function IncorrectReplyBubble({ es }: { es: string }): ReactNode {
 }
 
 function CorrectReplyBubble({ es, prompt }: { es: string; prompt: MissionPrompt }): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const colorStyle = { backgroundColor: colors.successContainer, borderColor: colors.success };
   return (
     <FadeIn offsetY={12} style={[styles.bubble, styles.learnerBubble, colorStyle]}>
       <Icon name="check-circle" size={20} color="success" />
       <TranslatedLine es={es} ko={prompt.replyKo} />
-      <ClipIconButton path={prompt.replyAudio} label={t("common.listenTo", { text: es })} />
+      <ClipIconButton path={prompt.replyAudio} text={es} />
     </FadeIn>
   );
 }

@@ -1,9 +1,8 @@
-import { Fragment, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import MissionsIllustration from "@/assets/svgs/tile-missions.svg";
-import Card from "@/src/lib/components/card";
-import Divider from "@/src/lib/components/divider";
+import PracticeArt from "@/src/lib/components/course/practice-art";
+import ListCard from "@/src/lib/components/list-card";
 import PracticeIntro from "@/src/lib/components/quiz/practice-intro";
 import Screen from "@/src/lib/components/screen";
 import SectionHeader from "@/src/lib/components/section-header";
@@ -27,15 +26,16 @@ function UnitMissions({ unit, bestAttempts }: UnitMissionsProps): ReactNode {
     .filter(({ topicId }) => topics.some(({ id }) => id === topicId));
   return (
     <View style={styles.unit}>
-      <SectionHeader title={unit.nameKo} caption={t("missions.unit", { unitId: unit.id })} />
-      <Card hasPadding={false}>
-        {missions.map((mission, index) => (
-          <Fragment key={mission.id}>
-            {index > 0 && <Divider />}
-            <MissionRow mission={mission} bestAttempt={bestAttempts.get(mission.id)} />
-          </Fragment>
+      <SectionHeader title={unit.nameKo} caption={t("course.unit", { unitId: unit.id })} />
+      <ListCard>
+        {missions.map((mission) => (
+          <MissionRow
+            key={mission.id}
+            mission={mission}
+            bestAttempt={bestAttempts.get(mission.id)}
+          />
         ))}
-      </Card>
+      </ListCard>
     </View>
   );
 }
@@ -62,7 +62,7 @@ export default function MissionListScreen(): ReactNode {
                 ? t("missions.noneFinished")
                 : t("missions.someFinished", { finishedCount, total })
             }
-            illustration={<MissionsIllustration width={96} height={96} />}
+            illustration={<PracticeArt kind="mission" size={96} />}
           />
         }
         initialNumToRender={1}

@@ -13,7 +13,7 @@ import {
 } from "@/src/lib/contexts/playback-context";
 import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
 import { useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
-import { getMaskedWords, isGapAnswer, type WordGroup } from "@/src/lib/rules/subtitles";
+import { getMaskedWords, type WordGroup } from "@/src/lib/rules/subtitles";
 import CueFootnote from "./cue-footnote";
 import CueHeader from "./cue-header";
 import CueWords from "./cue-words";
@@ -30,8 +30,7 @@ export default function CueCard(): ReactNode {
   const { steps } = useTimeline();
   const subtitleState = useSubtitleState();
   const [selection, setSelection] = useState<WordSelection | null>(null);
-  const { cue, cueIndex, step, mode, isModeAutomatic, isInGap } = subtitleState;
-  const isAnswerHidden = isInGap && isGapAnswer(cue);
+  const { cue, cueIndex, step, mode, isModeAutomatic, isInGap, isAnswerHidden } = subtitleState;
   const isRevealed = usePlayback(({ revealedCue }) => revealedCue === cue);
   const maskedWords = isRevealed ? [] : getMaskedWords(cue, step, subtitleState);
   const hasVisibleWords = maskedWords.length < cue.words.length;

@@ -12,6 +12,7 @@ import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
 import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-to-review";
 import { useStopClipsOnBlur } from "@/src/lib/hooks/use-clip-player";
+import { hasReviewCard } from "@/src/lib/rules/review";
 import type { Expression } from "@/src/lib/schemas/content";
 import { SPACING } from "@/src/lib/theme";
 
@@ -51,7 +52,7 @@ export default function EpisodeExpressionsCard({ expressionIds }: Props): ReactN
   const { t } = useTranslation();
   const addExpressionsToReview = useAddExpressionsToReview();
   const areAllInReview = useRecords(({ reviewCards }) =>
-    expressionIds.every((id) => reviewCards.some((card) => card.refId === id)),
+    expressionIds.every((id) => hasReviewCard(reviewCards, id)),
   );
   const expressions = expressionIds.map(catalog.expressions.getById);
   const isSingle = expressions.length === 1;

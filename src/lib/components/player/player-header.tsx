@@ -2,12 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
+import BackButton from "@/src/lib/components/back-button";
 import HeaderRow from "@/src/lib/components/header-row";
 import IconButton from "@/src/lib/components/icon-button";
 import { useRecords } from "@/src/lib/contexts/records-context";
-import { catalog } from "@/src/lib/data/catalog";
-import { navigateBack } from "@/src/lib/navigation";
-import { splitEpisodeTitle } from "@/src/lib/rules/episode-title";
+import { getEpisodeTitleLines } from "@/src/lib/data/episode-title-lines";
 import type { Episode } from "@/src/lib/schemas/content";
 import ScreenOffSheet from "./screen-off-sheet";
 import TranscriptSheet from "./transcript-sheet";
@@ -38,12 +37,10 @@ function HeaderActions(): ReactNode {
 type Props = { episode: Episode; hasActions: boolean };
 
 export default function PlayerHeader({ episode, hasActions }: Props): ReactNode {
-  const { t } = useTranslation();
-  const topic = catalog.topics.getById(episode.topicId);
-  const { headline, caption } = splitEpisodeTitle(episode, topic.nameKo);
+  const { headline, caption } = getEpisodeTitleLines(episode);
   return (
     <HeaderRow>
-      <IconButton icon="arrow-left" color="text" label={t("common.back")} onPress={navigateBack} />
+      <BackButton />
       <View style={styles.titles}>
         <AppText role="heading" aria-label={episode.titleKo} isBold numberOfLines={1}>
           {headline}

@@ -7,12 +7,7 @@ import FadeIn from "@/src/lib/components/fade-in";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { usePlayback } from "@/src/lib/contexts/playback-context";
 import { useCurrentStep, useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
-import {
-  getMaskedWords,
-  isAnswerRevealed,
-  isGapAnswer,
-  maskQuotedWords,
-} from "@/src/lib/rules/subtitles";
+import { getMaskedWords, isAnswerRevealed, maskQuotedWords } from "@/src/lib/rules/subtitles";
 import type { StepQuestion, Task } from "@/src/lib/schemas/timeline";
 
 const TASK_ICONS: Record<Task, IconName> = {
@@ -44,8 +39,8 @@ function QuestionAnswer({ question }: { question: StepQuestion }): ReactNode {
 /** A note often quotes the pattern, so a gap masks its answer here too. */
 function StepNote({ noteKo }: { noteKo: string }): ReactNode {
   const subtitleState = useSubtitleState();
-  const { cue, step, isInGap } = subtitleState;
-  const answerWords = isInGap && isGapAnswer(cue) ? getMaskedWords(cue, step, subtitleState) : [];
+  const { cue, step, isAnswerHidden } = subtitleState;
+  const answerWords = isAnswerHidden ? getMaskedWords(cue, step, subtitleState) : [];
   return (
     <AppText variant="caption" color="textSecondary">
       {maskQuotedWords(noteKo, answerWords)}

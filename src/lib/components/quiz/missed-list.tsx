@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
@@ -11,7 +10,6 @@ type Props = { title: string; items: MissedItem[] };
 
 /** Lists the answers that were missed, each with its audio. Renders nothing if there are none. */
 export default function MissedList({ title, items }: Props): ReactNode {
-  const { t } = useTranslation();
   if (items.length === 0) return null;
   return (
     <Card style={styles.card}>
@@ -21,7 +19,7 @@ export default function MissedList({ title, items }: Props): ReactNode {
       {items.map(({ es, audio, content }, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.content}>{content}</View>
-          <ClipIconButton path={audio} variant="tonal" label={t("common.listenTo", { text: es })} />
+          <ClipIconButton path={audio} variant="tonal" text={es} />
         </View>
       ))}
     </Card>

@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import type { ReviewCard } from "@/src/lib/schemas/records";
+import { REVIEW_BOXES, type ReviewCard } from "@/src/lib/schemas/records";
 import { RADII } from "@/src/lib/theme";
-
-const BOXES = [1, 2, 3, 4, 5];
 
 export default function BoxIndicator({ box }: Pick<ReviewCard, "box">): ReactNode {
   const { t } = useTranslation();
@@ -15,13 +13,13 @@ export default function BoxIndicator({ box }: Pick<ReviewCard, "box">): ReactNod
     <View
       accessible
       role="img"
-      aria-label={t("review.boxLabel", { box, boxCount: BOXES.length })}
+      aria-label={t("review.boxLabel", { box, boxCount: REVIEW_BOXES.length })}
       style={styles.row}
     >
       <AppText variant="label" color="textTertiary" isBold style={styles.title}>
         {t("review.box", { box })}
       </AppText>
-      {BOXES.map((step) => (
+      {REVIEW_BOXES.map((step) => (
         <View
           key={step}
           style={[styles.step, { backgroundColor: step <= box ? colors.primary : colors.border }]}

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Animated, StyleSheet } from "react-native";
 import FadeIn from "@/src/lib/components/fade-in";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
-import { DURATIONS_MS, EASING } from "@/src/lib/theme";
+import { useTimingAnimation } from "@/src/lib/hooks/use-timing-animation";
+import { DURATIONS_MS } from "@/src/lib/theme";
 
 /** The faces swap halfway, where the card is edge-on. */
 const PROGRESS_STOPS = [0, 0.5, 0.501, 1];
@@ -39,18 +40,7 @@ type Props = { front: ReactNode; back: ReactNode; isFlipped: boolean };
 export default function CardFlip({ front, back, isFlipped }: Props): ReactNode {
   const isMotionReduced = useIsMotionReduced();
   const toValue = isFlipped ? 1 : 0;
-  const [progress] = useState(() => new Animated.Value(toValue));
-
-  useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue,
-      duration: DURATIONS_MS.flip,
-      easing: EASING,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [progress, toValue]);
+  const progress = useTimingAnimation({ toValue, durationMs: DURATIONS_MS.flip });
 
   if (isMotionReduced) {
     return (

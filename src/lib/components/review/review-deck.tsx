@@ -77,14 +77,14 @@ export default function ReviewDeck({
             <>
               <Button
                 title={t("review.again")}
-                subtitle={formatDueDay(t, INTERVAL_DAYS_BY_BOX[1])}
+                subtitle={formatDueDay(INTERVAL_DAYS_BY_BOX[1])}
                 variant="outlined"
                 onPress={() => onGrade("again")}
                 style={styles.button}
               />
               <Button
                 title={t("review.gotIt")}
-                subtitle={formatDueDay(t, INTERVAL_DAYS_BY_BOX[NEXT_BOX[card.box]])}
+                subtitle={formatDueDay(INTERVAL_DAYS_BY_BOX[NEXT_BOX[card.box]])}
                 onPress={() => onGrade("gotIt")}
                 style={styles.button}
               />

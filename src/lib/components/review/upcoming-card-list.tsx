@@ -30,7 +30,7 @@ function UpcomingCardRow({ card, today }: { card: ReviewCard; today: string }): 
         <AppText isBold>{ko}</AppText>
         <View style={styles.schedule}>
           <AppText variant="caption" color="primaryText" isBold style={styles.dueDay}>
-            {formatDueDay(t, getDaysUntilDue(card, today))}
+            {formatDueDay(getDaysUntilDue(card, today))}
           </AppText>
           <BoxIndicator box={card.box} />
         </View>

@@ -6,7 +6,7 @@ import Button from "@/src/lib/components/button";
 import CloseButton from "@/src/lib/components/close-button";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
-import { SPACING, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, SPACING, type ColorPair } from "@/src/lib/theme";
 
 export type Notice = {
   variant: "error" | "warning";
@@ -16,9 +16,9 @@ export type Notice = {
   onDismiss?: () => void;
 };
 
-const BANNER_COLORS: Record<Notice["variant"], { fill: ColorName; content: ColorName }> = {
-  error: { fill: "errorContainer", content: "error" },
-  warning: { fill: "accentContainer", content: "accentText" },
+const BANNER_COLORS: Record<Notice["variant"], ColorPair> = {
+  error: CONTAINER_COLORS.error,
+  warning: CONTAINER_COLORS.accent,
 };
 
 /** A strip at the top of the window that extends under the status bar. */

@@ -1,11 +1,9 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import BackButton from "@/src/lib/components/back-button";
 import HeaderRow from "@/src/lib/components/header-row";
-import IconButton from "@/src/lib/components/icon-button";
 import Screen from "@/src/lib/components/screen";
 import { getSearchIndex, searchContent } from "@/src/lib/data/search-index";
-import { navigateBack } from "@/src/lib/navigation";
 import { isBlankQuery } from "@/src/lib/rules/search";
 import NoResults from "./no-results";
 import Phrasebook from "./phrasebook";
@@ -25,7 +23,6 @@ function SearchBody({ query, onSearch }: BodyProps): ReactNode {
 }
 
 export default function SearchScreen(): ReactNode {
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
 
   useEffect(() => {
@@ -36,12 +33,7 @@ export default function SearchScreen(): ReactNode {
   return (
     <Screen hasBottomInset={false}>
       <HeaderRow>
-        <IconButton
-          icon="arrow-left"
-          color="text"
-          label={t("common.back")}
-          onPress={navigateBack}
-        />
+        <BackButton />
         <SearchField query={query} onChange={setQuery} />
       </HeaderRow>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

@@ -1,5 +1,4 @@
 import { lightFormat } from "date-fns/lightFormat";
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +9,7 @@ import Note from "@/src/lib/components/note";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { summarizeRecords, type RecordsSummary } from "@/src/lib/data/records-summary";
+import { i18n } from "@/src/lib/i18n";
 import type { Backup } from "@/src/lib/schemas/backup";
 import { RADII } from "@/src/lib/theme";
 import { formatTime } from "./format-time";
@@ -24,15 +24,15 @@ const ROW_NAMES = [
 
 type RowName = (typeof ROW_NAMES)[number];
 
-function formatSummary(t: TFunction, summary: RecordsSummary): Record<RowName, string> {
+function formatSummary(summary: RecordsSummary): Record<RowName, string> {
   return {
-    lastStudyDate: summary.lastStudyDate?.replaceAll("-", ".") ?? t("backup.comparison.none"),
-    studyDays: t("backup.comparison.days", { dayCount: summary.studyDayCount }),
-    completedEpisodes: t("backup.comparison.episodes", {
+    lastStudyDate: summary.lastStudyDate?.replaceAll("-", ".") ?? i18n.t("backup.comparison.none"),
+    studyDays: i18n.t("backup.comparison.days", { dayCount: summary.studyDayCount }),
+    completedEpisodes: i18n.t("backup.comparison.episodes", {
       episodeCount: summary.completedEpisodeCount,
     }),
-    reviewCards: t("backup.comparison.cards", { cardCount: summary.cardCount }),
-    favorites: t("backup.comparison.favorites", { favoriteCount: summary.favoriteCount }),
+    reviewCards: i18n.t("backup.comparison.cards", { cardCount: summary.cardCount }),
+    favorites: i18n.t("backup.comparison.favorites", { favoriteCount: summary.favoriteCount }),
   };
 }
 
@@ -64,12 +64,12 @@ export default function BackupComparison({ backup }: Props): ReactNode {
   const colors = useColors();
   const currentSummary = summarizeRecords(useRecords((records) => records));
   const backupSummary = summarizeRecords(backup);
-  const currentValues = formatSummary(t, currentSummary);
-  const backupValues = formatSummary(t, backupSummary);
+  const currentValues = formatSummary(currentSummary);
+  const backupValues = formatSummary(backupSummary);
   const exportDate = new Date(backup.exportedAt);
   const exportLabel = t("backup.restore.exportedAt", {
     date: lightFormat(exportDate, "yyyy.MM.dd"),
-    time: formatTime(t, lightFormat(exportDate, "HH:mm")),
+    time: formatTime(lightFormat(exportDate, "HH:mm")),
   });
   return (
     <>

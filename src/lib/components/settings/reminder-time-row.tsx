@@ -22,7 +22,7 @@ export default function ReminderTimeRow(): ReactNode {
       <LinkRow
         icon="clock-outline"
         title={t("reminders.time.title")}
-        value={formatTime(t, reminderTime)}
+        value={formatTime(reminderTime)}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -1,13 +1,11 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import Card from "@/src/lib/components/card";
-import Divider from "@/src/lib/components/divider";
+import ListCard from "@/src/lib/components/list-card";
 import { ROW_TEXT_INSET } from "./settings-row";
 
 type Props = PropsWithChildren<{ title?: string }>;
 
-/** A card of rows with a divider between each two. */
 export default function SettingsSection({ title, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
@@ -16,14 +14,7 @@ export default function SettingsSection({ title, children }: Props): ReactNode {
           {title}
         </AppText>
       )}
-      <Card hasPadding={false}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider style={styles.divider} />}
-            {row}
-          </Fragment>
-        ))}
-      </Card>
+      <ListCard dividerStyle={styles.divider}>{children}</ListCard>
     </View>
   );
 }

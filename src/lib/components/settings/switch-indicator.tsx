@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import Icon from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
-import { DURATIONS_MS, EASING, RADII } from "@/src/lib/theme";
+import { useTimingAnimation } from "@/src/lib/hooks/use-timing-animation";
+import { DURATIONS_MS, RADII } from "@/src/lib/theme";
 
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
@@ -15,20 +16,9 @@ type Props = { isOn: boolean };
 /** Draws a switch. The row around it is the control. */
 export default function SwitchIndicator({ isOn }: Props): ReactNode {
   const colors = useColors();
-  const duration = useIsMotionReduced() ? 0 : DURATIONS_MS.fade;
+  const durationMs = useIsMotionReduced() ? 0 : DURATIONS_MS.fade;
   const offsetX = isOn ? THUMB_TRAVEL : 0;
-  const [translateX] = useState(() => new Animated.Value(offsetX));
-
-  useEffect(() => {
-    const animation = Animated.timing(translateX, {
-      toValue: offsetX,
-      duration,
-      easing: EASING,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateX, offsetX, duration]);
+  const translateX = useTimingAnimation({ toValue: offsetX, durationMs });
 
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>

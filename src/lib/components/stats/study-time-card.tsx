@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,18 +5,19 @@ import { Line, Svg } from "react-native-svg";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
 import { useColors } from "@/src/lib/contexts/colors-context";
+import { i18n } from "@/src/lib/i18n";
 import { getRecentDayLogs, getTotalMinutes } from "@/src/lib/rules/study-history";
 import type { DayLog } from "@/src/lib/schemas/records";
 import MinutesChart, { GOAL_LINE_DASH } from "./minutes-chart";
 
 const CHART_DAY_COUNT = 14;
 
-function formatDuration(totalMinutes: number, t: TFunction): string {
+function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return t("common.minutes", { minutes });
-  if (minutes === 0) return t("stats.chart.hours", { hours });
-  return t("stats.chart.hoursAndMinutes", { hours, minutes });
+  if (hours === 0) return i18n.t("common.minutes", { minutes });
+  if (minutes === 0) return i18n.t("stats.chart.hours", { hours });
+  return i18n.t("stats.chart.hoursAndMinutes", { hours, minutes });
 }
 
 type Props = { dayLogs: DayLog[]; today: string; goalMinutes: number };
@@ -48,7 +48,7 @@ export default function StudyTimeCard({ dayLogs, today, goalMinutes }: Props): R
           </AppText>
         </View>
       </View>
-      <AppText variant="headline">{formatDuration(getTotalMinutes(recentLogs), t)}</AppText>
+      <AppText variant="headline">{formatDuration(getTotalMinutes(recentLogs))}</AppText>
       <MinutesChart dayLogs={recentLogs} goalMinutes={goalMinutes} />
     </Card>
   );

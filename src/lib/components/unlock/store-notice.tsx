@@ -6,22 +6,22 @@ import FadeIn from "@/src/lib/components/fade-in";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import type { StoreOutcome } from "@/src/lib/hooks/use-store-request";
-import { RADII, type ColorName } from "@/src/lib/theme";
+import { CONTAINER_COLORS, RADII, type ColorPair } from "@/src/lib/theme";
 
-type NoticeStyle = { icon: IconName; fill: ColorName; content: ColorName };
+type NoticeStyle = ColorPair & { icon: IconName };
 
 function getNoticeStyle(outcome: StoreOutcome | null): NoticeStyle {
   switch (outcome) {
     case null:
       return { icon: "airplane", fill: "background", content: "textSecondary" };
     case "pending":
-      return { icon: "clock-outline", fill: "accentContainer", content: "accentText" };
+      return { icon: "clock-outline", ...CONTAINER_COLORS.accent };
     case "unreachable":
-      return { icon: "wifi-off", fill: "errorContainer", content: "error" };
+      return { icon: "wifi-off", ...CONTAINER_COLORS.error };
     case "failed":
-      return { icon: "alert-circle-outline", fill: "errorContainer", content: "error" };
+      return { icon: "alert-circle-outline", ...CONTAINER_COLORS.error };
     default:
-      return { icon: "information-outline", fill: "infoContainer", content: "info" };
+      return { icon: "information-outline", ...CONTAINER_COLORS.info };
   }
 }
 

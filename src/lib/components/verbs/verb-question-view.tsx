@@ -64,11 +64,7 @@ export default function VerbQuestionView({ controller }: Props): ReactNode {
           <AppText color="textSecondary">{sentence.meaningKo}</AppText>
         </View>
         {selectedIndex !== undefined && (
-          <ClipIconButton
-            path={sentence.audio}
-            variant="tonal"
-            label={t("common.listenTo", { text: sentence.sentenceEs })}
-          />
+          <ClipIconButton path={sentence.audio} variant="tonal" text={sentence.sentenceEs} />
         )}
       </Card>
     </QuestionLayout>

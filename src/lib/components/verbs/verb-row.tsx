@@ -89,11 +89,7 @@ export default function VerbRow({ sentence, state, onReveal, onGrade }: Props): 
               variant={state === "revealed" ? "title" : "subtitle"}
             />
           </View>
-          <ClipIconButton
-            path={sentence.audio}
-            variant="tonal"
-            label={t("common.listenTo", { text: sentence.sentenceEs })}
-          />
+          <ClipIconButton path={sentence.audio} variant="tonal" text={sentence.sentenceEs} />
         </FadeIn>
       )}
       <View style={styles.details}>

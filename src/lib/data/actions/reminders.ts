@@ -1,14 +1,9 @@
 import type { RecordsStore } from "@/src/lib/data/records-store";
+import { isGoalMetOnDate } from "@/src/lib/data/selectors";
 import { formatDateKey } from "@/src/lib/rules/dates";
 import { getReminderDates } from "@/src/lib/rules/reminder-dates";
-import { getStudySeconds, isGoalMet } from "@/src/lib/rules/study-time";
-import type { Records } from "@/src/lib/schemas/records";
 import type { Reminder, ReminderScheduler } from "@/src/lib/services";
 import { updateSettings } from "./settings";
-
-export function isGoalMetOnDate({ dayLogs, settings }: Records, date: string): boolean {
-  return isGoalMet(getStudySeconds(dayLogs, date), settings.goalMinutes);
-}
 
 /** Makes the scheduled reminders match the records. It never prompts for permission. */
 export async function reconcileReminders(

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { RecordsStore } from "@/src/lib/data/records-store";
-import { createCard } from "@/src/lib/rules/review";
+import { createCard, hasReviewCard } from "@/src/lib/rules/review";
 import type { ReviewCard } from "@/src/lib/schemas/records";
 
 /** Adds a card for each of `refIds` that has none, and returns the number of cards added. */
@@ -11,7 +11,7 @@ export function addReviewCards(
 ): number {
   const { reviewCards } = store.getState();
   const newCards = [...new Set(refIds)]
-    .filter((refId) => !reviewCards.some((card) => card.refId === refId))
+    .filter((refId) => !hasReviewCard(reviewCards, refId))
     .map((refId) => createCard(randomUUID(), { sourceKind, refId }, new Date()));
   if (newCards.length > 0) store.setState({ reviewCards: [...reviewCards, ...newCards] });
   return newCards.length;

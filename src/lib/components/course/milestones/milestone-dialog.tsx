@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
-import { useCardStyle } from "@/src/lib/components/card";
-import FadeIn from "@/src/lib/components/fade-in";
+import { DialogCard } from "@/src/lib/components/dialog-frame";
 import Mascot from "@/src/lib/components/mascot";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { playHaptic } from "@/src/lib/haptics";
@@ -31,12 +30,11 @@ export default function MilestoneDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const cardStyle = useCardStyle();
 
   useEffect(() => playHaptic("success"), []);
 
   return (
-    <FadeIn offsetY={12} style={[cardStyle, styles.dialog]}>
+    <DialogCard style={styles.dialog}>
       <ScrollView alwaysBounceVertical={false}>
         <View style={[styles.illustration, { backgroundColor: colors.accentContainer }]}>
           <View style={StyleSheet.absoluteFill}>{backdrop}</View>
@@ -56,12 +54,12 @@ export default function MilestoneDialog({
         <View style={[styles.details, { backgroundColor: colors.background }]}>{children}</View>
       </ScrollView>
       <Button title={t("course.milestones.dismiss")} onPress={onDismiss} style={styles.button} />
-    </FadeIn>
+    </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: "100%", maxWidth: 380, flexShrink: 1, padding: 0, borderRadius: RADII.panel },
+  dialog: { padding: 0 },
   illustration: {
     width: "100%",
     aspectRatio: 16 / 9,

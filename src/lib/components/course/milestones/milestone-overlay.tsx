@@ -1,8 +1,6 @@
 import { usePathname } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Overlay from "@/src/lib/components/overlay";
+import { DialogOverlay } from "@/src/lib/components/dialog-frame";
 import { usePendingMilestone, type PendingMilestone } from "@/src/lib/hooks/use-pending-milestone";
 import { useTapGuard } from "@/src/lib/hooks/use-tap-guard";
 import CourseMilestone from "./course-milestone";
@@ -18,7 +16,6 @@ const IDLE_ROUTE_PATTERN = /^\/(|stats|missions|course|course\/\d+)$/;
 const TRANSITION_DELAY_MS = 500;
 
 function DelayedMilestone({ milestone, dismissMilestone }: PendingMilestone): ReactNode {
-  const insets = useSafeAreaInsets();
   const runGuarded = useTapGuard();
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
@@ -32,9 +29,8 @@ function DelayedMilestone({ milestone, dismissMilestone }: PendingMilestone): Re
   }
 
   if (!hasDelayElapsed) return null;
-  const insetStyle = { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 };
   return (
-    <Overlay onDismiss={handleDismiss} style={[styles.overlay, insetStyle]}>
+    <DialogOverlay onDismiss={handleDismiss}>
       {milestone.kind === "goal" && (
         <GoalMilestone today={milestone.date} onDismiss={handleDismiss} />
       )}
@@ -42,7 +38,7 @@ function DelayedMilestone({ milestone, dismissMilestone }: PendingMilestone): Re
         <TopicMilestone key={milestone.id} topicId={milestone.topicId} onDismiss={handleDismiss} />
       )}
       {milestone.kind === "course" && <CourseMilestone onDismiss={handleDismiss} />}
-    </Overlay>
+    </DialogOverlay>
   );
 }
 
@@ -53,7 +49,3 @@ export default function MilestoneOverlay(): ReactNode {
   if (pendingMilestone === null || !IDLE_ROUTE_PATTERN.test(pathname)) return null;
   return <DelayedMilestone {...pendingMilestone} />;
 }
-
-const styles = StyleSheet.create({
-  overlay: { alignItems: "center", justifyContent: "center", paddingHorizontal: 20 },
-});
