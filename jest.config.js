@@ -23,7 +23,7 @@ function createScreenProject(platform) {
 
 /** Tests that need no React Native (.test.ts) run once, in Node. */
 const unitProject = {
-  displayName: "scripts",
+  displayName: "unit",
   testEnvironment: "node",
   testMatch: ["<rootDir>/{src,dev,scripts,test}/**/*.test.ts"],
   moduleNameMapper,

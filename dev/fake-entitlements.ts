@@ -9,7 +9,7 @@ export const SLOW_DELAY_MS = 2000;
 export const fakeStoreModeSchema = z.enum(["normal", "slow", "unreachable", "refused", "pending"]);
 export type FakeStoreMode = z.infer<typeof fakeStoreModeSchema>;
 
-export type FakeEntitlements = Entitlements & {
+type FakeEntitlements = Entitlements & {
   mode: FakeStoreMode;
   /** Reports a change made outside the app: an approved payment (true) or a refund (false). */
   emitStoreUpdate: (isPurchased: boolean) => Promise<void>;

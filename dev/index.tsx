@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import AppRoot from "@/src/app-root";
 import { deviceBackupFiles } from "@/src/lib/adapters/device-backup-files";
 import type * as NotificationAdapter from "@/src/lib/adapters/notification-reminders";
-import type { ReminderScheduler, Services } from "@/src/lib/services";
+import type { ReminderPermission, ReminderScheduler, Services } from "@/src/lib/services";
 import { browserBackupFiles } from "./browser-backup-files";
 import { installBrowserShims } from "./browser-shims";
 import {
@@ -23,6 +23,12 @@ function getFakeStoreMode(): FakeStoreMode {
   return fakeStoreModeSchema.parse(urlMode ?? process.env.EXPO_PUBLIC_FAKE_STORE ?? "normal");
 }
 
+/** The browser preview denies the permission if its URL has `?notifications=denied`. */
+function getInitialPermission(): ReminderPermission {
+  const parameters = new URLSearchParams(window.location.search);
+  return parameters.get("notifications") === "denied" ? "denied" : "granted";
+}
+
 /** Loads the adapter on demand, because expo-notifications warns when a browser imports it. */
 function loadNotificationReminders(): ReminderScheduler {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -33,7 +39,7 @@ function loadNotificationReminders(): ReminderScheduler {
 const services: Services = {
   storage: AsyncStorage,
   entitlements: createFakeEntitlements(AsyncStorage, getFakeStoreMode()),
-  reminders: isBrowser ? createFakeReminders() : loadNotificationReminders(),
+  reminders: isBrowser ? createFakeReminders(getInitialPermission()) : loadNotificationReminders(),
   backupFiles: isBrowser ? browserBackupFiles : deviceBackupFiles,
 };
 

@@ -7,10 +7,10 @@ import { getEpisodeTimeline } from "@/src/lib/data/timelines";
 import { LAST_FREE_TOPIC_ID } from "@/src/lib/rules/access";
 import type { Episode } from "@/src/lib/schemas/content";
 import { EMPTY_RECORDS, type EpisodeProgress } from "@/src/lib/schemas/records";
-import type { Cue, Step } from "@/src/lib/schemas/timeline";
+import type { Cue, TimelineStep } from "@/src/lib/schemas/timeline";
 import { captureState } from "./capture";
 
-type Line = { episode: Episode; cue: Cue; step: Step };
+type Line = { episode: Episode; cue: Cue; step: TimelineStep };
 
 function listLines(): Line[] {
   return catalog.episodes.getAll().flatMap((episode) => {

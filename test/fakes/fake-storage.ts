@@ -3,7 +3,7 @@ import type { KeyValueStorage } from "@/src/lib/services";
 const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
 /** "applyAndReject" is iOS failing on its manifest; "hang" is a process killed before the write. */
-export type WriteOutcome = "apply" | "reject" | "applyAndReject" | "hang";
+type WriteOutcome = "apply" | "reject" | "applyAndReject" | "hang";
 
 export type FakeStorage = KeyValueStorage & {
   values: Map<string, string>;

@@ -6,10 +6,10 @@ import { buildReviewCard, TODAY } from "@/test/fixtures/records";
 import { advanceTime, launchApp, setAppState } from "@/test/support/app";
 import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
 
-const REVEAL = "정답 보고 듣기";
-const AGAIN = "다시 볼래요, 내일 복습";
-const GOT_IT = "기억했어요, 4일 뒤 복습";
-const UNDO = "이전 카드로 돌아가기";
+const REVEAL_LABEL = "정답 보고 듣기";
+const AGAIN_LABEL = "다시 볼래요, 내일 복습";
+const GOT_IT_LABEL = "기억했어요, 4일 뒤 복습";
+const UNDO_LABEL = "이전 카드로 돌아가기";
 const EMPTY_TITLE = "지금은 복습할 카드가 없어요";
 
 const [firstExpression, secondExpression] = catalog.expressions.getAll();
@@ -62,7 +62,7 @@ describe("a card", () => {
     const unknownCard = buildReviewCard({ refId: "expr_99_9" });
     const app = await launchReview([unknownCard, firstCard]);
     expect(screen.getByLabelText("1개 중 1번째")).toBeOnTheScreen();
-    await pressOneSecondApart(REVEAL, GOT_IT);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL);
     expect(getText("1장")).toBeOnTheScreen();
     expect((await app.readRecords()).reviewCards).toContainEqual(unknownCard);
   });
@@ -71,27 +71,27 @@ describe("a card", () => {
 describe("grading", () => {
   test("acceptance 8: Got it moves a box 2 card to box 3, due in 4 days", async () => {
     const app = await launchReview([firstCard]);
-    await pressOneSecondApart(REVEAL, GOT_IT);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL);
     const { reviewCards } = await app.readRecords();
     expect(reviewCards).toEqual([{ ...firstCard, box: 3, dueDate: "2027-01-13" }]);
   });
 
   test("Again moves a card to box 1, due tomorrow", async () => {
     const app = await launchReview([firstCard]);
-    await pressOneSecondApart(REVEAL, AGAIN);
+    await pressOneSecondApart(REVEAL_LABEL, AGAIN_LABEL);
     const { reviewCards } = await app.readRecords();
     expect(reviewCards).toEqual([{ ...firstCard, box: 1, dueDate: "2027-01-10" }]);
   });
 
   test("double taps grade one card once and leave the next answer hidden", async () => {
     const app = await launchReview();
-    await pressControl(REVEAL);
+    await pressControl(REVEAL_LABEL);
     await advanceTime(80);
-    await pressOneSecondApart(GOT_IT);
+    await pressOneSecondApart(GOT_IT_LABEL);
     expect((await app.readRecords()).reviewCards).toEqual([firstCard, secondCard]);
-    await pressControl(GOT_IT);
+    await pressControl(GOT_IT_LABEL);
     await advanceTime(80);
-    await pressControl(REVEAL);
+    await pressControl(REVEAL_LABEL);
     const { reviewCards } = await app.readRecords();
     expect(reviewCards).toEqual([{ ...firstCard, box: 3, dueDate: "2027-01-13" }, secondCard]);
     expect(queryText(secondExpression.es)).toBeNull();
@@ -99,7 +99,7 @@ describe("grading", () => {
 
   test("an ignored tap does not extend the guard interval", async () => {
     await launchReview();
-    for (const label of [REVEAL, GOT_IT, GOT_IT]) {
+    for (const label of [REVEAL_LABEL, GOT_IT_LABEL, GOT_IT_LABEL]) {
       await pressControl(label);
       await advanceTime(200);
     }
@@ -108,32 +108,32 @@ describe("grading", () => {
 
   test("a grade stops the clip of its card", async () => {
     await launchReview();
-    await pressOneSecondApart(REVEAL, GOT_IT);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL);
     expect(fakeAudio.getPlayingPaths()).toEqual([]);
   });
 
   test("a failed clip shows a message and does not block the grade", async () => {
     await launchReview();
-    await pressOneSecondApart(REVEAL);
+    await pressOneSecondApart(REVEAL_LABEL);
     act(() => fakeAudio.failClip());
     expect(getText("소리를 재생할 수 없어요")).toBeOnTheScreen();
-    await pressControl(GOT_IT);
+    await pressControl(GOT_IT_LABEL);
     expect(getText(secondExpression.ko)).toBeOnTheScreen();
   });
 
   test("the last grade leads to a summary", async () => {
     await launchReview();
-    await pressOneSecondApart(REVEAL, GOT_IT, REVEAL, AGAIN);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL, REVEAL_LABEL, AGAIN_LABEL);
     expect(getText("카드 2장을 복습했어요. 헷갈린 1장은 내일 다시 만나요.")).toBeOnTheScreen();
   });
 
   test("undo restores the grades one by one, starting from the summary", async () => {
     const app = await launchReview();
-    await pressOneSecondApart(REVEAL, GOT_IT, REVEAL, AGAIN, UNDO);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL, REVEAL_LABEL, AGAIN_LABEL, UNDO_LABEL);
     expect(getText(secondExpression.es)).toBeOnTheScreen();
-    await pressControl(UNDO);
+    await pressControl(UNDO_LABEL);
     expect((await app.readRecords()).reviewCards).toEqual([firstCard, secondCard]);
-    expect(getControl(UNDO)).toBeDisabled();
+    expect(getControl(UNDO_LABEL)).toBeDisabled();
   });
 });
 
@@ -158,24 +158,38 @@ describe("with no card due", () => {
     await launchReview([upcomingCard]);
     expect(getText(EMPTY_TITLE)).toBeOnTheScreen();
     await advanceTime(3000);
-    expect(getControl(REVEAL)).toBeOnTheScreen();
+    expect(getControl(REVEAL_LABEL)).toBeOnTheScreen();
   });
 });
 
 describe("records replaced during a session", () => {
   test("a reset leaves the empty state", async () => {
     await launchReview([firstCard]);
-    await pressOneSecondApart(REVEAL, GOT_IT, "설정", "학습 기록 초기화", "모두 지우기", "뒤로");
+    await pressOneSecondApart(
+      REVEAL_LABEL,
+      GOT_IT_LABEL,
+      "설정",
+      "학습 기록 초기화",
+      "모두 지우기",
+      "뒤로",
+    );
     expect(getText(EMPTY_TITLE)).toBeOnTheScreen();
   });
 
   test("a restore starts a new session with nothing to undo", async () => {
     const { backupFiles } = (await launchReview()).services;
-    await pressOneSecondApart("설정", /^백업 파일 만들기/, "뒤로", REVEAL, GOT_IT, REVEAL);
+    await pressOneSecondApart(
+      "설정",
+      /^백업 파일 만들기/,
+      "뒤로",
+      REVEAL_LABEL,
+      GOT_IT_LABEL,
+      REVEAL_LABEL,
+    );
     backupFiles.setPickedText(backupFiles.sharedFiles[0].text);
     await pressOneSecondApart("설정", /^백업 파일로 복원하기/, "복원하기", "뒤로");
     expect(getControl(firstExpression.ko)).toBeOnTheScreen();
-    expect(getControl(UNDO)).toBeDisabled();
+    expect(getControl(UNDO_LABEL)).toBeDisabled();
   });
 });
 
@@ -196,7 +210,7 @@ describe("study time", () => {
 
   test("stops when no card is on screen", async () => {
     const app = await launchReview([firstCard]);
-    await pressOneSecondApart(REVEAL, GOT_IT);
+    await pressOneSecondApart(REVEAL_LABEL, GOT_IT_LABEL);
     await advanceTime(30_000);
     expect((await app.readRecords()).dayLogs).toEqual([{ date: TODAY, studySeconds: 1 }]);
   });

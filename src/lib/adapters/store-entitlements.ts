@@ -4,7 +4,7 @@ import type { Entitlements, KeyValueStorage } from "@/src/lib/services";
 import { StoreError, type StoreErrorReason } from "@/src/lib/store-error";
 
 /** The id of the non-consumable product in App Store Connect and in the Play Console. */
-export const PRODUCT_ID = "full_course";
+const PRODUCT_ID = "full_course";
 export const UNLOCK_KEY = "purchase.isUnlocked";
 
 const REASONS_BY_ERROR_CODE: Partial<Record<string, StoreErrorReason>> = {

@@ -36,7 +36,6 @@ export default function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      hitSlop={Math.max(MIN_TOUCH_SIZE - size, 0) / 2}
       style={[
         styles.button,
         { width: size, height: size },

@@ -19,7 +19,7 @@ const PRESSED_SCALE = 0.97;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export type TouchableProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
+type TouchableProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
   /** The Korean accessibility label. */
   label: string;
   onPress: () => void;

@@ -1,7 +1,7 @@
 import { createContext } from "react";
 import { useRequiredContext } from "./use-required-context";
 
-export type ShowToast = (message: string) => void;
+type ShowToast = (message: string) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -9,7 +9,7 @@ import {
   storedStepSchema,
   type TimelineFile,
 } from "@/src/lib/schemas/stored-timeline";
-import type { Cue, EpisodeTimeline, Gap, Step } from "@/src/lib/schemas/timeline";
+import type { Cue, EpisodeTimeline, Gap, TimelineStep } from "@/src/lib/schemas/timeline";
 
 const storedCuesSchema = storedCueSchema.array();
 const storedStepsSchema = storedStepSchema.array();
@@ -57,7 +57,7 @@ function buildCue(
   };
 }
 
-function buildStep(step: StoredStep, startMs: number): Step {
+function buildStep(step: StoredStep, startMs: number): TimelineStep {
   const { question } = step;
   return {
     segmentId: step.segmentId,

@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
 /** Has the screen reader speak `text` on mount and whenever it changes. */
-export function useAnnouncement(text: string | null | undefined): void {
+export function useAnnouncement(text: string | null): void {
   useEffect(() => {
-    if (typeof text === "string" && text !== "") AccessibilityInfo.announceForAccessibility(text);
+    if (text !== null) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

@@ -3,7 +3,7 @@ import { useServices } from "@/src/lib/contexts/services-context";
 import { appendErrorLog } from "@/src/lib/logger";
 import { useIsForeground } from "./use-is-foreground";
 
-export type CoursePrice = { status: "loading" | "unavailable" } | { status: "ready"; text: string };
+type CoursePrice = { status: "loading" | "unavailable" } | { status: "ready"; text: string };
 
 /** Asks the store for the price, and again on each return to the foreground until it answers. */
 export function useCoursePrice(): CoursePrice {

@@ -10,10 +10,10 @@ export function useFavorite(kind: Favorite["kind"], refId: string): FavoriteCont
   const store = useRecordsStore();
   const isFavorite = useRecords((records) => findFavorite(records, kind, refId) !== undefined);
 
-  function onToggle(): void {
+  function handleToggle(): void {
     playHaptic("impact");
     toggleFavorite(store, kind, refId);
   }
 
-  return { isFavorite, onToggle };
+  return { isFavorite, onToggle: handleToggle };
 }

@@ -2,11 +2,11 @@ import { usePlayback, useTimeline } from "@/src/lib/contexts/playback-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { isBeforeGapEnd, isGapAnswer, type SubtitleState } from "@/src/lib/rules/subtitles";
 import { getCueIndex } from "@/src/lib/rules/timeline-position";
-import type { Cue, Step } from "@/src/lib/schemas/timeline";
+import type { Cue, TimelineStep } from "@/src/lib/schemas/timeline";
 
-type CurrentSubtitle = SubtitleState & { cue: Cue; step: Step; isAnswerHidden: boolean };
+type CurrentSubtitle = SubtitleState & { cue: Cue; step: TimelineStep; isAnswerHidden: boolean };
 
-export function useCurrentStep(): Step {
+export function useTimelineStep(): TimelineStep {
   const timeline = useTimeline();
   return usePlayback(({ positionSec }) => {
     const { stepIndex } = timeline.cues[getCueIndex(timeline, positionSec)];
@@ -15,7 +15,7 @@ export function useCurrentStep(): Step {
 }
 
 export function useSubtitleMode(): Pick<SubtitleState, "mode" | "isModeAutomatic"> {
-  const { subtitleMode } = useCurrentStep();
+  const { subtitleMode } = useTimelineStep();
   const isAutoSubtitlesOn = useRecords(({ settings }) => settings.autoSubtitlesOn);
   const selectedMode = usePlayback((state) => state.selectedSubtitleMode);
   const isModeAutomatic = isAutoSubtitlesOn && selectedMode === null;

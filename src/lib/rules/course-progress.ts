@@ -1,14 +1,14 @@
 import type { QuizAttempt, Records } from "@/src/lib/schemas/records";
 import type { PathStep, TopicOutline } from "./course-outline";
 
-type QuizStep = Extract<PathStep, { kind: "quiz" }>;
+type QuizPathStep = Extract<PathStep, { kind: "quiz" }>;
 
 /**
  * Quiz attempts do not record a unit, so an attempt counts for the units reached before it: the
  * first unit, and each unit with an earlier mission attempt. `attempts` is ordered oldest first.
  */
 function isQuizCompleted(
-  { quizKind, unitId, missionIds }: QuizStep,
+  { quizKind, unitId, missionIds }: QuizPathStep,
   attempts: QuizAttempt[],
 ): boolean {
   const startIndex =

@@ -18,7 +18,7 @@ export type PlanItem = {
   positionSec: number;
 };
 
-export type PlanInput = {
+type PlanInput = {
   records: Records;
   isUnlocked: boolean;
   pathSteps: PathStep[];

@@ -13,7 +13,7 @@ const TARGET_COUNTS: Record<Contrast, number> = { r_rr: 3, stress: 3, number: 2,
 export const POSITION_CHOICES = ["first", "second", "both"] as const;
 
 /** A lab word, or a distractor that has no card. */
-export type VoicedWord = ContrastSet["distractors"][number];
+type VoicedWord = ContrastSet["distractors"][number];
 
 export type LabPrompt = {
   /** Asks which word was played, which syllable was stressed, or where the target occurred. */
@@ -84,11 +84,11 @@ function buildPositionQuestion(
   setWords: PronWord[],
   random: RandomSource,
 ): LabQuestion {
-  const [partner] = setWords.filter((word) => word !== target);
+  const [contrastWord] = setWords.filter((word) => word !== target);
   const correctIndex = drawIndex(POSITION_CHOICES.length, random);
   const playedWordsByPosition = {
-    first: [target, partner],
-    second: [partner, target],
+    first: [target, contrastWord],
+    second: [contrastWord, target],
     both: [target, target],
   };
   return {
@@ -96,7 +96,7 @@ function buildPositionQuestion(
       kind: "position",
       target,
       playedWords: playedWordsByPosition[POSITION_CHOICES[correctIndex]],
-      confusedWords: POSITION_CHOICES.map(() => partner),
+      confusedWords: POSITION_CHOICES.map(() => contrastWord),
     },
     choices: [...POSITION_CHOICES],
     correctIndex,

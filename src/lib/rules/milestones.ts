@@ -7,7 +7,7 @@ export type Milestone = { id: string } & (
   { kind: "goal"; date: string } | { kind: "topic"; topicId: number } | { kind: "course" }
 );
 
-export type RecordsChange = { previous: Records; current: Records };
+type RecordsChange = { previous: Records; current: Records };
 
 /** Both study times are compared with the current goal, so that lowering it reaches nothing. */
 export function getGoalMilestones(

@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { getWatchedSegment } from "./position-samples";
 
-function getSegmentFrom10(positionSec: number, elapsedMs: number, rate: number) {
+function getSegmentFromTenSeconds(positionSec: number, elapsedMs: number, rate: number) {
   return getWatchedSegment(
     { positionSec: 10, timeMs: 0, rate },
     { positionSec, timeMs: elapsedMs, rate },
@@ -9,25 +9,25 @@ function getSegmentFrom10(positionSec: number, elapsedMs: number, rate: number) 
 }
 
 test("a late sample at 1.5x counts the whole range played", () => {
-  expect(getSegmentFrom10(16, 4000, 1.5)).toEqual([10, 16]);
+  expect(getSegmentFromTenSeconds(16, 4000, 1.5)).toEqual([10, 16]);
 });
 
 test("a position further than the elapsed time allows is a jump", () => {
-  expect(getSegmentFrom10(16, 4000, 1)).toBeNull();
+  expect(getSegmentFromTenSeconds(16, 4000, 1)).toBeNull();
 });
 
 test("a move while paused is a jump, however long the pause", () => {
-  expect(getSegmentFrom10(20, 60_000, 0)).toBeNull();
+  expect(getSegmentFromTenSeconds(20, 60_000, 0)).toBeNull();
 });
 
 test("a backward move is a jump", () => {
-  expect(getSegmentFrom10(5, 100, 1)).toBeNull();
+  expect(getSegmentFromTenSeconds(5, 100, 1)).toBeNull();
 });
 
 test("a seek that lands a millisecond early stays at its target", () => {
-  expect(getSegmentFrom10(9.999, 100, 1)).toEqual([10, 10]);
+  expect(getSegmentFromTenSeconds(9.999, 100, 1)).toEqual([10, 10]);
 });
 
 test("setting the clock back loses no watched range", () => {
-  expect(getSegmentFrom10(10.1, -3_600_000, 1)).toEqual([10, 10.1]);
+  expect(getSegmentFromTenSeconds(10.1, -3_600_000, 1)).toEqual([10, 10.1]);
 });

@@ -43,7 +43,7 @@ export function getQuizStats(records: Records, source: QuizSource): QuizStats {
     .reduce(addScoreToStats, { bestScore: 0, practiceCount: 0 });
 }
 
-export type ScoreRating = "perfect" | "newBest" | "good" | "low";
+type ScoreRating = "perfect" | "newBest" | "good" | "low";
 
 /** A first attempt is never a new best, since it has no score to beat. */
 export function rateScore(score: number, total: number, previousStats: QuizStats): ScoreRating {

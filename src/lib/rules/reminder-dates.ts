@@ -2,7 +2,7 @@ import { parseISO } from "date-fns/parseISO";
 import { addDaysToDateKey, formatDateKey } from "./dates";
 
 /** iOS holds at most 64 pending notifications. */
-export const REMINDER_DAY_COUNT = 60;
+const REMINDER_DAY_COUNT = 60;
 
 /** iOS rejects a date that has passed by the time it is scheduled. */
 const MIN_LEAD_TIME_MS = 5000;

@@ -70,14 +70,18 @@ export function createSearchText(text: string): SearchText {
   return { foldedText, characters, spellings: joinSpellings(characters), wordsByStartIndex };
 }
 
-/** Returns the index of each character of `text` at which `spelling` continues with `needle`. */
-function findStartIndices(text: SearchText, spelling: keyof Spellings, needle: string): number[] {
-  const haystack = text.spellings[spelling];
-  if (!haystack.includes(needle)) return [];
+/** Returns each character index of `text` at which `spelling` continues with `spelledQuery`. */
+function findStartIndices(
+  text: SearchText,
+  spelling: keyof Spellings,
+  spelledQuery: string,
+): number[] {
+  const spelledText = text.spellings[spelling];
+  if (!spelledText.includes(spelledQuery)) return [];
   const startIndices: number[] = [];
   let offset = 0;
   text.characters.forEach((character, index) => {
-    if (haystack.startsWith(needle, offset)) startIndices.push(index);
+    if (spelledText.startsWith(spelledQuery, offset)) startIndices.push(index);
     offset += character[spelling].length;
   });
   return startIndices;

@@ -3,7 +3,7 @@ import type {
   CueWord,
   EpisodeTimeline,
   Gloss,
-  Step,
+  TimelineStep,
   SubtitleMode,
 } from "@/src/lib/schemas/timeline";
 import { getSpeechStart } from "./timeline-position";
@@ -39,14 +39,14 @@ export function isGapAnswer(cue: Cue): boolean {
   return cue.gap !== null && cue.gap.task !== "repeat";
 }
 
-export function isAnswerRevealed({ question }: Step, positionSec: number): boolean {
+export function isAnswerRevealed({ question }: TimelineStep, positionSec: number): boolean {
   return positionSec >= (question?.revealSec ?? Infinity);
 }
 
 /** Returns the words of `cue` to cover with a mask. */
 export function getMaskedWords(
   cue: Cue,
-  step: Step,
+  step: TimelineStep,
   { mode, isInGap }: Pick<SubtitleState, "mode" | "isInGap">,
 ): CueWord[] {
   if (mode === "hidden") return cue.words;
@@ -78,7 +78,7 @@ export function maskQuotedWords(noteKo: string, maskedWords: CueWord[]): string 
 }
 
 /** Returns the words of `cue` that answer the question of `step`. */
-export function getAnswerWords(cue: Cue, { question }: Step): CueWord[] {
+export function getAnswerWords(cue: Cue, { question }: TimelineStep): CueWord[] {
   if (question === null || !cue.es.includes(question.answerEs)) return [];
   const textBeforeAnswer = cue.es.slice(0, cue.es.indexOf(question.answerEs));
   const startIndex = textBeforeAnswer.split(" ").length - 1;

@@ -16,10 +16,10 @@ export function buildVerbQuestions(
   random: RandomSource,
 ): Question<VerbPrompt>[] {
   return drawItems(sentences, QUIZ_QUESTION_COUNT, random).map((sentence) => {
-    const siblings = sentences.filter(
+    const sameVerbSentences = sentences.filter(
       (other) => other.verb === sentence.verb && other !== sentence,
     );
-    const distractors = drawItems(siblings, DISTRACTOR_COUNT, random);
+    const distractors = drawItems(sameVerbSentences, DISTRACTOR_COUNT, random);
     const choiceSentences = shuffleItems([sentence, ...distractors], random);
     return {
       prompt: { sentence, choiceSubjects: choiceSentences.map(({ subject }) => subject) },

@@ -18,7 +18,7 @@ export const verbIdSchema = z.enum([
   "querer",
   "poder",
 ]);
-export const blueprintSchema = z.enum([
+const blueprintSchema = z.enum([
   "short",
   "speed",
   "learn",

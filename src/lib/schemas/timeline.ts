@@ -71,7 +71,7 @@ export type StepQuestion = {
 };
 
 /** One use of a media segment. Steps are contiguous and cover the whole episode. */
-export type Step = {
+export type TimelineStep = {
   segmentId: string;
   startSec: number;
   endSec: number;
@@ -84,7 +84,7 @@ export type Step = {
   hasFirstWordHint: boolean;
 };
 
-export type Chapter = { titleKo: string; startSec: number };
+type Chapter = { titleKo: string; startSec: number };
 
 /** All times are seconds from the start of the episode. Only lessons have chapters. */
-export type EpisodeTimeline = { cues: Cue[]; steps: Step[]; chapters: Chapter[] };
+export type EpisodeTimeline = { cues: Cue[]; steps: TimelineStep[]; chapters: Chapter[] };

@@ -18,7 +18,7 @@ import StackHeader from "@/src/lib/components/stack-header";
 import Touchable from "@/src/lib/components/touchable";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
-import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-to-review";
+import { useAddReviewCards } from "@/src/lib/hooks/use-add-review-cards";
 import { hasReviewCard } from "@/src/lib/rules/review";
 import type { Expression } from "@/src/lib/schemas/content";
 import { MIN_TOUCH_SIZE } from "@/src/lib/theme";
@@ -58,14 +58,14 @@ function ExpressionCard({ expression }: Props): ReactNode {
 
 function AddToReviewButton({ expression }: Props): ReactNode {
   const { t } = useTranslation();
-  const addExpressionsToReview = useAddExpressionsToReview();
+  const addReviewCards = useAddReviewCards();
   const isInReview = useRecords(({ reviewCards }) => hasReviewCard(reviewCards, expression.id));
   return (
     <Button
       title={t(isInReview ? "expression.inReview" : "expression.addToReview")}
       icon={isInReview ? "check" : "plus-box-multiple-outline"}
       variant={isInReview ? "outlined" : "primary"}
-      onPress={() => addExpressionsToReview([expression.id])}
+      onPress={() => addReviewCards("expression", [expression.id])}
     />
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlayback, useTimeline } from "@/src/lib/contexts/playback-context";
 import { catalog } from "@/src/lib/data/catalog";
-import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-to-review";
+import { useAddReviewCards } from "@/src/lib/hooks/use-add-review-cards";
 import type { CardSource } from "@/src/lib/rules/review";
 import { findStepExpressionId, getCueIndex } from "@/src/lib/rules/timeline-position";
 import type { EpisodeTimeline } from "@/src/lib/schemas/timeline";
-import SideButton from "./side-button";
+import CaptionedIconButton from "./captioned-icon-button";
 
 function findCardSource(timeline: EpisodeTimeline, cueIndex: number): CardSource | undefined {
   const expressionId = findStepExpressionId(timeline, cueIndex);
@@ -20,16 +20,16 @@ function findCardSource(timeline: EpisodeTimeline, cueIndex: number): CardSource
 export default function AddToReviewButton(): ReactNode {
   const { t } = useTranslation();
   const timeline = useTimeline();
-  const addExpressionsToReview = useAddExpressionsToReview();
+  const addReviewCards = useAddReviewCards();
   const cueIndex = usePlayback(({ positionSec }) => getCueIndex(timeline, positionSec));
   const source = findCardSource(timeline, cueIndex);
 
   function addCard(): void {
-    if (source !== undefined) addExpressionsToReview([source.refId], source.sourceKind);
+    if (source !== undefined) addReviewCards(source.sourceKind, [source.refId]);
   }
 
   return (
-    <SideButton
+    <CaptionedIconButton
       icon="plus-box-multiple-outline"
       title={t("player.addToReview")}
       isDisabled={source === undefined}

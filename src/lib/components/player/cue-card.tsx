@@ -31,11 +31,12 @@ export default function CueCard(): ReactNode {
   const subtitleState = useSubtitleState();
   const [selection, setSelection] = useState<WordSelection | null>(null);
   const { cue, cueIndex, step, mode, isModeAutomatic, isInGap, isAnswerHidden } = subtitleState;
-  const isRevealed = usePlayback(({ revealedCue }) => revealedCue === cue);
-  const maskedWords = isRevealed ? [] : getMaskedWords(cue, step, subtitleState);
+  const isCueRevealed = usePlayback(({ revealedCue }) => revealedCue === cue);
+  const maskedWords = isCueRevealed ? [] : getMaskedWords(cue, step, subtitleState);
   const hasVisibleWords = maskedWords.length < cue.words.length;
   const previousMode = cue.stepIndex === 0 ? "full" : steps[cue.stepIndex - 1].subtitleMode;
-  const hasReason = isModeAutomatic && !isRevealed && (mode !== "full" || previousMode !== "full");
+  const hasReason =
+    isModeAutomatic && !isCueRevealed && (mode !== "full" || previousMode !== "full");
 
   function openWordHelp(group: WordGroup): void {
     controller.pause();

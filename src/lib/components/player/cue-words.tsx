@@ -23,8 +23,10 @@ export default function CueWords({ cue, maskedWords, onSelect }: Props): ReactNo
   const { t } = useTranslation();
   const variant = useIsCompactHeight() ? "title" : "headline";
   const step = useTimeline().steps[cue.stepIndex];
-  const isRevealed = usePlayback(({ positionSec }) => isAnswerRevealed(step, positionSec));
-  const answerWords = isRevealed ? getAnswerWords(cue, step) : [];
+  const isQuestionAnswerShown = usePlayback(({ positionSec }) =>
+    isAnswerRevealed(step, positionSec),
+  );
+  const answerWords = isQuestionAnswerShown ? getAnswerWords(cue, step) : [];
   // Later siblings are hit-tested first, so a top slop would take taps from the row above.
   const hitSlop = { bottom: MIN_TOUCH_SIZE - TEXT_STYLES[variant].lineHeight };
 

@@ -10,7 +10,7 @@ import ListenButtons from "@/src/lib/components/expressions/listen-buttons";
 import PatternText from "@/src/lib/components/pattern-text";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { catalog } from "@/src/lib/data/catalog";
-import { useAddExpressionsToReview } from "@/src/lib/hooks/use-add-expressions-to-review";
+import { useAddReviewCards } from "@/src/lib/hooks/use-add-review-cards";
 import { useStopClipsOnBlur } from "@/src/lib/hooks/use-clip-player";
 import { hasReviewCard } from "@/src/lib/rules/review";
 import type { Expression } from "@/src/lib/schemas/content";
@@ -50,7 +50,7 @@ type Props = { expressionIds: string[] };
 
 export default function EpisodeExpressionsCard({ expressionIds }: Props): ReactNode {
   const { t } = useTranslation();
-  const addExpressionsToReview = useAddExpressionsToReview();
+  const addReviewCards = useAddReviewCards();
   const areAllInReview = useRecords(({ reviewCards }) =>
     expressionIds.every((id) => hasReviewCard(reviewCards, id)),
   );
@@ -71,7 +71,7 @@ export default function EpisodeExpressionsCard({ expressionIds }: Props): ReactN
           variant="tonal"
           isSmall
           isDisabled={areAllInReview}
-          onPress={() => addExpressionsToReview(expressionIds)}
+          onPress={() => addReviewCards("expression", expressionIds)}
         />
       </View>
       {isSingle ? (

@@ -6,7 +6,7 @@ import Badge from "@/src/lib/components/badge";
 import FadeIn from "@/src/lib/components/fade-in";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import { usePlayback } from "@/src/lib/contexts/playback-context";
-import { useCurrentStep, useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
+import { useTimelineStep, useSubtitleState } from "@/src/lib/hooks/use-subtitle-state";
 import { getMaskedWords, isAnswerRevealed, maskQuotedWords } from "@/src/lib/rules/subtitles";
 import type { StepQuestion, Task } from "@/src/lib/schemas/timeline";
 
@@ -51,8 +51,10 @@ function StepNote({ noteKo }: { noteKo: string }): ReactNode {
 /** Says what to do in the current step, with the step's note or its listening question. */
 export default function StepGuide(): ReactNode {
   const { t } = useTranslation();
-  const step = useCurrentStep();
-  const isRevealed = usePlayback(({ positionSec }) => isAnswerRevealed(step, positionSec));
+  const step = useTimelineStep();
+  const isQuestionAnswerShown = usePlayback(({ positionSec }) =>
+    isAnswerRevealed(step, positionSec),
+  );
   const { task, noteKo, question } = step;
   return (
     <FadeIn key={step.startSec} style={styles.guide}>
@@ -64,7 +66,7 @@ export default function StepGuide(): ReactNode {
       </View>
       {noteKo !== null && <StepNote noteKo={noteKo} />}
       {question !== null && <AppText variant="subtitle">{question.ko}</AppText>}
-      {question !== null && isRevealed && <QuestionAnswer question={question} />}
+      {question !== null && isQuestionAnswerShown && <QuestionAnswer question={question} />}
     </FadeIn>
   );
 }

@@ -11,7 +11,7 @@ import { useFavorite } from "@/src/lib/hooks/use-favorite";
 import { useIsCompactHeight } from "@/src/lib/hooks/use-is-compact-height";
 import { getAdjacentLineStart } from "@/src/lib/rules/timeline-position";
 import AddToReviewButton from "./add-to-review-button";
-import SideButton from "./side-button";
+import CaptionedIconButton from "./captioned-icon-button";
 
 function PlayButton(): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export default function TransportControls(): ReactNode {
 
   return (
     <View style={styles.row}>
-      <SideButton
+      <CaptionedIconButton
         icon={isFavorite ? "star" : "star-outline"}
         iconColor={isFavorite ? "accent" : "textSecondary"}
         title={t("common.favorites")}

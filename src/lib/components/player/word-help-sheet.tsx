@@ -21,9 +21,9 @@ export type WordSelection = {
   isAnswerHidden: boolean;
 };
 
-type DetailProps = { name: string; children: ReactNode };
+type DetailRowProps = { name: string; children: ReactNode };
 
-function Detail({ name, children }: DetailProps): ReactNode {
+function DetailRow({ name, children }: DetailRowProps): ReactNode {
   return (
     <View style={styles.detail}>
       <AppText variant="caption" color="textTertiary" isBold style={styles.detailName}>
@@ -74,26 +74,26 @@ export default function WordHelpSheet({ cue, group, isAnswerHidden, onDismiss }:
           </AppText>
         </View>
         {isInflected && (
-          <Detail name={t("player.wordHelp.lemma")}>
+          <DetailRow name={t("player.wordHelp.lemma")}>
             <AppText isBold isSpanish>
               {gloss.lemma}
             </AppText>
-          </Detail>
+          </DetailRow>
         )}
-        <Detail name={t("player.wordHelp.stress")}>
+        <DetailRow name={t("player.wordHelp.stress")}>
           <AppText>
             {stressedSyllables.length === 0
               ? t("player.wordHelp.monosyllabic")
               : t("player.wordHelp.stressedSyllables", { syllables: stressedSyllables.join(", ") })}
           </AppText>
-        </Detail>
+        </DetailRow>
         {!isAnswerHidden && (
-          <Detail name={t("player.wordHelp.sentence")}>
+          <DetailRow name={t("player.wordHelp.sentence")}>
             <PatternText parts={sentenceParts} isBold />
             <AppText variant="caption" color="textSecondary">
               {cue.ko}
             </AppText>
-          </Detail>
+          </DetailRow>
         )}
       </ScrollView>
       <View style={styles.buttons}>

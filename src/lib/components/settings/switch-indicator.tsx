@@ -9,7 +9,7 @@ import { DURATIONS_MS, RADII } from "@/src/lib/theme";
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const THUMB_MAX_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 type Props = { isOn: boolean };
 
@@ -17,7 +17,7 @@ type Props = { isOn: boolean };
 export default function SwitchIndicator({ isOn }: Props): ReactNode {
   const colors = useColors();
   const durationMs = useIsMotionReduced() ? 0 : DURATIONS_MS.fade;
-  const offsetX = isOn ? THUMB_TRAVEL : 0;
+  const offsetX = isOn ? THUMB_MAX_OFFSET : 0;
   const translateX = useTimingAnimation({ toValue: offsetX, durationMs });
 
   return (

@@ -6,7 +6,7 @@ import { catalog } from "@/src/lib/data/catalog";
 import type { Verb } from "@/src/lib/schemas/content";
 
 /** The space left of a preselected chip, in which its neighbours stay visible. */
-const LEADING_SPACE = 160;
+const SELECTED_CHIP_OFFSET = 160;
 
 type Props = { selectedVerb: Verb; onSelect: (verb: Verb) => void };
 
@@ -15,7 +15,7 @@ export default function VerbPicker({ selectedVerb, onSelect }: Props): ReactNode
 
   function handleChipLayout(verb: Verb, { nativeEvent }: LayoutChangeEvent): void {
     if (verb !== selectedVerb) return;
-    const offsetX = Math.max(nativeEvent.layout.x - LEADING_SPACE, 0);
+    const offsetX = Math.max(nativeEvent.layout.x - SELECTED_CHIP_OFFSET, 0);
     rowRef.current?.scrollTo({ x: offsetX, animated: false });
   }
 

@@ -7,7 +7,7 @@ const TIME_UPDATE_INTERVAL_SEC = 0.1;
 /** After this long, an unconfirmed seek is taken to be superseded by a lock-screen seek. */
 const SEEK_TIMEOUT_MS = 3000;
 
-export type VideoListener = {
+type VideoListener = {
   /** Called once per source. The source does not start until `play` is called. */
   onReady: () => void;
   /** `segment` is the range just played, or `null` if the position jumped. */

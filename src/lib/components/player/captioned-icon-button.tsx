@@ -16,7 +16,7 @@ type Props = {
 };
 
 /** An icon above its title, at either end of the transport controls. */
-export default function SideButton({
+export default function CaptionedIconButton({
   icon,
   iconColor,
   title,

@@ -6,15 +6,15 @@ import { getCardContent } from "@/src/lib/data/card-content";
 import { playHaptic } from "@/src/lib/haptics";
 import type { CardSource } from "@/src/lib/rules/review";
 
-type AddToReview = (refIds: string[], sourceKind?: CardSource["sourceKind"]) => void;
+type AddReviewCards = (sourceKind: CardSource["sourceKind"], refIds: string[]) => void;
 
 /** Returns a function that adds review cards and reports the outcome in a toast. */
-export function useAddExpressionsToReview(): AddToReview {
+export function useAddReviewCards(): AddReviewCards {
   const { t } = useTranslation();
   const store = useRecordsStore();
   const showToast = useShowToast();
 
-  return function addExpressionsToReview(refIds, sourceKind = "expression") {
+  return function addCardsWithToast(sourceKind, refIds) {
     const cardCount = addReviewCards(store, sourceKind, refIds);
     if (cardCount === 0) {
       showToast(t("common.alreadyInReview"));
