@@ -1,11 +1,12 @@
-import { describe, expect, jest, test } from "@jest/globals";
+import { describe, expect, test } from "@jest/globals";
 import { buildCompletedRecords, buildSampleRecords, getStepsBefore } from "@/dev/sample-records";
 import { catalog } from "@/src/lib/data/catalog";
 import { getCourseOutline } from "@/src/lib/data/course-path";
 import { isTopicLocked } from "@/src/lib/rules/access";
 import { serializeBackup } from "@/src/lib/rules/backup";
 import { TODAY } from "@/test/fixtures/records";
-import { advanceTime, launchApp, navigateTo, setAppState } from "@/test/support/app";
+import { advanceTime, foregroundAppAt, launchApp, navigateTo } from "@/test/support/app";
+import { NEXT_STEP_LABEL, NOT_FOUND_TITLE } from "@/test/support/labels";
 import { playUntil, watchToEnd } from "@/test/support/player";
 import {
   getControl,
@@ -14,8 +15,9 @@ import {
   queryAllControls,
   queryText,
 } from "@/test/support/queries";
+import { finishMission } from "@/test/support/quiz";
+import { resetRecords } from "@/test/support/settings";
 
-const NEXT_STEP_LABEL = /^지금 할 학습/;
 const GOAL_TITLE = "오늘 목표를 채웠어요!";
 const DISMISS_LABEL = "좋아요";
 
@@ -28,10 +30,9 @@ async function pressAndWait(label: string | RegExp) {
 }
 
 async function finishFirstMission() {
-  for (const { choices, correctIndex } of catalog.missions.getById("mission_01").turns) {
-    await pressAndWait(choices[correctIndex]);
-    await pressAndWait(/^(대화 이어 가기|결과 보기)$/);
-  }
+  const mission = catalog.missions.getById("mission_01");
+  await finishMission(mission, mission.turns.length);
+  await advanceTime(600);
 }
 
 describe("the guided path", () => {
@@ -130,7 +131,7 @@ describe("a topic page", () => {
 
   test("is not found for an unknown id", async () => {
     await launchApp("/course/31");
-    expect(getText("화면을 찾을 수 없어요")).toBeOnTheScreen();
+    expect(getText(NOT_FOUND_TITLE)).toBeOnTheScreen();
   });
 });
 
@@ -161,9 +162,7 @@ describe("milestones", () => {
 
   test("yesterday's goal is not celebrated today", async () => {
     await meetGoalInPlayer();
-    await setAppState("background");
-    jest.setSystemTime(new Date("2027-01-10T07:00:00"));
-    await setAppState("active");
+    await foregroundAppAt("2027-01-10T07:00:00");
     await pressAndWait("뒤로");
     expect(queryText(GOAL_TITLE)).toBeNull();
   });
@@ -210,8 +209,7 @@ describe("milestones", () => {
   test("a reset celebrates nothing", async () => {
     await meetGoalInPlayer();
     await navigateTo("/settings");
-    await pressAndWait("학습 기록 초기화");
-    await pressAndWait("모두 지우기");
+    await resetRecords();
     await navigateTo("/");
     await advanceTime(1000);
     expect(queryText(GOAL_TITLE)).toBeNull();

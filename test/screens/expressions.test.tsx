@@ -2,9 +2,9 @@ import { describe, expect, test } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { catalog } from "@/src/lib/data/catalog";
 import { fakeAudio } from "@/test/fakes/fake-expo-audio";
-import { buildFavorite, buildReviewCard } from "@/test/fixtures/records";
+import { buildReviewCard } from "@/test/fixtures/records";
 import { launchApp } from "@/test/support/app";
-import { getControl, getText, pressControl, queryAllControls } from "@/test/support/queries";
+import { getText, pressControl, queryAllControls } from "@/test/support/queries";
 
 const EPISODE_ROW = /, (대화 쇼츠|스피드 듣기|9분 레슨), /;
 
@@ -41,6 +41,17 @@ describe("Expression Detail", () => {
       expression.audioSlow,
       otherRegister.audio,
     ]);
+  });
+
+  test("clips are configured to play in silent mode", async () => {
+    await launchApp(expressionUrl);
+    expect(fakeAudio.audioMode).toEqual({ playsInSilentMode: true });
+  });
+
+  test("the clip player is configured to keep the audio session active", async () => {
+    await launchApp(expressionUrl);
+    await pressControl("듣기");
+    expect(fakeAudio.players).toMatchObject([{ options: { keepAudioSessionActive: true } }]);
   });
 
   test("a failed clip does not block the next one", async () => {
@@ -110,45 +121,5 @@ describe("Expression Detail", () => {
   test("an unknown id shows the not-found screen", async () => {
     await launchApp("/expressions/expr_99_9");
     expect(getText(/찾을 수 없어요/)).toBeOnTheScreen();
-  });
-});
-
-describe("Favorites", () => {
-  test("lists an expression that was starred on its detail screen", async () => {
-    const app = await launchApp(expressionUrl);
-    await pressControl("즐겨찾기에 추가");
-    await app.relaunch("/favorites");
-    expect(getControl("표현 1개")).toBeSelected();
-    expect(getText(expression.es)).toBeOnTheScreen();
-  });
-
-  test("the latest starred episode comes first and opens in the Player", async () => {
-    const favorites = [buildFavorite({ refId: "short_001" }), buildFavorite({ refId: "nine_001" })];
-    const app = await launchApp("/favorites", { records: { favorites } });
-    await pressControl(queryAllControls(/시작 전$/)[0].props.accessibilityLabel);
-    expect(app.getPathname()).toBe("/player/nine_001");
-  });
-
-  test("removing the last star shows the empty state", async () => {
-    await launchApp("/favorites", { records: { favorites: [buildFavorite()] } });
-    await pressControl("즐겨찾기에서 빼기");
-    expect(getText("즐겨찾는 에피소드가 없어요")).toBeOnTheScreen();
-  });
-
-  test("the empty state leads to the Episode Library", async () => {
-    const app = await launchApp("/review");
-    await pressControl("즐겨찾기");
-    await pressControl("에피소드 보러 가기");
-    expect(app.getPathname()).toBe("/episodes");
-  });
-
-  test("favorites with unknown content ids are not counted", async () => {
-    const favorites = [
-      buildFavorite({ refId: "short_999" }),
-      buildFavorite({ kind: "expression", refId: "expr_99_9" }),
-    ];
-    await launchApp("/favorites", { records: { favorites } });
-    expect(getControl("에피소드 0개")).toBeOnTheScreen();
-    expect(getControl("표현 0개")).toBeOnTheScreen();
   });
 });

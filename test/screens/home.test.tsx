@@ -13,11 +13,10 @@ import {
   buildSettings,
   TODAY,
 } from "@/test/fixtures/records";
-import { advanceTime, launchApp, navigateTo, setAppState } from "@/test/support/app";
+import { advanceTime, foregroundAppAt, launchApp, navigateTo } from "@/test/support/app";
+import { NEXT_STEP_LABEL } from "@/test/support/labels";
 import { playUntil } from "@/test/support/player";
 import { getControl, getText, pressControl, queryAllControls } from "@/test/support/queries";
-
-const NEXT_STEP_LABEL = /^지금 할 학습/;
 
 function buildResumeRecords(episodeId = "short_001") {
   return {
@@ -120,9 +119,7 @@ describe("the date", () => {
   };
 
   async function foregroundNextMorning() {
-    await setAppState("background");
-    jest.setSystemTime(new Date("2027-01-10T07:00:00"));
-    await setAppState("active");
+    await foregroundAppAt("2027-01-10T07:00:00");
   }
 
   test.each([
@@ -173,41 +170,8 @@ describe("after westward travel moves the local date back", () => {
   test("the streak reads 2, and 3 again the next day", async () => {
     await launchOnEarlierDate();
     expect(getControl("연속 학습 2일")).toBeOnTheScreen();
-    await setAppState("background");
-    jest.setSystemTime(new Date("2027-05-11T08:00:00"));
-    await setAppState("active");
+    await foregroundAppAt("2027-05-11T08:00:00");
     expect(getControl("연속 학습 3일")).toBeOnTheScreen();
-  });
-});
-
-describe("Stats", () => {
-  test("the empty state opens the first lesson", async () => {
-    const app = await launchApp("/stats");
-    await pressControl("첫 에피소드 듣기");
-    expect(app.getPathname()).toBe("/player/short_001");
-  });
-
-  test("a screen reader gets the date, minutes and goal of each of the 14 days", async () => {
-    await launchApp("/stats", { records: buildSampleRecords(new Date()) });
-    const days = screen.getAllByLabelText(/요일, \d+분/);
-    expect(days).toHaveLength(14);
-    expect(days[1]).toHaveAccessibleName("12월 28일 월요일, 12분, 목표 달성");
-    expect(days[3]).toHaveAccessibleName("12월 30일 수요일, 0분");
-    expect(days[13]).toHaveAccessibleName("1월 9일 토요일, 6분");
-  });
-
-  test("the current and the longest streak are shown", async () => {
-    const dayLogs = ["2026-11-01", "2026-11-02", TODAY].map((date) => ({ date, studySeconds: 60 }));
-    await launchApp("/stats", { records: { dayLogs } });
-    expect(screen.getByLabelText("현재 연속 1일")).toBeOnTheScreen();
-    expect(screen.getByLabelText("최장 연속 2일")).toBeOnTheScreen();
-  });
-
-  test("completed episodes are counted by type", async () => {
-    await launchApp("/stats", { records: buildSampleRecords(new Date()) });
-    expect(screen.getByLabelText("대화 쇼츠 150편 중 13편 완료")).toBeOnTheScreen();
-    expect(screen.getByLabelText("스피드 듣기 150편 중 13편 완료")).toBeOnTheScreen();
-    expect(screen.getByLabelText("9분 레슨 100편 중 5편 완료")).toBeOnTheScreen();
   });
 });
 

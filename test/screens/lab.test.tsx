@@ -97,12 +97,16 @@ test("the reading guide plays an example word", async () => {
   expect(fakeAudio.getPlayingPaths()).toEqual([example.audio]);
 });
 
-test("Replay starts the clip at 0, both during the clip and after it ends", async () => {
+test("Replay during the clip restarts it at 0", async () => {
   await launchApp("/lab/quiz");
   const expectedPlayback = { path: fakeAudio.getPlayingPaths()[0], startSec: 0 };
   await pressControl("다시 듣기");
   expect(fakeAudio.playbacks).toEqual([expectedPlayback, expectedPlayback]);
+});
 
+test("Replay after the clip has ended restarts it at 0", async () => {
+  await launchApp("/lab/quiz");
+  const expectedPlayback = { path: fakeAudio.getPlayingPaths()[0], startSec: 0 };
   finishClips();
   await pressControl("다시 듣기");
   expect(fakeAudio.playbacks.at(-1)).toEqual(expectedPlayback);

@@ -7,6 +7,7 @@ import { getLineStart } from "@/src/lib/rules/timeline-position";
 import type { Task } from "@/src/lib/schemas/timeline";
 import { fakeVideo } from "@/test/fakes/fake-expo-video";
 import { advanceTime } from "@/test/support/app";
+import { REVEAL_LABEL } from "@/test/support/labels";
 import { openPlayer, playUntil, seekTo, watchToEnd } from "@/test/support/player";
 import { getControl, getText, pressControl, queryAllText, queryText } from "@/test/support/queries";
 
@@ -41,7 +42,7 @@ test("the recall step hides the answer from all text and labels, the transcript 
 test("revealing the answer plays it at once", async () => {
   await openPlayer(episode.id);
   await playUntil(Infinity);
-  await pressControl("정답 보고 듣기");
+  await pressControl(REVEAL_LABEL);
   await advanceTime(200);
 
   expect(fakeVideo.getPlayer().currentTime).toBeCloseTo(recallCue.startSec + 0.1);
@@ -87,7 +88,7 @@ test("revealing the answer shows it although subtitles are hidden", async () => 
   await pressControl("전체 자막");
   await pressControl("스페인어만");
   await playUntil(Infinity);
-  await pressControl("정답 보고 듣기");
+  await pressControl(REVEAL_LABEL);
 
   expect(getText(recallCue.words.at(-1)!.text)).toBeOnTheScreen();
 });

@@ -59,19 +59,24 @@ test("acceptance 7: an episode left at 42 s resumes at 42 s", async () => {
   ]);
 });
 
-test("the position survives termination in the background and an abandoned load", async () => {
+test("the position survives termination in the background", async () => {
   const app = await openPlayer("short_001", WITHOUT_RECALL);
   await playUntil(42);
   await setAppState("background");
-  fakeVideo.loadDelayMs = 5000;
-  await app.relaunch("/player/short_001");
-  await setAppState("active");
-  await advanceTime(1000);
-  await pressControl("뒤로");
+  await app.relaunch();
 
   expect((await app.readRecords()).episodeProgress).toMatchObject([
     { lastPositionSec: 42, watchedSegments: [[0, 42]] },
   ]);
+});
+
+test("leaving before the video has loaded keeps the saved position", async () => {
+  fakeVideo.loadDelayMs = 5000;
+  const app = await launchApp("/player/short_001", LEFT_AT_42);
+  await advanceTime(1000);
+  await pressControl("뒤로");
+
+  expect((await app.readRecords()).episodeProgress).toEqual([buildEpisodeProgress()]);
 });
 
 test("a stale position after the resume seek is not saved", async () => {
@@ -82,12 +87,18 @@ test("a stale position after the resume seek is not saved", async () => {
   expect((await app.readRecords()).episodeProgress).toEqual([buildEpisodeProgress()]);
 });
 
-test("playback writes to storage at most three times in 10 s", async () => {
+test("the periodic save makes three storage writes", async () => {
   const app = await openPlayer("short_001");
   const setItem = jest.spyOn(app.services.storage, "setItem");
   await advanceTime(19_000);
 
   expect(setItem).toHaveBeenCalledTimes(3);
+});
+
+test("the position is saved after 10 s", async () => {
+  const app = await openPlayer("short_001");
+  await advanceTime(19_000);
+
   expect((await app.readRecords()).episodeProgress[0].lastPositionSec).toBeCloseTo(10, 0);
 });
 

@@ -34,10 +34,16 @@ test("by default, backgrounding pauses playback", async () => {
   expect(fakeVideo.getPlayer()).toMatchObject({ playing: false, staysActiveInBackground: false });
 });
 
+test("the Player's sheet says that screen-off listening is not study time", async () => {
+  await openPlayer("short_001");
+  await pressControl("화면 끄고 듣기, 꺼짐");
+
+  expect(getText(/학습 시간에 들어가지 않아요/)).toBeOnTheScreen();
+});
+
 test("the Player's switch turns on background playback with lock-screen controls", async () => {
   await openPlayer("short_001");
   await pressControl("화면 끄고 듣기, 꺼짐");
-  expect(getText(/학습 시간에 들어가지 않아요/)).toBeOnTheScreen();
   await pressControl("화면을 꺼도 계속 재생");
 
   expect(fakeVideo.getPlayer()).toMatchObject({

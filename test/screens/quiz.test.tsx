@@ -88,10 +88,15 @@ describe("advancing", () => {
     expect(getQuestionNumber()).toBe(1);
   });
 
-  test("a failed clip shows a message and blocks neither answering nor advancing", async () => {
+  test("a failed clip shows a message", async () => {
     await openMission();
     act(fakeAudio.failClip);
     expect(getText("소리를 재생할 수 없어요")).toBeOnTheScreen();
+  });
+
+  test("a failed clip blocks neither answering nor advancing", async () => {
+    await openMission();
+    act(fakeAudio.failClip);
     await answerTurn(firstTurn, { isCorrect: true });
     act(fakeAudio.failClip);
     await advanceTime(1000);

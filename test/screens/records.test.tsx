@@ -7,6 +7,7 @@ import { buildBackupText, FIXTURE_RECORDS } from "@/test/fixtures/backup";
 import { buildReviewCard } from "@/test/fixtures/records";
 import { advanceTime, createFakeServices, launchApp, navigateTo } from "@/test/support/app";
 import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
+import { resetRecords } from "@/test/support/settings";
 
 const INVALID_BACKUP_TITLE = "올바른 백업 파일이 아니에요";
 const UPDATE_TITLE = "앱을 업데이트해 주세요";
@@ -19,12 +20,6 @@ function launchSettings(options = {}) {
 async function pickText(app, text: string) {
   app.services.backupFiles.setPickedText(text);
   await pressControl("백업 파일로 복원하기");
-}
-
-async function resetRecords() {
-  await pressControl("학습 기록 초기화");
-  await advanceTime(1000);
-  await pressControl("모두 지우기");
 }
 
 describe("backup and restore", () => {
@@ -77,22 +72,29 @@ describe("backup and restore", () => {
   });
 
   test("a cancelled picker shows no error", async () => {
-    await launchSettings();
+    const { services } = await launchSettings();
+    const pickFile = jest.spyOn(services.backupFiles, "pickFile");
     await pressControl("백업 파일로 복원하기");
+    expect(pickFile).toHaveBeenCalledTimes(1);
     expect(queryText(INVALID_BACKUP_TITLE)).toBeNull();
   });
 
-  test("the confirmation compares dates and counts, without duplicate or unknown rows", async () => {
+  test("the confirmation shows the export date and compares the last study dates", async () => {
+    const app = await launchSettings();
+    const exportedAt = new Date("2027-01-02T21:05").toISOString();
+    await pickText(app, buildBackupText({ exportedAt, dayLogs: [] }));
+    expect(getText("2027.01.02 오후 9:05 백업")).toBeOnTheScreen();
+    expect(screen.getByLabelText("마지막 학습, 지금 2027.01.08, 백업 파일 없음")).toBeOnTheScreen();
+  });
+
+  test("the confirmation counts neither duplicate nor unknown rows", async () => {
     const app = await launchSettings();
     const reviewCards = [
       buildReviewCard(),
       buildReviewCard(),
       buildReviewCard({ refId: "unknown" }),
     ];
-    const exportedAt = new Date("2027-01-02T21:05").toISOString();
-    await pickText(app, buildBackupText({ exportedAt, reviewCards, dayLogs: [] }));
-    expect(getText("2027.01.02 오후 9:05 백업")).toBeOnTheScreen();
-    expect(screen.getByLabelText("마지막 학습, 지금 2027.01.08, 백업 파일 없음")).toBeOnTheScreen();
+    await pickText(app, buildBackupText({ reviewCards }));
     expect(screen.getByLabelText("복습 카드, 지금 3장, 백업 파일 1장")).toBeOnTheScreen();
   });
 
@@ -144,6 +146,7 @@ describe("reset", () => {
 
   test("a reset cancels the reminders", async () => {
     const { services } = await launchSettings();
+    expect(services.reminders.schedule).not.toEqual([]);
     await resetRecords();
     expect(services.reminders.schedule).toEqual([]);
   });

@@ -4,9 +4,9 @@ import { catalog } from "@/src/lib/data/catalog";
 import { fakeAudio } from "@/test/fakes/fake-expo-audio";
 import { buildReviewCard, TODAY } from "@/test/fixtures/records";
 import { advanceTime, launchApp, setAppState } from "@/test/support/app";
+import { REVEAL_LABEL } from "@/test/support/labels";
 import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
 
-const REVEAL_LABEL = "정답 보고 듣기";
 const AGAIN_LABEL = "다시 볼래요, 내일 복습";
 const GOT_IT_LABEL = "기억했어요, 4일 뒤 복습";
 const UNDO_LABEL = "이전 카드로 돌아가기";
@@ -51,9 +51,15 @@ describe("a card", () => {
     expect(fakeAudio.getPlayingPaths()).toEqual([sentence.audio]);
   });
 
-  test("is removed only after a confirmation", async () => {
+  test("is kept when its removal is cancelled", async () => {
     const app = await launchReview();
-    await pressOneSecondApart("이 카드 빼기", "취소", "이 카드 빼기", "빼기");
+    await pressOneSecondApart("이 카드 빼기", "취소");
+    expect((await app.readRecords()).reviewCards).toEqual([firstCard, secondCard]);
+  });
+
+  test("is removed when its removal is confirmed", async () => {
+    const app = await launchReview();
+    await pressOneSecondApart("이 카드 빼기", "빼기");
     expect((await app.readRecords()).reviewCards).toEqual([secondCard]);
     expect(getText(secondExpression.ko)).toBeOnTheScreen();
   });
@@ -83,12 +89,17 @@ describe("grading", () => {
     expect(reviewCards).toEqual([{ ...firstCard, box: 1, dueDate: "2027-01-10" }]);
   });
 
-  test("double taps grade one card once and leave the next answer hidden", async () => {
+  test("a double tap on Reveal does not grade the card", async () => {
     const app = await launchReview();
     await pressControl(REVEAL_LABEL);
     await advanceTime(80);
     await pressOneSecondApart(GOT_IT_LABEL);
     expect((await app.readRecords()).reviewCards).toEqual([firstCard, secondCard]);
+  });
+
+  test("a double tap on a grade does not reveal the next card", async () => {
+    const app = await launchReview();
+    await pressOneSecondApart(REVEAL_LABEL);
     await pressControl(GOT_IT_LABEL);
     await advanceTime(80);
     await pressControl(REVEAL_LABEL);
@@ -112,11 +123,17 @@ describe("grading", () => {
     expect(fakeAudio.getPlayingPaths()).toEqual([]);
   });
 
-  test("a failed clip shows a message and does not block the grade", async () => {
+  test("a failed clip shows a message", async () => {
     await launchReview();
     await pressOneSecondApart(REVEAL_LABEL);
     act(() => fakeAudio.failClip());
     expect(getText("소리를 재생할 수 없어요")).toBeOnTheScreen();
+  });
+
+  test("a failed clip does not block the grade", async () => {
+    await launchReview();
+    await pressOneSecondApart(REVEAL_LABEL);
+    act(() => fakeAudio.failClip());
     await pressControl(GOT_IT_LABEL);
     expect(getText(secondExpression.ko)).toBeOnTheScreen();
   });

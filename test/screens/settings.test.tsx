@@ -1,7 +1,13 @@
 import { describe, expect, jest, test } from "@jest/globals";
 import { formatDateKey } from "@/src/lib/rules/dates";
 import { buildSettings, TODAY } from "@/test/fixtures/records";
-import { advanceTime, createFakeServices, launchApp, setAppState } from "@/test/support/app";
+import {
+  advanceTime,
+  createFakeServices,
+  foregroundAppAt,
+  launchApp,
+  setAppState,
+} from "@/test/support/app";
 import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
 
 const GUIDANCE = /휴대폰 설정에서 알림을 허용/;
@@ -62,6 +68,7 @@ describe("reminders", () => {
 
   test("turning the toggle off cancels every reminder", async () => {
     const { services } = await launchApp("/settings", { records: REMINDER_ON_RECORDS });
+    expect(services.reminders.schedule).not.toEqual([]);
     await pressControl("학습 알림");
     expect(services.reminders.schedule).toEqual([]);
   });
@@ -102,9 +109,7 @@ describe("reminders", () => {
 
   test("foregrounding a month later schedules the next 60 days", async () => {
     const { services } = await launchApp("/settings", { records: REMINDER_ON_RECORDS });
-    await setAppState("background");
-    jest.setSystemTime(new Date("2027-02-09T09:00"));
-    await setAppState("active");
+    await foregroundAppAt("2027-02-09T09:00");
     expect(formatDateKey(services.reminders.schedule.at(-1).date)).toBe("2027-04-09");
   });
 

@@ -17,6 +17,7 @@ import {
   setAppState,
 } from "@/test/support/app";
 import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
+import { resetRecords } from "@/test/support/settings";
 
 const BUY_LABEL = /전체 코스 열기$/;
 const SUCCESS_TITLE = "전체 코스가 열렸어요";
@@ -44,7 +45,7 @@ describe("the offer", () => {
     expect(getControl(`${FAKE_PRICE}에 전체 코스 열기`)).toBeOnTheScreen();
   });
 
-  test("can be bought when the price is unavailable", async () => {
+  test("keeps the buy button enabled when the price is unavailable", async () => {
     await launchUnlockScreen("unreachable");
     expect(getText(/가격을 불러오지 못했어요/)).toBeOnTheScreen();
     expect(getControl("전체 코스 열기")).toBeEnabled();
@@ -168,9 +169,7 @@ describe.each([
     await app.relaunch("/settings");
     expect(getText("구매 완료")).toBeOnTheScreen();
 
-    await pressControl("학습 기록 초기화");
-    await advanceTime(1000);
-    await pressControl("모두 지우기");
+    await resetRecords();
     expect(getText("학습 기록을 초기화했어요")).toBeOnTheScreen();
 
     const paidEpisode = catalog.episodes.getAll().find(({ topicId }) => topicId > 3)!;

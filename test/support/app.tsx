@@ -63,6 +63,13 @@ export async function setAppState(state: "active" | "inactive" | "background") {
   await advanceTime(0);
 }
 
+/** Backgrounds the app, sets the clock to `localTime` (ISO 8601, no offset) and foregrounds it. */
+export async function foregroundAppAt(localTime: string) {
+  await setAppState("background");
+  jest.setSystemTime(new Date(localTime));
+  await setAppState("active");
+}
+
 export async function navigateTo(href: Href) {
   act(() => router.navigate(href));
   await advanceTime(0);

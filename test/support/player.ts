@@ -2,10 +2,10 @@ import { jest } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fakeVideo } from "@/test/fakes/fake-expo-video";
 import { advanceTime, launchApp } from "./app";
+import { REVEAL_LABEL } from "./labels";
 import { pressControl, queryAllControls } from "./queries";
 
 const STEP_MS = 100;
-const REVEAL_LABEL = "정답 보고 듣기";
 
 /** Plays until `positionSec`, or until playback stops. React renders once, at the end. */
 export async function playUntil(positionSec: number) {

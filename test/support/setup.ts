@@ -5,6 +5,7 @@ import type * as AssetIndex from "@/content/asset-index";
 import { resetFakeAppState } from "@/test/fakes/fake-app-state";
 import { resetFakeAudio } from "@/test/fakes/fake-expo-audio";
 import { resetFakeVideo } from "@/test/fakes/fake-expo-video";
+import { TODAY } from "@/test/fixtures/records";
 
 jest.mock("expo-audio", () => require("@/test/fakes/fake-expo-audio"));
 jest.mock("expo-video", () => require("@/test/fakes/fake-expo-video"));
@@ -40,7 +41,7 @@ function assertNoConsoleMessages() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date("2027-01-09T09:00:00") });
+  jest.useFakeTimers({ now: new Date(`${TODAY}T09:00:00`) });
   // The preset defaults to a fontScale of 2.
   Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
   resetFakeAppState();

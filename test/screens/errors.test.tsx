@@ -4,10 +4,10 @@ import { catalog } from "@/src/lib/data/catalog";
 import * as recordsStore from "@/src/lib/data/records-store";
 import { getLogText } from "@/src/lib/logger";
 import { advanceTime, launchApp } from "@/test/support/app";
-import { getControl, getText, pressControl, queryText } from "@/test/support/queries";
+import { NOT_FOUND_TITLE } from "@/test/support/labels";
+import { getText, pressControl, queryText } from "@/test/support/queries";
 
 const ERROR_TITLE = "문제가 생겼어요";
-const NOT_FOUND_TITLE = "화면을 찾을 수 없어요";
 const SHARE_LABEL = "오류 기록 공유하기";
 
 describe("the error boundary", () => {
@@ -76,24 +76,4 @@ test("an unknown link leads to Home", async () => {
   expect(getText(NOT_FOUND_TITLE)).toBeOnTheScreen();
   await pressControl("홈으로 가기");
   expect(app.getPathname()).toBe("/");
-});
-
-describe("the licences screen", () => {
-  test("starts with the voices and the fonts", async () => {
-    await launchApp("/licenses");
-    for (const label of [/Mateo/, /SVOX Pico/, /Pretendard/, /Material Design Icons/]) {
-      expect(getControl(label)).toBeOnTheScreen();
-    }
-  });
-
-  test("opens the text of an entry", async () => {
-    await launchApp("/licenses");
-    await pressControl(/Pretendard/);
-    expect(getText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
-  });
-
-  test.each(["9999", "length"])("has no entry %s", async (id) => {
-    await launchApp(`/licenses/${id}`);
-    expect(getText(NOT_FOUND_TITLE)).toBeOnTheScreen();
-  });
 });

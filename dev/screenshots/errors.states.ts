@@ -15,11 +15,3 @@ test("error boundary", async ({ page }) => {
   await page.getByText("문제가 생겼어요").waitFor();
   await captureState(page, "error-boundary");
 });
-
-test("licences", async ({ page }) => {
-  await openApp(page, "/licenses");
-  await captureState(page, "licenses-list");
-  await page.getByRole("button", { name: /Pretendard/ }).click();
-  await page.getByRole("heading", { name: "Pretendard" }).waitFor();
-  await captureState(page, "licenses-text");
-});

@@ -2,12 +2,9 @@ import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
 import { getButton, pressAfterGuard, pressButton } from "@/dev/chromium/controls";
 import { openApp } from "@/dev/chromium/open-app";
-import { FAKE_PRICE } from "@/dev/fake-entitlements";
 import { buildSampleRecords } from "@/dev/sample-records";
 import { EMPTY_RECORDS } from "@/src/lib/schemas/records";
 import { test } from "./fixtures";
-
-const LOCKED_EPISODE_URL = "/player/short_150";
 
 async function downloadBackup(page: Page) {
   const download = page.waitForEvent("download");
@@ -29,15 +26,6 @@ async function restoreBackup(page: Page, filePath: string) {
   await pressAfterGuard(getButton(page, "복원하기"));
   await page.getByRole("dialog").waitFor({ state: "hidden" });
 }
-
-test("a purchase opens a locked episode, also after a reload", async ({ page }) => {
-  await openApp(page, LOCKED_EPISODE_URL);
-  await pressButton(page, `${FAKE_PRICE}에 전체 코스 열기`);
-  await page.getByRole("heading", { name: "전체 코스가 열렸어요" }).waitFor();
-  await page.goto(LOCKED_EPISODE_URL);
-
-  await expect(getButton(page, "일시정지")).toBeVisible();
-});
 
 test("a downloaded backup restores every record through the file chooser", async ({ page }) => {
   const records = buildSampleRecords(new Date());
