@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 
 export default function NotFoundRoute(): ReactNode {
   return <NotFoundScreen />;

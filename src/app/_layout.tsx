@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
-import ErrorScreen from "@/src/lib/components/errors/error-screen";
 import AppProviders from "@/src/lib/components/root/app-providers";
+import ErrorScreen from "@/src/lib/components/root/error-screen";
 import RootNavigator from "@/src/lib/components/root/root-navigator";
 import { ColorsProvider } from "@/src/lib/contexts/colors-context";
 import { ReducedMotionProvider } from "@/src/lib/contexts/reduced-motion-context";

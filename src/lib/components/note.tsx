@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
-import Icon, { type IconName } from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { CONTAINER_COLORS, RADII, type ColorPair } from "@/src/lib/theme";
+import AppText from "./app-text";
+import Icon, { type IconName } from "./icon";
 
 type NoteVariant = "success" | "warning" | "error";
 

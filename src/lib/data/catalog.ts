@@ -11,6 +11,7 @@ import {
   unitSchema,
   verbSchema,
   verbSentenceSchema,
+  type Expression,
 } from "@/src/lib/schemas/content";
 
 type ContentCollection<Item extends { id: unknown }> = {
@@ -64,3 +65,7 @@ export const catalog = {
     require("@/content/verb-sentences.json"),
   ),
 };
+
+export function getTopicExpressions(topicId: number): Expression[] {
+  return catalog.expressions.getAll().filter((expression) => expression.topicId === topicId);
+}

@@ -1,5 +1,4 @@
 import type { Href } from "expo-router";
-import { i18n } from "@/src/lib/i18n";
 import { isTopicLocked } from "@/src/lib/rules/access";
 import {
   buildCourseOutline,
@@ -7,7 +6,7 @@ import {
   type CourseOutline,
   type PathStep,
 } from "@/src/lib/rules/course-outline";
-import type { Episode, Expression } from "@/src/lib/schemas/content";
+import type { Episode } from "@/src/lib/schemas/content";
 import { catalog } from "./catalog";
 
 let courseOutline: CourseOutline | undefined;
@@ -67,19 +66,4 @@ export function getStepRoute(step: PathStep, isUnlocked: boolean): Href {
     case "quiz":
       return step.quizKind === "lab" ? "/lab/quiz" : "/verbs/quiz";
   }
-}
-
-export function getStepTitle(step: PathStep): string {
-  switch (step.kind) {
-    case "episode":
-      return step.episode.titleKo;
-    case "mission":
-      return catalog.missions.getById(step.id).titleKo;
-    case "quiz":
-      return i18n.t(`course.quizTitles.${step.quizKind}`);
-  }
-}
-
-export function getTopicExpressions(topicId: number): Expression[] {
-  return catalog.expressions.getAll().filter((expression) => expression.topicId === topicId);
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import BottomPanel from "@/src/lib/components/bottom-panel";
 import Button from "@/src/lib/components/button";
+import { getStepText } from "@/src/lib/components/catalog/step-text";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { getStepRoute } from "@/src/lib/data/course-path";
 import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
-import { getStepText } from "./step-text";
 
 type Props = { step: PathStep; isFirstStep: boolean };
 

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
+import { getStepText } from "@/src/lib/components/catalog/step-text";
+import StepThumbnail from "@/src/lib/components/catalog/step-thumbnail";
 import Icon, { type IconName } from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
@@ -12,8 +14,6 @@ import { i18n } from "@/src/lib/i18n";
 import { isStepLocked, type PathStep } from "@/src/lib/rules/course-outline";
 import { getProgressPercent } from "@/src/lib/rules/watched-segments";
 import { RADII, type ColorName } from "@/src/lib/theme";
-import { getStepText } from "./step-text";
-import StepThumbnail from "./step-thumbnail";
 
 /** `text` is read by a screen reader, and displayed if there is no `icon`. */
 type StepStatus = { text: string; color: ColorName; icon?: IconName };

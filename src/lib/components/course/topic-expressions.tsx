@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import ExpressionRow from "@/src/lib/components/expressions/expression-row";
+import ExpressionRow from "@/src/lib/components/catalog/expression-row";
 import ListCard from "@/src/lib/components/list-card";
-import { getTopicExpressions } from "@/src/lib/data/course-path";
+import { getTopicExpressions } from "@/src/lib/data/catalog";
 
 type Props = { topicId: number };
 

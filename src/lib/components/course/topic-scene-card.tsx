@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
+import CoverBanner from "@/src/lib/components/catalog/cover-banner";
+import RegisterBadge from "@/src/lib/components/catalog/register-badge";
 import Divider from "@/src/lib/components/divider";
 import Icon from "@/src/lib/components/icon";
 import Mascot, { type MascotPose } from "@/src/lib/components/mascot";
-import RegisterBadge from "@/src/lib/components/register-badge";
 import type { Topic } from "@/src/lib/schemas/content";
 import { SPACING } from "@/src/lib/theme";
 import CompletionBar from "./completion-bar";
-import CoverBanner from "./cover-banner";
 import type { StepsSummary } from "./summarize-steps";
 
 const MASCOT_POSES: Record<StepsSummary["state"], MascotPose> = {

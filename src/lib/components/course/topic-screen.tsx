@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "@/src/lib/components/card";
 import DeferredMount from "@/src/lib/components/deferred-mount";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 import Screen from "@/src/lib/components/screen";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import SectionHeader from "@/src/lib/components/section-header";

@@ -1,9 +1,9 @@
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { catalog } from "@/src/lib/data/catalog";
-import { isExpressionLocked } from "@/src/lib/data/expression-episodes";
+import { isExpressionLocked } from "@/src/lib/data/expression-access";
 import type { Expression } from "@/src/lib/schemas/content";
 
 type Props = { expressionId: string; renderScreen: (expression: Expression) => ReactNode };

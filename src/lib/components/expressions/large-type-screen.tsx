@@ -5,12 +5,12 @@ import AppText from "@/src/lib/components/app-text";
 import Chip from "@/src/lib/components/chip";
 import CloseButton from "@/src/lib/components/close-button";
 import HeaderRow from "@/src/lib/components/header-row";
+import ListenButtons from "@/src/lib/components/listen-buttons";
 import Screen from "@/src/lib/components/screen";
 import ScreenFooter from "@/src/lib/components/screen-footer";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import type { Expression } from "@/src/lib/schemas/content";
 import { SPACING } from "@/src/lib/theme";
-import ListenButtons from "./listen-buttons";
 
 /** An upper bound on the mean glyph width of a Spanish word in the display font. */
 const GLYPH_WIDTH_EM = 0.62;

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
+import PatternLabel from "@/src/lib/components/catalog/pattern-label";
+import RegisterBadge from "@/src/lib/components/catalog/register-badge";
 import ClipIconButton from "@/src/lib/components/clip-icon-button";
 import Divider from "@/src/lib/components/divider";
-import PatternLabel from "@/src/lib/components/pattern-label";
-import RegisterBadge from "@/src/lib/components/register-badge";
 import type { Expression } from "@/src/lib/schemas/content";
 
 type Props = { expression: Expression };

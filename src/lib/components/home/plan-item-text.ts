@@ -1,4 +1,4 @@
-import { getStepText } from "@/src/lib/components/course/step-text";
+import { getStepText } from "@/src/lib/components/catalog/step-text";
 import { i18n } from "@/src/lib/i18n";
 import type { PlanItem } from "@/src/lib/rules/daily-plan";
 import { formatTimecode } from "@/src/lib/rules/timecode";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import { useCardStyle } from "@/src/lib/components/card";
-import StepThumbnail from "@/src/lib/components/course/step-thumbnail";
+import StepThumbnail from "@/src/lib/components/catalog/step-thumbnail";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsLargeFont } from "@/src/lib/hooks/use-is-large-font";

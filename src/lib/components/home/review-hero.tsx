@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import PracticeArt from "@/src/lib/components/course/practice-art";
+import PracticeArt from "@/src/lib/components/practice-art";
 import IllustratedHero from "./illustrated-hero";
 
 type Props = { cardCount: number };

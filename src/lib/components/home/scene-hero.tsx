@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import { useCardStyle } from "@/src/lib/components/card";
-import CoverBanner from "@/src/lib/components/course/cover-banner";
+import CoverBanner from "@/src/lib/components/catalog/cover-banner";
 import Icon from "@/src/lib/components/icon";
 import ProgressBar from "@/src/lib/components/progress-bar";
 import Touchable from "@/src/lib/components/touchable";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import PracticeArt from "@/src/lib/components/course/practice-art";
-import { getStepText } from "@/src/lib/components/course/step-text";
+import { getStepText } from "@/src/lib/components/catalog/step-text";
 import Mascot from "@/src/lib/components/mascot";
+import PracticeArt from "@/src/lib/components/practice-art";
 import { catalog } from "@/src/lib/data/catalog";
 import { getCourseOutline } from "@/src/lib/data/course-path";
 import type { PlanItem } from "@/src/lib/rules/daily-plan";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import { useCardStyle } from "@/src/lib/components/card";
-import PracticeArt from "@/src/lib/components/course/practice-art";
 import Icon from "@/src/lib/components/icon";
+import PracticeArt from "@/src/lib/components/practice-art";
 import Touchable from "@/src/lib/components/touchable";
 
 export default function ReadingGuideLink(): ReactNode {

@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
+import EpisodeList from "@/src/lib/components/catalog/episode-list";
+import CountTabs from "@/src/lib/components/count-tabs";
 import Screen from "@/src/lib/components/screen";
 import TabHeader from "@/src/lib/components/tab-header";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { filterEpisodes, NO_EPISODE_FILTERS } from "@/src/lib/data/episode-filters";
 import { episodeTypeSchema, type EpisodeType } from "@/src/lib/schemas/content";
-import CountTabs from "./count-tabs";
-import EpisodeList from "./episode-list";
 import FilterBar from "./filter-bar";
 import LibraryEmpty from "./library-empty";
 

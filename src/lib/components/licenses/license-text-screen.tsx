@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Badge from "@/src/lib/components/badge";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 import Screen from "@/src/lib/components/screen";
 import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
 import StackHeader from "@/src/lib/components/stack-header";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
-import RegisterBadge from "@/src/lib/components/register-badge";
+import RegisterBadge from "@/src/lib/components/catalog/register-badge";
 import { catalog } from "@/src/lib/data/catalog";
 import type { Mission } from "@/src/lib/schemas/content";
 

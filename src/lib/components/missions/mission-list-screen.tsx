@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import PracticeArt from "@/src/lib/components/course/practice-art";
 import ListCard from "@/src/lib/components/list-card";
-import PracticeIntro from "@/src/lib/components/quiz/practice-intro";
+import PracticeArt from "@/src/lib/components/practice-art";
+import PracticeIntro from "@/src/lib/components/practice-intro";
 import Screen from "@/src/lib/components/screen";
 import SectionHeader from "@/src/lib/components/section-header";
 import StackHeader from "@/src/lib/components/stack-header";

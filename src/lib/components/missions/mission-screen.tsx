@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 import MissedList from "@/src/lib/components/quiz/missed-list";
 import QuizResult from "@/src/lib/components/quiz/quiz-result";
 import QuizView from "@/src/lib/components/quiz/quiz-view";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
+import RegisterBadge from "@/src/lib/components/catalog/register-badge";
 import Divider from "@/src/lib/components/divider";
-import RegisterBadge from "@/src/lib/components/register-badge";
 import type { Mission } from "@/src/lib/schemas/content";
 import TranslatedLine from "./translated-line";
 

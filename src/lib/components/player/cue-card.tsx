@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Card from "@/src/lib/components/card";
+import PatternLabel from "@/src/lib/components/catalog/pattern-label";
 import FadeIn from "@/src/lib/components/fade-in";
-import PatternLabel from "@/src/lib/components/pattern-label";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import {
   usePlayback,

@@ -1,6 +1,6 @@
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
-import NotFoundScreen from "@/src/lib/components/errors/not-found-screen";
+import NotFoundScreen from "@/src/lib/components/not-found-screen";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { catalog } from "@/src/lib/data/catalog";
 import { isTopicLocked } from "@/src/lib/rules/access";

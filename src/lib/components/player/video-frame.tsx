@@ -1,15 +1,11 @@
 import { VideoView } from "expo-video";
 import { memo, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import AssetImage from "@/src/lib/components/asset-image";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { usePlaybackController } from "@/src/lib/contexts/playback-context";
+import { useVideoFrameSize } from "@/src/lib/hooks/use-video-frame-size";
 
-const ASPECT_RATIO = 16 / 9;
-/** The height that the header, the subtitles and the controls need at the default font size. */
-const RESERVED_HEIGHT = 484;
-const MIN_VISIBLE_RATIO = 0.62;
 /** The share of a crop that is taken from the top. The faces are in the upper half of the picture. */
 const TOP_CROP_RATIO = 0.2;
 
@@ -25,20 +21,6 @@ const EpisodeVideo = memo(function EpisodeVideo(): ReactNode {
     />
   );
 });
-
-/** Returns the visible `height` of the video, and the `pictureHeight` before cropping. */
-export function useVideoFrameSize(): { height: number; pictureHeight: number } {
-  const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
-  const pictureHeight = windowSize.width / ASPECT_RATIO;
-  const freeHeight =
-    windowSize.height -
-    insets.top -
-    insets.bottom -
-    RESERVED_HEIGHT * Math.max(windowSize.fontScale, 1);
-  const height = Math.min(Math.max(freeHeight, pictureHeight * MIN_VISIBLE_RATIO), pictureHeight);
-  return { height, pictureHeight };
-}
 
 type Props = PropsWithChildren<{
   /** The picture that shows until the first frame covers it. */

@@ -7,9 +7,9 @@ import { usePlayback } from "@/src/lib/contexts/playback-context";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { findEpisodeProgress } from "@/src/lib/data/selectors";
 import { useAnnouncement } from "@/src/lib/hooks/use-announcement";
+import { useVideoFrameSize } from "@/src/lib/hooks/use-video-frame-size";
 import { COMPLETION_PERCENT, getProgressPercent } from "@/src/lib/rules/watched-segments";
 import { ART_COLORS } from "@/src/lib/theme";
-import { useVideoFrameSize } from "./video-frame";
 import VideoLabel from "./video-label";
 
 const LABEL_AREA_HEIGHT = 48;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Button from "@/src/lib/components/button";
-import PatternText from "@/src/lib/components/pattern-text";
+import PatternText from "@/src/lib/components/catalog/pattern-text";
 import Sheet from "@/src/lib/components/sheet";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { usePlaybackController } from "@/src/lib/contexts/playback-context";

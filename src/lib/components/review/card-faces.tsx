@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import AppText from "@/src/lib/components/app-text";
 import Badge from "@/src/lib/components/badge";
 import Card from "@/src/lib/components/card";
+import PatternLabel from "@/src/lib/components/catalog/pattern-label";
+import PatternText from "@/src/lib/components/catalog/pattern-text";
+import RegisterBadge from "@/src/lib/components/catalog/register-badge";
 import Divider from "@/src/lib/components/divider";
-import ListenButtons from "@/src/lib/components/expressions/listen-buttons";
-import PatternLabel from "@/src/lib/components/pattern-label";
-import PatternText from "@/src/lib/components/pattern-text";
-import RegisterBadge from "@/src/lib/components/register-badge";
+import ListenButtons from "@/src/lib/components/listen-buttons";
 import Touchable from "@/src/lib/components/touchable";
 import { getCardContent } from "@/src/lib/data/card-content";
 import type { ReviewCard } from "@/src/lib/schemas/records";

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import MilestoneOverlay from "@/src/lib/components/course/milestones/milestone-overlay";
+import MilestoneOverlay from "@/src/lib/components/milestones/milestone-overlay";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
 

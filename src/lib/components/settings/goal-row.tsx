@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import IconButton from "@/src/lib/components/icon-button";
+import SettingsRow from "@/src/lib/components/settings-row";
 import { useRecords, useRecordsStore } from "@/src/lib/contexts/records-context";
 import { updateSettings } from "@/src/lib/data/actions/settings";
 import { playHaptic } from "@/src/lib/haptics";
 import { GOAL_STEP_MINUTES, MAX_GOAL_MINUTES, MIN_GOAL_MINUTES } from "@/src/lib/schemas/records";
-import SettingsRow from "./settings-row";
 
 export default function GoalRow(): ReactNode {
   const { t } = useTranslation();

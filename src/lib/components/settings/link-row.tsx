@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon from "@/src/lib/components/icon";
+import SettingsRow, { type SettingsRowProps } from "@/src/lib/components/settings-row";
 import Touchable from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
-import SettingsRow, { type SettingsRowProps } from "./settings-row";
 
 type Props = SettingsRowProps & { value?: string; isLoading?: boolean; onPress: () => void };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import SwitchRow from "@/src/lib/components/switch-row";
 import { useRecords, useRecordsStore } from "@/src/lib/contexts/records-context";
 import { updateSettings } from "@/src/lib/data/actions/settings";
 import SettingsSection from "./settings-section";
-import SwitchRow from "./switch-row";
 
 export default function PlaybackSection(): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Badge from "@/src/lib/components/badge";
+import SettingsRow from "@/src/lib/components/settings-row";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
 import { useRestorePurchase } from "@/src/lib/hooks/use-restore-purchase";
 import LinkRow from "./link-row";
-import SettingsRow from "./settings-row";
 import SettingsSection from "./settings-section";
 
 export default function PurchaseSection(): ReactNode {

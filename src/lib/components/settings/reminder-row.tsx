@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Dialog from "@/src/lib/components/dialog";
+import SwitchRow from "@/src/lib/components/switch-row";
 import { useRecords, useRecordsStore } from "@/src/lib/contexts/records-context";
 import { useServices } from "@/src/lib/contexts/services-context";
 import { updateSettings } from "@/src/lib/data/actions/settings";
 import { useExclusiveTask } from "@/src/lib/hooks/use-exclusive-task";
 import { appendErrorLog } from "@/src/lib/logger";
-import SwitchRow from "./switch-row";
 
 export default function ReminderRow(): ReactNode {
   const { t } = useTranslation();

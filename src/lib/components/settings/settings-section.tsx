@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import ListCard from "@/src/lib/components/list-card";
-import { ROW_TEXT_INSET } from "./settings-row";
+import { ROW_TEXT_INSET } from "@/src/lib/components/settings-row";
 
 type Props = PropsWithChildren<{ title?: string }>;
 

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { G, Line, Rect, Svg } from "react-native-svg";
 import AppText from "@/src/lib/components/app-text";
+import { formatWeekday } from "@/src/lib/components/format-weekday";
+import WeekdayLabel from "@/src/lib/components/weekday-label";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { getWholeMinutes } from "@/src/lib/rules/study-history";
 import { isGoalMet } from "@/src/lib/rules/study-time";
 import type { DayLog } from "@/src/lib/schemas/records";
 import { TEXT_STYLES, type ColorName } from "@/src/lib/theme";
-import { formatWeekday } from "./format-weekday";
-import WeekdayLabel from "./weekday-label";
 
 export const GOAL_LINE_DASH = "3 3";
 

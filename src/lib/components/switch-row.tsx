@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import Touchable from "@/src/lib/components/touchable";
 import { playHaptic } from "@/src/lib/haptics";
 import SettingsRow, { type SettingsRowProps } from "./settings-row";
 import SwitchIndicator from "./switch-indicator";
+import Touchable from "./touchable";
 
 type Props = SettingsRowProps & { isOn: boolean; onChange: (isOn: boolean) => void };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText from "./app-text";
 import { formatWeekday } from "./format-weekday";
 
 type Props = { date: string; isToday: boolean };

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
-import Icon, { type IconName } from "@/src/lib/components/icon";
 import { SPACING } from "@/src/lib/theme";
+import AppText from "./app-text";
+import Icon, { type IconName } from "./icon";
 
 const ICON_SIZE = 22;
 const COLUMN_GAP = 10;

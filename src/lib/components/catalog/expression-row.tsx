@@ -7,7 +7,7 @@ import FavoriteButton from "@/src/lib/components/favorite-button";
 import Icon from "@/src/lib/components/icon";
 import Touchable from "@/src/lib/components/touchable";
 import { useIsUnlocked } from "@/src/lib/contexts/entitlement-context";
-import { isExpressionLocked } from "@/src/lib/data/expression-episodes";
+import { isExpressionLocked } from "@/src/lib/data/expression-access";
 import type { Expression, ExpressionExample } from "@/src/lib/schemas/content";
 import { MIN_TOUCH_SIZE, SPACING } from "@/src/lib/theme";
 import MatchedExample from "./matched-example";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import AppText from "@/src/lib/components/app-text";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { RADII } from "@/src/lib/theme";
-import AppText from "./app-text";
 
 type Props = { pattern: string; style?: StyleProp<ViewStyle> };
 

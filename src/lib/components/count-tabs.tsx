@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
-import Touchable, { TAB_ROLE } from "@/src/lib/components/touchable";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { SPACING } from "@/src/lib/theme";
+import AppText from "./app-text";
+import Touchable, { TAB_ROLE } from "./touchable";
 
 type Props<Id> = {
   tabs: { id: Id; title: string; itemCount: number }[];

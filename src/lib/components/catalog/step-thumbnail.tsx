@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AssetImage from "@/src/lib/components/asset-image";
+import PracticeArt from "@/src/lib/components/practice-art";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import type { PathStep } from "@/src/lib/rules/course-outline";
 import { RADII } from "@/src/lib/theme";
-import PracticeArt from "./practice-art";
 
 type Props = { step: PathStep };
 

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
-import CoverBanner from "@/src/lib/components/course/cover-banner";
+import CoverBanner from "@/src/lib/components/catalog/cover-banner";
+import PatternText from "@/src/lib/components/catalog/pattern-text";
 import Icon from "@/src/lib/components/icon";
-import PatternText from "@/src/lib/components/pattern-text";
-import { catalog } from "@/src/lib/data/catalog";
-import { getTopicExpressions } from "@/src/lib/data/course-path";
+import { catalog, getTopicExpressions } from "@/src/lib/data/catalog";
 import MilestoneDialog from "./milestone-dialog";
 
 type Props = { topicId: number; onDismiss: () => void };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import AppText from "@/src/lib/components/app-text";
+import AppText from "./app-text";
 
 type Props = { title: string; message: string; illustration: ReactNode };
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon from "@/src/lib/components/icon";
-import WeekdayLabel from "@/src/lib/components/stats/weekday-label";
+import WeekdayLabel from "@/src/lib/components/weekday-label";
 import { useRecords } from "@/src/lib/contexts/records-context";
 import { getCurrentStreak, MIN_STREAK_SECONDS } from "@/src/lib/rules/streak";
 import { getRecentDayLogs, getWholeMinutes } from "@/src/lib/rules/study-history";

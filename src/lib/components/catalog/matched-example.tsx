@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/lib/components/app-text";
 import Icon from "@/src/lib/components/icon";
-import PatternText from "@/src/lib/components/pattern-text";
 import type { ExpressionExample } from "@/src/lib/schemas/content";
+import PatternText from "./pattern-text";
 
 type Props = { example: ExpressionExample; isLocked?: boolean };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import ClipButton from "@/src/lib/components/clip-button";
+import ClipButton from "./clip-button";
 
 type Props = { audio: string; audioSlow?: string };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Text } from "react-native";
+import AppText, { type AppTextProps } from "@/src/lib/components/app-text";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import type { TextPart } from "@/src/lib/schemas/content";
-import AppText, { type AppTextProps } from "./app-text";
 
 type Props = Omit<AppTextProps, "children"> & { parts: TextPart[] };
 

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "@/src/lib/components/button";
-import CloseButton from "@/src/lib/components/close-button";
-import EmptyState from "@/src/lib/components/empty-state";
-import HeaderRow from "@/src/lib/components/header-row";
-import Screen from "@/src/lib/components/screen";
-import ScreenFooter from "@/src/lib/components/screen-footer";
-import ScreenScrollView from "@/src/lib/components/screen-scroll-view";
+import Button from "./button";
+import CloseButton from "./close-button";
+import EmptyState from "./empty-state";
+import HeaderRow from "./header-row";
+import Screen from "./screen";
+import ScreenFooter from "./screen-footer";
+import ScreenScrollView from "./screen-scroll-view";
 
 /** Shown for an unknown route, and by a route whose id is not in the catalog. */
 export default function NotFoundScreen(): ReactNode {

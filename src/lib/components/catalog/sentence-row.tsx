@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText, { SPANISH_LANGUAGE_TAG } from "@/src/lib/components/app-text";
 import ClipIconButton from "@/src/lib/components/clip-icon-button";
-import PatternText from "@/src/lib/components/pattern-text";
 import Touchable from "@/src/lib/components/touchable";
 import type { Expression, ExpressionExample } from "@/src/lib/schemas/content";
 import { SPACING } from "@/src/lib/theme";
 import MatchedExample from "./matched-example";
+import PatternText from "./pattern-text";
 
 type Props = PropsWithChildren<{
   sentence: Pick<Expression, "es" | "ko" | "parts" | "audio">;

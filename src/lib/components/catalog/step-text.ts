@@ -1,10 +1,21 @@
-import { getStepTitle } from "@/src/lib/data/course-path";
+import { catalog } from "@/src/lib/data/catalog";
 import { getEpisodeTitleLines } from "@/src/lib/data/episode-title-lines";
 import { i18n } from "@/src/lib/i18n";
 import type { PathStep } from "@/src/lib/rules/course-outline";
 
 /** The two displayed lines of a step, and the `label` that a screen reader gets instead. */
 type StepText = { headline: string; caption: string; label: string };
+
+function getStepTitle(step: PathStep): string {
+  switch (step.kind) {
+    case "episode":
+      return step.episode.titleKo;
+    case "mission":
+      return catalog.missions.getById(step.id).titleKo;
+    case "quiz":
+      return i18n.t(`course.quizTitles.${step.quizKind}`);
+  }
+}
 
 export function getStepText(step: PathStep): StepText {
   const title = getStepTitle(step);

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
-import Icon from "@/src/lib/components/icon";
 import { useColors } from "@/src/lib/contexts/colors-context";
 import { useIsMotionReduced } from "@/src/lib/contexts/reduced-motion-context";
 import { useTimingAnimation } from "@/src/lib/hooks/use-timing-animation";
 import { DURATIONS_MS, RADII } from "@/src/lib/theme";
+import Icon from "./icon";
 
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import Badge from "@/src/lib/components/badge";
 import type { Register } from "@/src/lib/schemas/content";
-import Badge from "./badge";
 
 type Props = { register: Register; hasPronoun?: boolean };
 
