@@ -28,11 +28,11 @@ function getStepStatus(step: PathStep, progress: CourseProgress): StepStatus | n
   const episodeProgress = findEpisodeProgress(progress.records, step.id);
   const percent =
     step.kind === "episode" ? getProgressPercent(episodeProgress, step.episode.durationSec) : 0;
-  if (percent > 0)
+  if (percent > 0) {
     return { text: i18n.t("course.step.percent", { percent }), color: "primaryText" };
-  return step === progress.nextStep
-    ? { text: i18n.t("course.step.next"), color: "primaryText" }
-    : null;
+  }
+  if (step === progress.nextStep) return { text: i18n.t("course.step.next"), color: "primaryText" };
+  return null;
 }
 
 type Props = { step: PathStep; progress: CourseProgress };

@@ -6,8 +6,9 @@ import { i18n } from "@/src/lib/i18n";
 import type { BackupFailure } from "@/src/lib/rules/backup";
 
 function formatCause(failure: BackupFailure): string {
-  if (failure.reason !== "invalidCollection")
+  if (failure.reason !== "invalidCollection") {
     return i18n.t(`backup.failure.reasons.${failure.reason}`);
+  }
   const collection = i18n.t(`records.collections.${failure.collectionName}`);
   return i18n.t("backup.failure.reasons.invalidCollection", { collection });
 }
