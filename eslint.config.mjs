@@ -1,6 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import tseslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 /** A layer imports only the layers after it. */
 const LAYERS = [
@@ -40,7 +40,7 @@ export default defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     ignores: [...TEST_FILES, "content/**"],
-    extends: [tseslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: { project: "./tsconfig.json", tsconfigRootDir: import.meta.dirname },
     },

@@ -1,5 +1,4 @@
 import { describe, expect, test } from "@jest/globals";
-import * as recordsStore from "@/src/lib/data/records-store";
 import { launchApp } from "@/test/support/app";
 import { NOT_FOUND_TITLE } from "@/test/support/labels";
 import { getControl, getText, pressControl } from "@/test/support/queries";

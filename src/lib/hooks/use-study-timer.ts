@@ -4,7 +4,8 @@ import { useRecordsStore } from "@/src/lib/contexts/records-context";
 import { saveStudyTime } from "@/src/lib/data/actions/study-time";
 import { useIsForeground } from "./use-is-foreground";
 
-const SAVE_INTERVAL_MS = 10_000;
+/** Longer than the Player's interval, which keeps playback to three storage writes in any 10 s. */
+const SAVE_INTERVAL_MS = 15_000;
 /** A longer interval means that the clock was changed or the process was suspended. */
 const MAX_INTERVAL_MS = SAVE_INTERVAL_MS + 2000;
 
