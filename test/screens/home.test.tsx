@@ -89,7 +89,7 @@ describe("Home", () => {
   test("the resume card shows where the last episode was left", async () => {
     await launchApp();
     await pressControl(NEXT_STEP_LABEL);
-    await playUntil(12);
+    await playUntil(17);
     await pressControl("뒤로");
     expect(getControl(/^지금 할 학습: 01-1 .*이어 듣기, 0:12 \/ 1:00$/)).toBeOnTheScreen();
   });
@@ -181,7 +181,7 @@ test.each([
 ])("%s renders the Player's saves only once it is focused again", async (url, streakTitle) => {
   const app = await launchApp(url, { records: { dayLogs: [{ date: TODAY, studySeconds: 55 }] } });
   await navigateTo("/player/short_001");
-  await playUntil(12);
+  await playUntil(17);
   expect((await app.readRecords()).dayLogs[0].studySeconds).toBeGreaterThan(60);
   expect(
     screen.getByLabelText(`${streakTitle} 0일`, { includeHiddenElements: true }),
