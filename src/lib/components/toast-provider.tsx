@@ -48,12 +48,6 @@ export default function ToastProvider({ children }: PropsWithChildren): ReactNod
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: "absolute",
-    left: 24,
-    right: 24,
-    alignItems: "center",
-    pointerEvents: "none",
-  },
-  toast: { paddingHorizontal: 20, paddingVertical: 12, borderRadius: RADII.panel },
+  container: { position: "absolute", left: 10, right: 10, pointerEvents: "none" },
+  toast: { paddingHorizontal: 20, paddingVertical: 12, borderRadius: RADII.button },
 });
