@@ -89,7 +89,7 @@ describe("Home", () => {
   test("the resume card shows where the last episode was left", async () => {
     await launchApp();
     await pressControl(NEXT_STEP_LABEL);
-    await playUntil(17);
+    await playUntil(12);
     await pressControl("뒤로");
     expect(getControl(/^지금 할 학습: 01-1 .*이어 듣기, 0:12 \/ 1:00$/)).toBeOnTheScreen();
   });
