@@ -41,9 +41,16 @@ function overrideScreenReaderState(): void {
   AccessibilityInfo.isScreenReaderEnabled = (): Promise<boolean> => Promise.resolve(isEnabled);
 }
 
+/** The page confines the app to a phone's width, but react-native-web reports the window's. */
+function overrideWindowWidth(): void {
+  Object.defineProperty(window.visualViewport, "width", { get: () => document.body.clientWidth });
+  window.visualViewport?.dispatchEvent(new Event("resize"));
+}
+
 export function installBrowserShims(): void {
   handlePlayRejections();
   disableNativeDriver();
   omitCollapsableProp();
   overrideScreenReaderState();
+  overrideWindowWidth();
 }

@@ -93,3 +93,11 @@ test("a corrupt video file shows the could-not-be-played message", async ({ page
 
   await expect(page.getByText("이 레슨을 재생할 수 없어요")).toBeVisible();
 });
+
+test("the video keeps its shape in a desktop window", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openApp(page, "/player/short_001");
+  const { width, height } = (await page.locator("video").boundingBox())!;
+
+  expect(width / height).toBeCloseTo(16 / 9, 1);
+});
