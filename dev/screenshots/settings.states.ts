@@ -95,6 +95,9 @@ test("failed load", async ({ page }) => {
   await openApp(page, "/settings");
   await captureState(page, "records-load-failure");
   await pressButton(page, "확인");
+  await page
+    .getByText("읽지 못한 기록이라 지금 만드는 백업에서 빠질 수 있어요")
+    .evaluate((warning) => warning.scrollIntoView({ block: "center" }));
   await captureState(page, "settings-unreadable-records");
 });
 

@@ -31,15 +31,19 @@ export default function SettingsScreen(): ReactNode {
           <ReminderTimeRow />
         </SettingsSection>
         <PlaybackSection />
-        <SettingsSection title={t("settings.sections.records")}>
+        <SettingsSection
+          title={t("settings.sections.records")}
+          warning={
+            <CollectionsNote
+              collectionNames={unreadableCollections}
+              message={t("records.loadFailure.settingsWarning")}
+            />
+          }
+        >
           <BackupRow />
           <RestoreRow />
           <ResetRow />
         </SettingsSection>
-        <CollectionsNote
-          collectionNames={unreadableCollections}
-          message={t("records.loadFailure.settingsWarning")}
-        />
         <PurchaseSection />
         <DeferredMount>
           <SettingsSection title={t("settings.sections.about")}>

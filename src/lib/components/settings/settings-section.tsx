@@ -4,9 +4,9 @@ import AppText from "@/src/lib/components/app-text";
 import ListCard from "@/src/lib/components/list-card";
 import { ROW_TEXT_INSET } from "@/src/lib/components/settings-row";
 
-type Props = PropsWithChildren<{ title?: string }>;
+type Props = PropsWithChildren<{ title?: string; warning?: ReactNode }>;
 
-export default function SettingsSection({ title, children }: Props): ReactNode {
+export default function SettingsSection({ title, warning, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
       {title !== undefined && (
@@ -14,6 +14,7 @@ export default function SettingsSection({ title, children }: Props): ReactNode {
           {title}
         </AppText>
       )}
+      {warning}
       <ListCard dividerStyle={styles.divider}>{children}</ListCard>
     </View>
   );
